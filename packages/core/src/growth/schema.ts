@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { daySchema } from '../calendar';
+import { instantSchema, photoIdSchema, text } from '../text';
+
+export const UNITS = ['cm', 'in'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const MEASURING_POINTS = ['TWA', 'ear', 'chin', 'shoulder', 'APL', 'BSL', 'MBL', 'waist'] as const;
+
+export const lengthCmSchema = z
+  .number()
+  .gt(0, 'Length must be more than 0.')
+  .max(150, 'Length can be at most 150 cm (59 in).');
+
+export const growthEntrySchema = z
+  .object({
+    date: daySchema,
+    photoId: photoIdSchema.nullable(),
+    blurred: z.boolean(),
+    lengthCm: lengthCmSchema.nullable(),
+    point: z.enum(MEASURING_POINTS).nullable(),
+    measured: z.enum(['stretched', 'shrunken']),
+    /** She trimmed since the entry before this one. */
+    trimmed: z.boolean(),
+    note: text(2000),
+    createdAt: instantSchema,
+  })
+  .refine((entry) => entry.photoId !== null || entry.lengthCm !== null, {
+    path: ['lengthCm'],
+    error: 'Add a photo, a length, or both.',
+  });
+export type GrowthEntry = z.infer<typeof growthEntrySchema>;
