@@ -1,1 +1,2 @@
 export * from './ingredient';
+export * from './roles';

@@ -1,3 +1,5 @@
+import type { Role } from './roles';
+
 export const TAGS = [
   'protein',
   'drying_alcohol',
@@ -9,6 +11,17 @@ export const TAGS = [
   'hold',
 ] as const;
 export type Tag = (typeof TAGS)[number];
+
+export const TAG_NAMES: Record<Tag, string> = {
+  protein: 'Protein',
+  drying_alcohol: 'Drying alcohol',
+  buildup_silicone: 'Buildup silicone',
+  clarifying: 'Clarifying',
+  humectant: 'Humectant',
+  emollient: 'Emollient',
+  moisture: 'Moisture',
+  hold: 'Hold',
+};
 
 /** Groups that she can dislike as a whole. */
 export const FAMILIES = [
@@ -44,6 +57,8 @@ export interface Ingredient {
   aliases: readonly string[];
   tags: readonly Tag[];
   families: readonly Family[];
+  /** Its main job in a hair product. An editor's entry may go without. */
+  role?: Role;
 }
 
 /** What she would call it. */

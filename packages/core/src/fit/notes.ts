@@ -1,0 +1,51 @@
+import type { Label, LabelItem } from '../labels';
+import type { Profile } from '../profile';
+import type { Category } from '../shelf/schema';
+import { listOf } from '../text';
+import { itemName } from './assess';
+import { watchFor } from './dislikes';
+import { NOTE_RULES, type NoteRule, type Use } from './note-rules';
+
+export interface FitNote {
+  tone: NoteRule['tone'];
+  title: string;
+  text: string;
+}
+
+const USES: Record<Exclude<Category, 'other'>, Use> = {
+  shampoo: 'cleanses',
+  cowash: 'rinses_out',
+  conditioner: 'rinses_out',
+  deep_conditioner: 'rinses_out',
+  leave_in: 'stays_in',
+  oil: 'stays_in',
+  gel: 'stays_in',
+  cream: 'stays_in',
+};
+
+const MOST_NAMES = 3;
+
+const isMainCleanser = ({ position, ingredient }: LabelItem) =>
+  position <= 4 && ['strong_cleanser', 'mild_cleanser', 'soap'].includes(ingredient?.role ?? '');
+
+/** A pasted label has no category yet, but a shampoo gives itself away. */
+function howUsed(label: Label, category: Category): Use {
+  if (category !== 'other') return USES[category];
+  return label.items.some(isMainCleanser) ? 'cleanses' : 'unsure';
+}
+
+/** What helps her and what to watch, in the order of the rules. Notes never change the verdict. */
+export function fitNotes(label: Label, profile: Profile, category: Category): FitNote[] {
+  const use = howUsed(label, category);
+  const whyDisliked = watchFor(profile);
+  // Nothing that her hair dislikes is ever praised.
+  const items = { watch: label.items, helps: label.items.filter((item) => !whyDisliked(item)) };
+  const notes = new Map<string, FitNote>();
+  for (const { topic, tone, title, text, uses, when, finds, within = Infinity } of NOTE_RULES) {
+    if (notes.has(topic) || uses?.includes(use) === false || when?.(profile) === false) continue;
+    const found = items[tone].filter((item) => item.position <= within && finds(item));
+    const names = [...new Set(found.map(itemName))].slice(0, MOST_NAMES);
+    if (names.length > 0) notes.set(topic, { tone, title, text: text(listOf(names)) });
+  }
+  return [...notes.values()];
+}

@@ -1,0 +1,2 @@
+export type * from './label';
+export * from './reader';
