@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Natural Hair</string>
+</resources>
