@@ -129,4 +129,12 @@ export const accountRoutes = {
     body: z.object({ code: codeSchema }),
     response: memberSchema,
   }),
+  delete: route({
+    method: 'POST',
+    path: '/account/delete',
+    access: 'member',
+    summary: 'Delete the account with its records and photos, and if asked, the text of its posts',
+    body: z.object({ password: passwordSchema, erasePosts: z.boolean().default(false) }),
+    response: okSchema,
+  }),
 };

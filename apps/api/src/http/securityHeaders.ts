@@ -1,0 +1,27 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+
+const SELF = "'self'";
+const NONE = "'none'";
+
+export const securityHeaders: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: [SELF],
+      // Skia and the barcode, label and face readers are WebAssembly.
+      scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+      workerSrc: [SELF],
+      // react-native-web writes its styles into the page.
+      styleSrc: [SELF, "'unsafe-inline'"],
+      // Photos on the device are shown and read through blob: and data: addresses.
+      imgSrc: [SELF, 'blob:', 'data:'],
+      connectSrc: [SELF, 'blob:', 'data:'],
+      fontSrc: [SELF, 'data:'],
+      objectSrc: [NONE],
+      baseUri: [NONE],
+      formAction: [SELF],
+      frameAncestors: [NONE],
+    },
+  },
+  frameguard: { action: 'deny' },
+};

@@ -1,0 +1,10 @@
+export { diskFileStore } from './adapters/diskFileStore';
+export type { Context } from './context';
+export { connectDatabase, migrate } from './database';
+export { createAccount } from './modules/account/members';
+export { hashPassword } from './modules/auth/passwords';
+export { startSignIn } from './modules/auth/signIns';
+export type { PurchaseVerifier } from './modules/billing/verifier';
+export type { Mail, Mailer } from './ports';
+export { createServer, type ServerDependencies } from './server';
+export { OperatorError, readSettings, type Settings } from './settings';

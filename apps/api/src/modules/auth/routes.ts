@@ -1,0 +1,100 @@
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import { authRoutes, type SignedIn } from '@hair/core/accounts';
+import { API_PREFIX } from '@hair/core/api';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { HOUR, SECOND } from '../../durations';
+import { handle, networkOf, OK, Refusal, type Endpoint } from '../../http';
+import type { RateLimit } from '../../rateLimiter';
+import { createAccount, toMember, updateAccount } from '../account/members';
+import { checkCode, requestCode, spendCode } from './codes';
+import { checkPassword, forgetWrongGuesses, whilePasswordHolds } from './passwordCheck';
+import { hashPassword, refuseCommonPassword } from './passwords';
+import { endSignIn, refreshSignIn, SIGN_IN_LIFETIME, startSignIn } from './signIns';
+
+// A campus, a hair show or a mobile carrier can put many members behind one address.
+const SIGN_UPS: RateLimit = {
+  name: 'sign-up',
+  max: 300,
+  window: HOUR,
+  message: 'A lot of accounts were just made from this network.',
+};
+
+const COOKIE = 'refresh_token';
+
+const cookieOptions = ({ protocol, headers }: FastifyRequest): CookieSerializeOptions => ({
+  path: `${API_PREFIX}/auth`,
+  httpOnly: true,
+  sameSite: 'strict',
+  // The page's origin shows HTTPS even behind a proxy that the settings forgot to trust.
+  secure: protocol === 'https' || headers.origin?.startsWith('https:'),
+});
+
+function deliver(reply: FastifyReply, refreshIn: 'cookie' | 'body', signedIn: Required<SignedIn>): SignedIn {
+  if (refreshIn === 'body') return signedIn;
+  const { refreshToken, ...rest } = signedIn;
+  reply.setCookie(COOKIE, refreshToken, {
+    ...cookieOptions(reply.request),
+    maxAge: SIGN_IN_LIFETIME / SECOND,
+  });
+  return rest;
+}
+
+export const routes = (context: Context): Endpoint[] => [
+  handle(authRoutes.signUp, async ({ body: { displayName, email, password, refreshIn }, request, reply }) => {
+    await context.limits.take(SIGN_UPS, networkOf(request));
+    await refuseCommonPassword(password, email);
+    const passwordHash = await hashPassword(password);
+    const createdAt = new Date(context.clock.now());
+
+    const signedIn = await context.transaction(async (tx) =>
+      startSignIn(context, tx, await createAccount(tx, { displayName, email, passwordHash, createdAt })),
+    );
+    return deliver(reply, refreshIn, signedIn);
+  }),
+
+  handle(authRoutes.signIn, async ({ body: { email, password, refreshIn }, request, reply }) => {
+    const user = await checkPassword(context, email, password, networkOf(request));
+    if (!user) {
+      const message = 'That email and password don’t match. Check them and try again.';
+      throw new Refusal(400, 'wrong_password', message, { field: 'password' });
+    }
+    const signedIn = await whilePasswordHolds(context, user, (tx) =>
+      startSignIn(context, tx, toMember(user)),
+    );
+    return deliver(reply, refreshIn, signedIn);
+  }),
+
+  handle(authRoutes.refresh, async ({ body: { refreshToken }, request, reply }) => {
+    const signedIn = await refreshSignIn(context, refreshToken ?? request.cookies[COOKIE] ?? '');
+    return deliver(reply, refreshToken === undefined ? 'cookie' : 'body', signedIn);
+  }),
+
+  handle(authRoutes.signOut, async ({ body: { refreshToken }, request, reply }) => {
+    await endSignIn(context, refreshToken ?? request.cookies[COOKIE] ?? '');
+    if (refreshToken === undefined) reply.clearCookie(COOKIE, cookieOptions(request));
+    return OK;
+  }),
+
+  handle(authRoutes.forgotPassword, async ({ body: { email }, request }) => {
+    await requestCode(context, { purpose: 'reset', email, network: networkOf(request) }, email);
+    return OK;
+  }),
+
+  handle(authRoutes.resetPassword, async ({ body, request, reply }) => {
+    const { email, password, refreshIn } = body;
+    const network = networkOf(request);
+    await refuseCommonPassword(password, email);
+    const code = await checkCode(context, { purpose: 'reset', email, network }, body.code);
+    const passwordHash = await hashPassword(password);
+    await forgetWrongGuesses(context, email, network);
+
+    const signedIn = await context.transaction(async (tx) => {
+      await spendCode(tx, code);
+      await tx.deleteFrom('signIns').where('userId', '=', code.userId).execute();
+      const member = await updateAccount(tx, code.userId, { passwordHash, emailConfirmed: true });
+      return startSignIn(context, tx, member);
+    });
+    return deliver(reply, refreshIn, signedIn);
+  }),
+];

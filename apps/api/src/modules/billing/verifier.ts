@@ -1,0 +1,4 @@
+/** Asks the store whether a receipt is real. */
+export interface PurchaseVerifier {
+  verify(receipt: string): Promise<unknown>;
+}

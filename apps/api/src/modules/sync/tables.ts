@@ -1,0 +1,2 @@
+/** Tables and columns are camelCase here and snake_case in SQL. */
+export type SyncTables = object;

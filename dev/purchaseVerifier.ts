@@ -1,0 +1,3 @@
+import type { PurchaseVerifier } from '@hair/api';
+
+export const simulatedPurchaseVerifier: PurchaseVerifier | undefined = undefined;
