@@ -1,4 +1,6 @@
+export { createClient } from './client';
 export * from './errors';
 export * from './observable';
+export * from './ports';
 export type * from './types';
 export { v4 as newId } from 'uuid';

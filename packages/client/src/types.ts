@@ -24,6 +24,7 @@ export interface Api {
 
 /** Her synced records. A write validates, shows at once and resolves when stored; if storing fails it is undone and rejects. */
 export interface Records {
+  /** In no particular order. A record keeps its object identity until it changes. */
   observe<K extends Kind>(kind: K): Observable<readonly Saved<DataOf<K>>[]>;
   get<K extends Kind>(kind: K, id: string): Saved<DataOf<K>> | undefined;
   /** Resolves to the new id. */
@@ -57,6 +58,8 @@ export interface SyncStatus {
   /** Set during a pull of several pages. */
   progress: { done: number; total: number } | null;
   lastSyncedAt: number | null;
+  /** While `unreachable`, why the last round stopped: no signal, a busy server or a full device. */
+  problem: string | null;
 }
 
 /** Queued work, such as uploads, that runs after records on every sync and shares its backoff. */
@@ -67,9 +70,23 @@ export interface SyncJob {
 
 export interface Sync {
   status: Observable<SyncStatus>;
-  /** Resolves, never rejecting, when a full round that began after the call has ended. */
+  /** Resolves, never rejecting, when a full round that began after the call has ended. Offers refused records again. */
   now(): Promise<SyncStatus>;
   addJob(job: SyncJob): void;
+}
+
+/** Records left on this device by an account that had her email, such as one that a backup lacked. */
+export interface Earlier {
+  accountId: string;
+  count: number;
+}
+
+/** For whatever is kept by account id outside the store, such as photo files. Both may be run twice. */
+export interface EarlierFiles {
+  /** Copies or moves the earlier account's files into this one. Runs before its records arrive. */
+  adopt(earlierAccountId: string): Promise<void>;
+  /** Removes what the earlier account still has. Runs after adopting too. */
+  discard(earlierAccountId: string): Promise<void>;
 }
 
 /** Everything of one member's on this device. */
@@ -92,6 +109,11 @@ export interface Account {
   closed: AbortSignal;
   /** Runs when her data leaves the device: a confirmed sign-out, or a deleted account. */
   onWipe(clear: () => Promise<void>): void;
+  earlier: Observable<Earlier | null>;
+  /** Merges the earlier records into this account, and queues them to be sent. */
+  adoptEarlier(): Promise<void>;
+  discardEarlier(): Promise<void>;
+  onEarlier(files: EarlierFiles): void;
 }
 
 export interface Client {
@@ -105,4 +127,6 @@ export interface Client {
   resetPassword(input: { email: string; code: string; password: string }): Promise<void>;
   /** Ends the sign-in and wipes the account from the device. Sync and ask her first. */
   signOut(): Promise<void>;
+  /** Stops timers, listeners and requests, as quitting the app would. Erases nothing. */
+  close(): void;
 }

@@ -26,3 +26,8 @@ export type DataOf<K extends Kind> = z.infer<(typeof recordSchemas)[K]>;
 
 /** A record as screens and rules read it: its data beside its id. */
 export type Saved<Data> = Data & { id: string };
+
+/** The data of a record of any kind, including kinds that only a newer app knows. */
+export type RecordData = Record<string, unknown>;
+
+export const isKind = (kind: string): kind is Kind => Object.hasOwn(recordSchemas, kind);
