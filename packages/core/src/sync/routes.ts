@@ -34,7 +34,7 @@ export const syncRoute = route({
     results: z.array(pushResultSchema),
     records: z.array(syncRecordSchema),
     cursor,
-    /** At most this many records follow the page. Zero exactly when none does. */
+    /** How many records follow the page. */
     remaining: z.int().min(0),
     member: memberSchema,
   }),

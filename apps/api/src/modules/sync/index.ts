@@ -1,3 +1,7 @@
 import type { Module } from '../../module';
+import { routes } from './routes';
 
-export const syncModule: Module = {};
+export { photoIdsInUse, type PhotoKeeper } from './photos';
+export { readRecords } from './queries';
+
+export const syncModule: Module = { routes };
