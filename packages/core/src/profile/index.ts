@@ -1,2 +1,3 @@
 export * from './names';
 export * from './schema';
+export * from './porosityQuiz';

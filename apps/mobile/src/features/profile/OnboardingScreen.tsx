@@ -1,0 +1,69 @@
+import { PROFILE_ID, profileSchema } from '@hair/core/profile';
+import { useAccount, useLocalValue, useSyncStatus } from '../../services/account';
+import { useClient } from '../../services/app';
+import { useNav, type Routes } from '../../services/navigation';
+import { useToday } from '../../services/time';
+import { Segments, Text, useFeedback } from '../../ui';
+import { NO_ANSWERS, type Answers } from './answers';
+import { FirstPull } from './FirstPull';
+import { QuestionPage } from './QuestionPage';
+import { problemWith, QUESTIONS } from './questions';
+
+/** Each question is its own entry in the stack, so the browser's and Android's Back step through them. */
+export default function OnboardingScreen({ part }: NonNullable<Routes['Onboarding']>) {
+  const nav = useNav();
+  const client = useClient();
+  const { records } = useAccount();
+  const { confirm } = useFeedback();
+  const today = useToday();
+  const { pulled } = useSyncStatus();
+  const [answers = NO_ANSWERS, saveAnswers] = useLocalValue<Answers>('onboarding');
+
+  // Her profile may already exist on another device.
+  if (!pulled) return <FirstPull />;
+
+  // A link cannot skip past a question that is still open.
+  const step = part
+    ? Math.max(
+        0,
+        QUESTIONS.findIndex((asked) => asked.part === part || problemWith(asked, answers, today)),
+      )
+    : 0;
+  const next = QUESTIONS[step + 1];
+
+  async function finish() {
+    await records.put('profile', PROFILE_ID, profileSchema.parse(answers));
+    await saveAnswers(undefined);
+  }
+
+  async function back() {
+    if (nav.canGoBack()) nav.goBack();
+    else if (step > 0) nav.replace('Onboarding', { part: QUESTIONS[step - 1]?.part });
+    else if (
+      await confirm({
+        title: 'Sign out?',
+        message: 'You can sign in again and finish later.',
+        confirm: 'Sign out',
+      })
+    )
+      await client.signOut();
+  }
+
+  return (
+    <QuestionPage
+      question={QUESTIONS[step] ?? QUESTIONS[0]}
+      answers={answers}
+      onChange={(changes) => saveAnswers({ ...answers, ...changes })}
+      submitLabel={next ? 'Continue' : 'Finish'}
+      onSubmit={next ? () => nav.push('Onboarding', { part: next.part }) : finish}
+      onBack={back}
+      action={
+        <Text variant="label" color="quiet">
+          {step + 1} of {QUESTIONS.length}
+        </Text>
+      }
+    >
+      <Segments filled={QUESTIONS.map((_question, index) => index <= step)} />
+    </QuestionPage>
+  );
+}

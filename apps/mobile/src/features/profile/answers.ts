@@ -1,0 +1,21 @@
+import type { Profile } from '@hair/core/profile';
+
+type Unanswered = 'curlPattern' | 'porosity' | 'proteinSensitive' | 'journey';
+
+/** A profile on its way to being complete. */
+export type Answers = Omit<Profile, Unanswered> & Partial<Pick<Profile, Unanswered>>;
+
+export const NO_ANSWERS: Answers = {
+  journeyDate: null,
+  goals: [],
+  dislikedIngredientIds: [],
+  dislikedFamilies: [],
+  dislikedWords: [],
+  units: 'cm',
+  goalLengthCm: null,
+};
+
+export interface AnswerProps {
+  answers: Answers;
+  onChange: (changes: Partial<Answers>) => unknown;
+}

@@ -1,0 +1,16 @@
+import type { Platform } from '../../ports/platform';
+import { nativeClientPorts } from './client';
+import { nativeDevice } from './device';
+import { nativeNotifier } from './notifier';
+import { nativePhotos } from './photos';
+import { nativeReaders } from './readers';
+import { nativeUi } from './ui';
+
+export const nativePlatform = (serverUrl: string): Platform => ({
+  client: nativeClientPorts(serverUrl),
+  ui: nativeUi,
+  device: nativeDevice,
+  readers: nativeReaders,
+  photos: nativePhotos,
+  notifier: nativeNotifier(),
+});

@@ -1,0 +1,3 @@
+import type { Notifier } from '../../ports/reminders';
+
+export const nativeNotifier = (): Notifier => ({});

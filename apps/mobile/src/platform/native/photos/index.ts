@@ -1,0 +1,3 @@
+import type { PhotoPorts } from '../../../ports/photos';
+
+export const nativePhotos: PhotoPorts = {};

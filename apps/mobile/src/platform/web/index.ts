@@ -1,0 +1,16 @@
+import type { Platform } from '../../ports/platform';
+import { webClientPorts } from './client';
+import { webDevice } from './device';
+import { webNotifier } from './notifier';
+import { webPhotos } from './photos';
+import { webReaders } from './readers';
+import { webUi } from './ui';
+
+export const webPlatform = (): Platform => ({
+  client: webClientPorts(),
+  ui: webUi,
+  device: webDevice,
+  readers: webReaders,
+  photos: webPhotos,
+  notifier: webNotifier(),
+});

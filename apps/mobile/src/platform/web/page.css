@@ -1,0 +1,46 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: #fbf5ee;
+}
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #1b1214;
+  }
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #9c8779 transparent;
+}
+
+/* One color that stands out in both themes. */
+:focus-visible,
+.picker:focus-within {
+  outline: 2px solid #c8622f;
+  outline-offset: 2px;
+}
+
+.picker {
+  position: relative;
+  border-radius: 12px;
+}
+.picker input {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  font-size: 16px;
+  opacity: 0;
+  appearance: none;
+  cursor: pointer;
+}

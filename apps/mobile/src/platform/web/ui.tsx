@@ -1,0 +1,31 @@
+import '@fontsource-variable/figtree/wght.css';
+import '@fontsource/fraunces/600.css';
+import type { PickerProps, UiHost } from '../../ui';
+import './page.css';
+
+/** The browser's own input lies unseen over the field, so its picker and keyboard support come with it. */
+function Picker({ mode, label, value, min, max, onChange, children }: PickerProps) {
+  return (
+    <div className="picker">
+      <div aria-hidden>{children}</div>
+      <input
+        type={mode}
+        aria-label={label}
+        required
+        value={value ?? ''}
+        min={min}
+        max={max}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onChange={({ currentTarget }) => {
+          if (currentTarget.value) onChange(currentTarget.value);
+        }}
+      />
+    </div>
+  );
+}
+
+export const webUi: UiHost = {
+  fonts: { serif: 'Fraunces, Georgia, serif', sans: '"Figtree Variable", system-ui, sans-serif' },
+  textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
+  Picker,
+};

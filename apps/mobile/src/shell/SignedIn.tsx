@@ -1,0 +1,49 @@
+import type { Account } from '@hair/client';
+import { PROFILE_ID } from '@hair/core/profile';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ComponentProps } from 'react';
+import type { Platform } from '../ports/platform';
+import { accountService, useAccount, useService } from '../services/account';
+import { usePlatform } from '../services/app';
+import { ProfileContext, useRecord } from '../services/records';
+import { Navigator } from './Navigator';
+import { features, screens } from './screens';
+
+// A request is always tried, and its own failure tells a screen that there is no connection.
+const queryService = accountService(
+  () =>
+    new QueryClient({
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+        mutations: { networkMode: 'always' },
+      },
+    }),
+);
+
+const WARM_UP_DELAY_MS = 500;
+
+/** Loads one thing at a time, so that taps get their turn. Whatever fails here is tried again when she opens it. */
+async function warmUp(account: Account, platform: Platform) {
+  for (const feature of features) await feature.warmUp?.(account, platform);
+  for (const screen of screens) if (screen.stage === 'member' && !screen.role) await screen.code.load();
+}
+
+export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'enter'>) {
+  const account = useAccount();
+  const platform = usePlatform();
+  const profile = useRecord('profile', PROFILE_ID) ?? null;
+  const stage = profile ? 'member' : 'setup';
+
+  useEffect(() => {
+    const timer = setTimeout(() => void warmUp(account, platform).catch(() => undefined), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [account, platform]);
+
+  return (
+    <QueryClientProvider client={useService(queryService)}>
+      <ProfileContext value={profile}>
+        <Navigator key={stage} stage={stage} enter={enter} />
+      </ProfileContext>
+    </QueryClientProvider>
+  );
+}

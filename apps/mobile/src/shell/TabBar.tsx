@@ -1,0 +1,62 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, Press, TARGET, Text, themed } from '../ui';
+
+/** Labels keep their natural widths so that all five fit a small phone, and scroll when text is large. */
+export function TabBar({ state, navigation }: MaterialTopTabBarProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < 360;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingTop: insets.top + 4 }]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.column}
+        contentContainerStyle={styles.fill}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const selected = index === state.index;
+            return (
+              <Press
+                key={key}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                style={[styles.tab, selected && styles.selected]}
+              >
+                <Text
+                  variant={narrow ? 'label' : 'body'}
+                  color={selected ? 'primary' : 'quiet'}
+                  style={styles.label}
+                >
+                  {name}
+                </Text>
+              </Press>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.soft, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: COLUMN.normal, alignSelf: 'center' },
+  fill: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: 4, paddingHorizontal: 12 },
+  tab: {
+    minHeight: 52,
+    minWidth: TARGET,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.primary },
+  label: { fontWeight: '600' },
+}));

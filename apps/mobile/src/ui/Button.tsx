@@ -1,0 +1,135 @@
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Press } from './Press';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { radius, TARGET, type Color } from './tokens';
+
+const VARIANTS = {
+  primary: { ink: 'onPrimary', fill: 'primary' },
+  soft: { ink: 'text', fill: 'soft' },
+  danger: { ink: 'avoid', fill: 'avoidFill' },
+  onHero: { ink: 'hero', fill: 'onHero' },
+} as const;
+
+interface ActionProps {
+  label: string;
+  onPress: () => unknown;
+  icon?: IconShape;
+  disabled?: boolean;
+  /** A fuller name for screen readers, where several buttons share a label. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** While an async action runs, further taps are ignored, so a double tap saves once. */
+function useOneAtATime(action: () => unknown) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  function run() {
+    if (running.current) return;
+    const result = action();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    return result.finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+  return { run, busy };
+}
+
+interface ButtonProps extends ActionProps {
+  variant?: keyof typeof VARIANTS;
+  size?: 'small' | 'regular' | 'large';
+  /** Fills its share of a row. */
+  grow?: boolean;
+  /** For work that something other than this button began. */
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  grow,
+  busy = false,
+  style,
+  ...rest
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const action = useOneAtATime(onPress);
+  const working = busy || action.busy;
+  const { ink, fill } = VARIANTS[variant];
+  return (
+    <Press
+      aria-busy={working}
+      onPress={action.run}
+      style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: colors[fill] }, style]}
+      {...rest}
+    >
+      {working ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon shape={icon} color={ink} />
+      )}
+      <Text variant={size === 'small' ? 'label' : 'strong'} color={ink} center>
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+/** A lesser action, as colored text. */
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'accent',
+  style,
+  ...rest
+}: ActionProps & { color?: Color }) {
+  const { run, busy } = useOneAtATime(onPress);
+  return (
+    <Press aria-busy={busy} onPress={run} style={[styles.bare, style]} {...rest}>
+      {icon && <Icon shape={icon} color={color} size={16} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  color,
+  style,
+  ...rest
+}: ActionProps & { icon: IconShape; color?: Color }) {
+  return (
+    <Press aria-label={label} style={[styles.bare, style]} {...rest}>
+      <Icon shape={icon} color={color} />
+    </Press>
+  );
+}
+
+const centered = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  maxWidth: '100%',
+} as const;
+
+const styles = StyleSheet.create({
+  button: { ...centered, gap: 8, paddingVertical: 8, paddingHorizontal: 20, borderRadius: radius.pill },
+  small: { minHeight: TARGET, paddingHorizontal: 16 },
+  regular: { minHeight: 52 },
+  large: { minHeight: 68, borderRadius: 34 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  bare: { ...centered, gap: 4, minHeight: TARGET, minWidth: TARGET },
+});

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from './theme';
+import type { Color } from './tokens';
+
+export interface CoilShape {
+  turns: number;
+  /** Half the width, in a drawing 100 high. */
+  reach: number;
+  zigzag?: boolean;
+}
+
+function strand({ turns, reach, zigzag }: CoilShape): string {
+  const steps = Math.round(turns * (zigzag ? 2 : 36));
+  // A helix seen from a little above: each turn climbs back by `depth` before it falls.
+  const depth = zigzag ? 0 : reach * 0.46;
+  const points = Array.from({ length: steps + 1 }, (_point, step) => {
+    const angle = (step / steps) * turns * 2 * Math.PI;
+    const x = reach * (zigzag ? -Math.cos(angle) : Math.sin(angle));
+    const y = 4 + depth + (92 - 2 * depth) * (step / steps) - depth * Math.cos(angle);
+    return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  });
+  return `M${points.join('L')}`;
+}
+
+interface Props extends Partial<CoilShape> {
+  height: number;
+  color?: Color;
+}
+
+/** The app's motif. */
+export const Coil = memo(function Coil({
+  height,
+  color = 'primary',
+  turns = 4.5,
+  reach = 26,
+  zigzag,
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={height * 0.72} height={height} viewBox="-36 0 72 100">
+        <Path
+          d={strand({ turns, reach, zigzag })}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={Math.max(2.4, 220 / height)}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useFeedback } from './feedback';
+
+export interface PressProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  /** May be async. If it rejects, she is shown why. */
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped. */
+export function Press({ onPress, style, role = 'button', ...rest }: PressProps) {
+  const { fail } = useFeedback();
+  return (
+    <Pressable
+      role={role}
+      onPress={() => void Promise.resolve(onPress()).catch(fail)}
+      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.45 } });

@@ -1,0 +1,170 @@
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
+import { Outlet } from './layers';
+import { Row, Stack } from './layout';
+import { Press } from './Press';
+import { Text } from './Text';
+import { themed } from './theme';
+import { COLUMN, TARGET } from './tokens';
+
+interface ScreenProps {
+  title?: string;
+  subtitle?: string;
+  /** At the top right: beside Back, or beside a tab's title. */
+  action?: ReactNode;
+  /** Replaces what Back does; null removes it. Tabs have no Back. */
+  onBack?: (() => unknown) | null;
+  /** The main action, which stays in thumb reach and above the keyboard. */
+  footer?: ReactNode;
+  /** For staff queues, which may use a wide window. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+/** Goes back, or to the first screen when this one was opened by a link. */
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const routes =
+      navigation
+        .getState()
+        ?.routeNames.slice(0, 1)
+        .map((name) => ({ name })) ?? [];
+    navigation.dispatch(navigation.canGoBack() ? CommonActions.goBack() : CommonActions.reset({ routes }));
+  };
+}
+
+const useIsTab = () => useNavigation().getState()?.type === 'tab';
+
+function Frame({ action, onBack, footer, wide, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const isTab = useIsTab();
+  const column = [styles.column, wide && styles.wide];
+  return (
+    <View role="main" style={styles.screen}>
+      {!isTab && (
+        <Row spread wrap gap={0} style={[column, { paddingTop: insets.top + 8 }]}>
+          {onBack === null ? (
+            <View style={styles.back} />
+          ) : (
+            <Press onPress={onBack ?? goBack} style={styles.back}>
+              <Icon shape={ChevronLeft} />
+              <Text variant="strong">Back</Text>
+            </Press>
+          )}
+          {action}
+        </Row>
+      )}
+      {children}
+      <View
+        style={[
+          column,
+          footer
+            ? [styles.footer, { marginBottom: Math.max(insets.bottom, 16) }]
+            : { marginBottom: insets.bottom, bottom: 16 },
+        ]}
+      >
+        <Toasts />
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+// A component of its own, so that a change of focus redraws nothing else.
+const Toasts = () => useIsFocused() && <Outlet layer="toast" />;
+
+function Heading({ title, subtitle, action }: ScreenProps) {
+  const isTab = useIsTab();
+  if (title === undefined) return null;
+  return (
+    <Stack gap={4}>
+      <Row spread wrap gap={0}>
+        <Text variant="title" level={1}>
+          {title}
+        </Text>
+        {isTab && action}
+      </Row>
+      {Boolean(subtitle) && <Text color="quiet">{subtitle}</Text>}
+    </Stack>
+  );
+}
+
+/** A screen whose content scrolls between Back and the footer. */
+export function Screen({ children, ...props }: ScreenProps) {
+  const styles = useStyles();
+  return (
+    <Frame {...props}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
+      >
+        <Heading {...props} />
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+interface ListProps<Item>
+  extends ScreenProps, Pick<FlatListProps<Item>, 'onEndReached' | 'onRefresh' | 'refreshing'> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  empty?: ReactElement;
+  /** After the last item. */
+  end?: ReactElement;
+}
+
+/** A screen for a list of any length. `children` scroll with it, above the items. */
+export function ListScreen<Item extends { id: string }>({
+  items,
+  renderItem,
+  empty,
+  end,
+  onEndReached,
+  onRefresh,
+  refreshing,
+  children,
+  ...props
+}: ListProps<Item>) {
+  const styles = useStyles();
+  return (
+    <Frame {...props}>
+      <FlatList
+        data={items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={
+          <Stack>
+            <Heading {...props} />
+            {children}
+          </Stack>
+        }
+        ListEmptyComponent={empty}
+        ListFooterComponent={end}
+        onEndReached={onEndReached}
+        onRefresh={onRefresh}
+        refreshing={refreshing}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
+      />
+    </Frame>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: COLUMN.normal, alignSelf: 'center', paddingHorizontal: 16 },
+  wide: { maxWidth: COLUMN.wide },
+  content: { flexGrow: 1, gap: 12, paddingTop: 12, paddingBottom: 16 },
+  back: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginLeft: -4, paddingRight: 16 },
+  footer: { gap: 8, paddingTop: 8 },
+}));

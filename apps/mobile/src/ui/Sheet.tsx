@@ -1,0 +1,79 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Outlet } from './layers';
+import { Row } from './layout';
+import { Text } from './Text';
+import { themed } from './theme';
+import { COLUMN, radius } from './tokens';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children?: ReactNode;
+  /** For `confirm` alone: a question that its own buttons answer. */
+  alert?: boolean;
+}
+
+/** A modal panel at the bottom of the screen. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children, alert }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const floating = useWindowDimensions().width > COLUMN.normal;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, floating && styles.middle, { paddingTop: insets.top + 24 }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View onAccessibilityEscape={onClose} style={[styles.panel, floating && styles.floating]}>
+          <Row spread style={styles.head}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {!alert && <IconButton label="Close" icon={X} color="quiet" onPress={onClose} />}
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          <View style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}>
+            <Outlet layer="toast" />
+            {footer}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {!alert && <Outlet layer="dialog" />}
+    </Modal>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  middle: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN.normal,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  floating: { borderRadius: radius.sheet, marginBottom: 24 },
+  head: { minHeight: 64, paddingTop: 12, paddingBottom: 4, paddingLeft: 16, paddingRight: 8 },
+  body: { gap: 12, paddingHorizontal: 16, paddingVertical: 4 },
+  footer: { gap: 8, paddingTop: 16, paddingHorizontal: 16 },
+}));

@@ -1,0 +1,40 @@
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { useProvided } from './theme';
+
+type Show = (content: ReactNode) => void;
+
+/**
+ * Content drawn by whichever outlet mounted last. A toast outside an open sheet would be
+ * covered by it, and iOS presents a second modal only from inside the first.
+ */
+function createLayer() {
+  let content: ReactNode = null;
+  let outlets: Show[] = [];
+  const draw = () => outlets.forEach((show, index) => show(index === outlets.length - 1 ? content : null));
+  return {
+    show(next: ReactNode) {
+      content = next;
+      draw();
+    },
+    attach(outlet: Show) {
+      outlets = [...outlets, outlet];
+      draw();
+      return () => {
+        outlets = outlets.filter((other) => other !== outlet);
+        draw();
+      };
+    },
+  };
+}
+
+export const createLayers = () => ({ toast: createLayer(), dialog: createLayer() });
+type Layers = ReturnType<typeof createLayers>;
+
+export const LayersContext = createContext<Layers | null>(null);
+
+export function Outlet({ layer }: { layer: keyof Layers }) {
+  const layers = useProvided(LayersContext);
+  const [content, setContent] = useState<ReactNode>(null);
+  useEffect(() => layers[layer].attach(setContent), [layers, layer]);
+  return content;
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import type { Space } from './tokens';
+
+interface StackProps extends ViewProps {
+  gap?: Space;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 12, grow, style, ...rest }: StackProps) {
+  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
+}
+
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes the first and last child apart. */
+  spread?: boolean;
+  /** Aligns children at the top instead of the middle. */
+  top?: boolean;
+}
+
+export function Row({ wrap, spread, top, style, ...rest }: RowProps) {
+  return (
+    <Stack
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}) {
+  return (
+    <Stack style={!action && styles.section}>
+      <Row spread wrap gap={0} style={Boolean(action) && styles.withAction}>
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.soft }} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+  section: { marginTop: 8 },
+  // The action's touch target is taller than the heading.
+  withAction: { marginBottom: -8 },
+});

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { themed } from './theme';
+
+/** A row of dashes, some filled: steps taken, days checked, a place on a label. Say the same in words nearby. */
+export function Segments({ filled }: { filled: readonly boolean[] }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.row}>
+      {filled.map((on, index) => (
+        <View key={index} style={[styles.track, styles.segment, on && styles.filled]} />
+      ))}
+    </View>
+  );
+}
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const styles = useStyles();
+  const percent = Math.round(Math.min(1, fraction) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.track, styles.filled, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  row: { flexDirection: 'row', gap: 4 },
+  track: { alignSelf: 'stretch', height: 6, borderRadius: 3, backgroundColor: colors.soft },
+  segment: { flex: 1 },
+  filled: { backgroundColor: colors.accent },
+}));
