@@ -1,7 +1,8 @@
 export { diskFileStore } from './adapters/diskFileStore';
 export type { Context } from './context';
 export { connectDatabase, migrate } from './database';
-export { createAccount } from './modules/account/members';
+export { exitWith, onShutdown } from './lifecycle';
+export { createAccount, toMember } from './modules/account/members';
 export { hashPassword } from './modules/auth/passwords';
 export { startSignIn } from './modules/auth/signIns';
 export type { PurchaseVerifier } from './modules/billing/verifier';

@@ -7,7 +7,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Rejects when it is worth trying again later. */
+  /** Resolves once the mail server has accepted it. */
   send(mail: Mail): Promise<void>;
 }
 

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { API_PREFIX, type Route } from '@hair/core/api';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -10,7 +9,7 @@ import { api } from './http/api';
 import { sendProblem } from './http/errors';
 import { healthEndpoints } from './http/health';
 import { RequestLog, serializers } from './http/logging';
-import { securityHeaders } from './http/securityHeaders';
+import { drainConnections } from './http/shutdown';
 import { webApp } from './http/webApp';
 
 export interface ServerDependencies extends Dependencies {
@@ -51,7 +50,6 @@ export async function createServer({
   ];
 
   app.setErrorHandler(sendProblem);
-  await app.register(helmet, securityHeaders);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   await app.register(api, { prefix: API_PREFIX, context, endpoints });
   if (webRoot) {
@@ -59,6 +57,7 @@ export async function createServer({
   } else {
     app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   }
+  app.addHook('preClose', drainConnections);
   app.addHook('onClose', startBackgroundWork(context));
 
   return { app, context, routes: endpoints.map((endpoint) => endpoint.route) };

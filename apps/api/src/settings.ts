@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+/** A failure that whoever ran the command can put right. It is printed without a stack. */
+export class OperatorError extends Error {}
+
 const required = (what: string) => ({ error: `must be ${what}` });
 const wholeNumber = (min: number, max: number) => {
   const message = required(`a whole number from ${min} to ${max}`);
@@ -36,9 +39,6 @@ const environmentSchema = z.object({
     .enum(['silent', 'error', 'warn', 'info'], required('silent, error, warn or info'))
     .default('info'),
 });
-
-/** A failure that whoever ran the command can put right. It is printed without a stack. */
-export class OperatorError extends Error {}
 
 /** Checks every setting at once. A blank one counts as not set. */
 export function readSettings(environment: Record<string, string | undefined>) {

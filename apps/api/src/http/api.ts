@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { validateWith } from './errors';
 import type { Endpoint } from './handle';
 import { mount } from './mount';
+import { apiHeaders } from './securityHeaders';
 
 /** The plugin for everything below `API_PREFIX`. */
 export async function api(
@@ -25,7 +26,7 @@ export async function api(
   // Another site's form can post text, but not JSON.
   app.removeContentTypeParser('text/plain');
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(apiHeaders);
     done();
   });
 

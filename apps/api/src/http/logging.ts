@@ -14,6 +14,10 @@ export class RequestLog extends LogController {
     const outcome = { status: reply.statusCode, ms: Math.round(reply.elapsedTime), err: error ?? undefined };
     request.log.info({ req: request, ...outcome }, 'request');
   }
+
+  override headersAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'reply was already sent');
+  }
 }
 
 export const serializers = {

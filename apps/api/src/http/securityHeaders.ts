@@ -3,7 +3,14 @@ import type { FastifyHelmetOptions } from '@fastify/helmet';
 const SELF = "'self'";
 const NONE = "'none'";
 
-export const securityHeaders: FastifyHelmetOptions = {
+/** Data needs few of a page's headers, and the rest would outweigh an idle sync. */
+export const apiHeaders = {
+  'cache-control': 'no-store',
+  'content-security-policy': `default-src ${NONE}; frame-ancestors ${NONE}`,
+  'x-content-type-options': 'nosniff',
+};
+
+export const pageHeaders: FastifyHelmetOptions = {
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {

@@ -1,13 +1,16 @@
 import path from 'node:path';
+import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './refusal';
+import { pageHeaders } from './securityHeaders';
 
 /** The plugin that serves the built web app. The build compresses it, so no request pays for that. */
 export async function webApp(app: FastifyInstance, options: { root: string }): Promise<void> {
   const root = path.resolve(options.root);
   const assets = path.join(root, 'assets', path.sep);
 
+  await app.register(helmet, pageHeaders);
   await app.register(serveStatic, {
     root,
     preCompressed: true,
