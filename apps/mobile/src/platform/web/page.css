@@ -22,8 +22,8 @@ body {
   scrollbar-color: #9c8779 transparent;
 }
 
-/* One color that stands out in both themes. */
-:focus-visible,
+/* One color that stands out in both themes. Text fields show focus on their own box. */
+:focus-visible:not(input, textarea),
 .picker:focus-within {
   outline: 2px solid #c8622f;
   outline-offset: 2px;
