@@ -27,6 +27,13 @@ export const CATEGORY_NAMES: Record<Category, string> = {
 };
 
 export const PRODUCT_STATUSES = ['in_use', 'finished', 'retired'] as const;
+export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
+
+export const STATUS_NAMES: Record<ProductStatus, string> = {
+  in_use: 'In use',
+  finished: 'Finished',
+  retired: 'Retired',
+};
 
 export const MAX_LABEL_LENGTH = 20_000;
 
@@ -66,3 +73,6 @@ export const scanSchema = z.object({
   createdAt: instantSchema,
 });
 export type Scan = z.infer<typeof scanSchema>;
+
+/** Either a scan or a shelf product. */
+export type Bottle = Pick<Scan, keyof typeof bottle | 'name'>;
