@@ -1,8 +1,13 @@
-import type { Family, Ingredient, Role, Tag } from '../ingredients';
+import type { Ingredient } from '../ingredients';
 import { type Correction, MAX_LABEL_LENGTH } from '../shelf/schema';
-import { matcher, searchable } from '../text';
-import type { Label } from './label';
-import { LIST } from './list';
+import { classify } from './classes';
+import { keyOf } from './key';
+import type { Label, LabelItem } from './label';
+import { createPartReader, isNamed, type Member } from './parts';
+import { listIn } from './prose';
+import { buildReference } from './reference';
+import { createSearch } from './search';
+import { withoutDeniedAsides } from './words';
 
 export interface Reader {
   /** Throws a RangeError, worded for her, past MAX_LABEL_LENGTH. */
@@ -18,59 +23,60 @@ export interface Reader {
   share: (id: string) => number;
 }
 
-const keyOf = (name: string) => searchable(name.replace(/\([^()]*\)/g, ' '));
-const namesOf = (entry: Ingredient) => [
-  entry.inciName,
-  entry.everydayName ?? entry.inciName,
-  ...entry.aliases,
-];
+/** A correction can't hold more. */
+const LONGEST_ITEM = 500;
+
+const onOneLine = (text: string) => text.replace(/\n+/g, ' ').trim();
 
 /** `edits` are editors' corrections and additions, which override the list by id. */
 export function createReader(edits: readonly Ingredient[] = []): Reader {
-  const byId = new Map<string, Ingredient>();
-  const shares = new Map<string, number>();
-  for (const line of LIST.trim().split('\n')) {
-    const [id = '', inciName = '', everyday = '', aliases, role, tags, families, share] = line.split('|');
-    shares.set(id, Number(share) / 10_000);
-    byId.set(id, {
-      id,
-      inciName,
-      everydayName: everyday || null,
-      aliases: aliases ? aliases.split(';') : [],
-      role: role as Role,
-      tags: (tags ? tags.split(' ') : []) as Tag[],
-      families: (families ? families.split(' ') : []) as Family[],
-    });
+  const reference = buildReference(edits);
+  const { byId, byKey, looseKeys, share } = reference;
+  const partsOf = createPartReader(reference);
+
+  function itemOf(
+    { text: printed, named }: Member,
+    position: number,
+    corrected: Map<string, string | null>,
+  ): LabelItem {
+    const text = onOneLine(printed).slice(0, LONGEST_ITEM);
+    const correction = corrected.size > 0 ? corrected.get(keyOf(text)) : undefined;
+    const chosen = correction ? byId.get(correction) : undefined;
+    const ingredient = chosen ?? (correction === null ? undefined : named?.ingredient);
+    if (ingredient) {
+      const match = chosen ? 'corrected' : named?.isGuess ? 'guess' : 'exact';
+      return { position, text, ingredient, tags: ingredient.tags, families: ingredient.families, match };
+    }
+    const { tags, families } = classify(withoutDeniedAsides(printed));
+    return {
+      position,
+      text,
+      ingredient: null,
+      tags,
+      families,
+      match: tags.length + families.length > 0 ? 'class' : 'unknown',
+    };
   }
-  for (const edit of edits) byId.set(edit.id, edit);
-  const all = [...byId.values()];
-  const byName = new Map(all.flatMap((entry) => namesOf(entry).map((name) => [keyOf(name), entry] as const)));
-  const entries = (text: string) =>
-    text
-      .replace(/^\s*ingredients:/i, '')
-      .split(/[,;\n]/)
-      .map((entry) => entry.trim())
-      .filter(Boolean);
 
   return {
-    read(label, corrections = []) {
-      if (label.length > MAX_LABEL_LENGTH) throw new RangeError('Keep this to 20,000 characters or fewer.');
-      return {
-        items: entries(label).map((text, index) => {
-          const correction = corrections.find((each) => each.text === text);
-          const ingredient =
-            (correction ? byId.get(correction.ingredientId ?? '') : byName.get(keyOf(text))) ?? null;
-          const { tags = [], families = [] } = ingredient ?? {};
-          const match = ingredient ? (correction ? 'corrected' : 'exact') : 'unknown';
-          return { position: index + 1, text, ingredient, tags, families, match };
-        }),
-      };
+    read(text, corrections = []) {
+      if (text.length > MAX_LABEL_LENGTH) {
+        const most = MAX_LABEL_LENGTH.toLocaleString('en-US');
+        throw new RangeError(`That’s more than ${most} characters. Keep just the ingredient list.`);
+      }
+      const corrected = new Map(corrections.map((each) => [keyOf(each.text), each.ingredientId]));
+      const items = listIn(partsOf(text)).flatMap(({ members }, index) =>
+        members.map((member) => itemOf(member, index + 1, corrected)),
+      );
+      return { items };
     },
-    tidy: (text) => entries(text).join(', '),
+    tidy(text) {
+      const parts = text.length > MAX_LABEL_LENGTH ? [] : listIn(partsOf(text));
+      return parts.some(isNamed) ? parts.map((part) => onOneLine(part.text)).join(', ') : text.trim();
+    },
     ingredient: (id) => byId.get(id),
-    search: (query, limit) =>
-      all.filter((entry) => namesOf(entry).map(searchable).some(matcher(query))).slice(0, limit),
-    find: (name) => byName.get(keyOf(name)),
-    share: (id) => shares.get(id) ?? 0.0001,
+    search: createSearch(reference),
+    find: (name) => (looseKeys.has(keyOf(name)) ? undefined : byKey.get(keyOf(name))),
+    share,
   };
 }

@@ -1,0 +1,25 @@
+const ENTITIES: Record<string, string> = { amp: '&', quot: '*', apos: "'", '#39': "'" };
+
+/** Cyrillic letters that text recognition puts in Latin words, and the letters they look like. */
+const CYRILLIC = 'АВЕКМНОРСТХаеорсухі';
+const LATIN = 'ABEKMHOPCTXaeopcyxi';
+
+/** Undoes what web pages, word processors and line wrapping do to a label. */
+export const clean = (text: string): string =>
+  text
+    .replace(/&(#?\w{2,6});/g, (_, name: string) => ENTITIES[name.toLowerCase()] ?? ' ')
+    .replace(/<\/?(?:br|p|li|div)\s?\/?>|\r\n?|[\u2028\u2029\v\f]/gi, '\n')
+    .replace(/<\/?(?:b|i|em|strong|span|ul)>|\u00ad\n?|[\u200b-\u200f\u2060\ufeff®™©]/gi, '')
+    .replace(/[¹²³⁴†‡°♥♡^~]/g, '*')
+    .normalize('NFKC')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[А-і]+/g, (run, at: number, whole: string) =>
+      /[a-z]/i.test(whole.charAt(at - 1) + whole.charAt(at + run.length))
+        ? run.replace(/./g, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter)
+        : run,
+    )
+    .replace(/ {2,}/g, ' ')
+    .replace(/ \n ?|\n /g, '\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .replace(/([a-z])-\n(?=[a-z])/g, '$1')
+    .replace(/(\w-)\n/g, '$1');

@@ -1,0 +1,17 @@
+/** Lower case without accents, letter for letter, so that an offset into it is an offset into `text`. */
+export const fold = (text: string): string =>
+  text.replace(/[À-ɏ]/g, (letter) => letter.normalize('NFD').charAt(0)).toLowerCase();
+
+// Letters of other scripts count, so that a sentence in Russian with one Latin word in it is not that word.
+export const WORD = /[a-z0-9\u0370-\u1fff\u3040-\ud7af]+/g;
+
+const BRITISH = /sulph|lysed|aluminium/g;
+const AMERICAN: Record<string, string> = { sulph: 'sulf', lysed: 'lyzed', aluminium: 'aluminum' };
+
+export const wordsOf = (text: string): string[] =>
+  fold(text)
+    .replace(BRITISH, (spelling) => AMERICAN[spelling] ?? spelling)
+    .match(WORD) ?? [];
+
+/** A name as the reader compares it. Spaces and punctuation are the first things that print and photos lose. */
+export const keyOf = (text: string): string => wordsOf(text).join('');

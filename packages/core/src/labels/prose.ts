@@ -1,0 +1,137 @@
+import { maskBrackets } from './brackets';
+import { classify } from './classes';
+import { wordsOf } from './key';
+import { isNamed, type Part } from './parts';
+import { isCode, isProse, withoutQualifiers } from './words';
+
+/** A run of parts with no full stop, colon or heading among them. */
+type Passage = Part[];
+
+const CONJUNCTION = /(?:^|\s)(?:and|or|nor|&|et|ni|ou|und|oder|y)\s/i;
+const CLAIM = /(?:\bfree|frei)\b/i;
+const LONGEST_DENIAL = 25;
+
+const continues = ({ opener }: Part) => opener === 'comma' || opener === 'line' || opener === 'pause';
+const isWater = (part?: Part) => part?.members[0]?.named?.ingredient.role === 'water';
+const isClaim = (part: Part) => !isNamed(part) && CLAIM.test(maskBrackets(part.text));
+const isSentence = (part: Part) => !isNamed(part) && isProse(wordsOf(maskBrackets(part.text)));
+const isMark = (part: Part) => !isNamed(part) && isCode(withoutQualifiers(wordsOf(part.text)));
+const isIngredient = (part: Part) =>
+  isNamed(part) || (!isSentence(part) && classify(part.text).tags.length > 0);
+const ingredientsIn = (parts: Part[]) => parts.filter(isIngredient).length;
+
+/** How many parts a "no" or a "free of" at `start` governs. */
+function reachOfDenial(parts: Part[], start: number): number {
+  const [first, ...rest] = parts.slice(start, start + LONGEST_DENIAL);
+  if (!first || CONJUNCTION.test(first.text)) return 1;
+  const isColumn = first.opener === 'freeOf' && rest[0]?.opener === 'line';
+  const stop = rest.findIndex(
+    (part) => !continues(part) || isWater(part) || (part.opener === 'line' && !isColumn),
+  );
+  const governed = stop < 0 ? rest : rest.slice(0, stop);
+  const closing = governed.findIndex((part) => CONJUNCTION.test(part.text));
+  // A stray "no parabens" in the middle of a list must not swallow the rest of it.
+  const most = first.opener === 'freeOf' ? LONGEST_DENIAL : 6;
+  const reach = closing < 0 ? governed.length : closing + 1;
+  return reach > most ? 1 : reach + 1;
+}
+
+/** Leaves out what the pack says is not in the product. */
+function withoutDenials(parts: Part[]): Part[] {
+  let resume = 0;
+  return parts.filter(({ opener }, index) => {
+    if (opener === 'no' || opener === 'freeOf') resume = index + reachOfDenial(parts, index);
+    if (opener === 'aside') resume = index + 1;
+    return index >= resume;
+  });
+}
+
+/** A caption is what stands before a colon: "Color cream:", or "Keratin: strengthens hair". */
+function isCaption(part: Part, next?: Part): boolean {
+  if (next?.opener !== 'colon') return false;
+  return isIngredient(part) ? !continues(part) && (!isNamed(part) || !isNamed(next) || isWater(next)) : true;
+}
+
+function passagesOf(parts: Part[]): Passage[] {
+  const passages: Passage[] = [];
+  parts.forEach((part, index) => {
+    if (!continues(part) || index === 0) passages.push([]);
+    if (!isCaption(part, parts[index + 1])) passages[passages.length - 1]?.push(part);
+  });
+  return passages.filter((passage) => passage.length > 0 && !isListOfClaims(passage));
+}
+
+/** "Keratin, silicone and paraben free". */
+function isListOfClaims(passage: Passage): boolean {
+  const last = passage[passage.length - 1];
+  if (!last || !isClaim(last) || passage.length > 8 || passage.some(isWater)) return false;
+  return CONJUNCTION.test(last.text) || !passage.some(isNamed);
+}
+
+/** Plainly a list of ingredients, wherever on the pack it stands. */
+const isList = (passage: Passage) =>
+  ingredientsIn(passage) >= Math.max(passage.slice(0, 1).some(isSentence) ? 6 : 4, passage.length / 2);
+
+const isHeaded = (passage: Passage) =>
+  passage[0]?.opener === 'heading' && ingredientsIn(passage) > passage.filter(isSentence).length;
+
+/** Going outward from the main passage, those that belong to the list: its neighbors, until prose intervenes. */
+function adjoining(passages: Passage[], isOpen: boolean, keepsUnknown: boolean): Passage[] {
+  const kept: Passage[] = [];
+  let unknown: Passage[] = [];
+  let isAdjoining = isOpen;
+  for (const passage of passages) {
+    const count = ingredientsIn(passage);
+    const startsAsProse = passage[0]?.opener === 'prose' || passage.slice(0, 1).some(isSentence);
+    if (startsAsProse || unknown.length > 3) isAdjoining = false;
+    if (
+      isList(passage) ||
+      isHeaded(passage) ||
+      (isAdjoining && count > 0 && count >= passage.filter(isSentence).length * 2)
+    ) {
+      kept.push(...(isAdjoining ? unknown : []), passage);
+      unknown = [];
+      isAdjoining = isOpen;
+    } else if (passage.some(isSentence)) isAdjoining = false;
+    else if (isAdjoining) unknown.push(passage);
+  }
+  return keepsUnknown ? [...kept, ...unknown] : kept;
+}
+
+/** Cuts prose off both ends of the list. An unknown name keeps its place. */
+function trimmed(parts: Part[]): Part[] {
+  const isKnown = parts.map(isIngredient);
+  let start = Math.max(isKnown.indexOf(true), 0);
+  let end = isKnown.lastIndexOf(true) + 1;
+  const isName = (part?: Part) => part !== undefined && !isSentence(part);
+  // Water comes first, so whatever runs into it without a comma is the front of the pack.
+  while (isName(parts[start - 1]) && !(isWater(parts[start]) && parts[start]?.opener === 'pause')) start--;
+  while (isName(parts[end])) end++;
+  return parts.slice(start, end);
+}
+
+/** Picks the ingredient list out of everything that is printed on a pack. */
+export function listIn(parts: Part[]): Part[] {
+  const passages = passagesOf(withoutDenials(parts));
+  const counts = passages.map(ingredientsIn);
+  const most = Math.max(0, ...counts);
+  const headed = passages.findIndex(isHeaded);
+  const main = headed >= 0 ? headed : counts.indexOf(most);
+  const [before, after] = [counts.slice(0, main), counts.slice(main)].map((side) =>
+    side.reduce((sum, count) => sum + count, 0),
+  );
+  const startsAtHeading = headed >= 0 && (after ?? 0) >= Math.min(before ?? 0, 3);
+  // With a full stop after every name, an unknown sentence is an unknown name.
+  const isDotted = passages.every((passage) => passage.length === 1);
+
+  const kept = [
+    ...adjoining(
+      passages.slice(0, Math.max(main, 0)).reverse(),
+      !startsAtHeading && (isDotted || !isWater(passages[main]?.[0])),
+      isDotted,
+    ).reverse(),
+    passages[main] ?? [],
+    ...adjoining(passages.slice(main + 1), true, isDotted),
+  ];
+  return trimmed(kept.flat()).filter((part) => !isMark(part) && !isClaim(part));
+}

@@ -1,0 +1,123 @@
+import type { Family, Ingredient, Role, Tag } from '../ingredients';
+import { keyOf, wordsOf } from './key';
+import { LIST } from './list';
+import OTHER_WORDS from './list/other-words';
+import PLANTS from './list/plants';
+
+export interface Reference {
+  /** Commonest first. */
+  byId: Map<string, Ingredient>;
+  /** Every spelling that stands for an ingredient, by its key. */
+  byKey: Map<string, Ingredient>;
+  /** Keys that leave the part of the plant open. They stand for its commonest ingredient, as a guess. */
+  looseKeys: Set<string>;
+  /** Words that are spelled correctly, and so are never taken for a misreading of another. */
+  words: Set<string>;
+  share: (id: string) => number;
+}
+
+const PLANT_PARTS =
+  /\b(?:seed|leaf|leaves|fruit|flower|root|bark|peel|kernel|nut|stem|rhizome|herb|wood)s?\b/g;
+const RAREST = 1 / 10_000;
+
+export const withoutPlantParts = (words: string): string => words.replace(PLANT_PARTS, '');
+
+export const namesOf = ({ inciName, everydayName, aliases }: Ingredient): string[] =>
+  everydayName ? [inciName, everydayName, ...aliases] : [inciName, ...aliases];
+
+const rowsOf = (table: string) =>
+  table
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => line.split('|'));
+
+export function parseList(): { ingredient: Ingredient; share: number }[] {
+  // Indexed rather than destructured: iterators are slow on a phone, and this runs 5,000 times at start.
+  return rowsOf(LIST).map((row) => ({
+    ingredient: {
+      id: row[0] ?? '',
+      inciName: row[1] ?? '',
+      everydayName: row[2] || null,
+      aliases: row[3] ? row[3].split(';') : [],
+      role: row[4] as Role,
+      tags: (row[5] ? row[5].split(' ') : []) as Tag[],
+      families: (row[6] ? row[6].split(' ') : []) as Family[],
+    },
+    share: Number(row[7]) * RAREST,
+  }));
+}
+
+/** Adds "Coconut Oil" and "Cocos Nucifera (Coconut) Oil" for Cocos Nucifera Oil, and so on for every plant. */
+function addPlantNames({ byId, byKey, looseKeys }: Reference): void {
+  const plants = new Map<string, string[]>();
+  for (const [latin = '', others = ''] of rowsOf(PLANTS)) {
+    const key = keyOf(latin);
+    const names = others.split(';').map(keyOf);
+    plants.set(latin, [key, ...names, ...names.map((name) => key + name)]);
+  }
+  const add = (key: string, ingredient: Ingredient) => !byKey.has(key) && byKey.set(key, ingredient);
+
+  const shortened: { key: string; ingredient: Ingredient }[] = [];
+  byId.forEach((ingredient) => {
+    const words = ingredient.inciName.split(' ');
+    if (words.length < 3) return;
+    const length = plants.has(words.slice(0, 3).join(' ')) ? 3 : 2;
+    const names = plants.get(words.slice(0, length).join(' '));
+    if (!names) return;
+    const rest = words.slice(length).join(' ').toLowerCase();
+    const full = keyOf(rest);
+    const form = keyOf(withoutPlantParts(rest));
+    names.forEach((name) => {
+      add(name + full, ingredient);
+      if (form && form !== full) shortened.push({ key: name + form, ingredient });
+    });
+  });
+  shortened.forEach(({ key, ingredient }) => {
+    // A plant has one fatty oil or butter, whatever part a label says it is from.
+    if (add(key, ingredient) && !ingredient.tags.includes('emollient')) looseKeys.add(key);
+  });
+}
+
+export function buildReference(edits: readonly Ingredient[]): Reference {
+  const byId = new Map<string, Ingredient>();
+  const shares = new Map<string, number>();
+  parseList()
+    .sort((a, b) => b.share - a.share)
+    .forEach(({ ingredient, share }) => {
+      byId.set(ingredient.id, ingredient);
+      shares.set(ingredient.id, share);
+    });
+  const words = new Set(
+    [...byId.keys()]
+      .join('-')
+      .split('-')
+      .concat(wordsOf(PLANTS + OTHER_WORDS)),
+  );
+
+  for (const edit of edits) {
+    // The role's sentence may no longer be true once an editor has changed the tags.
+    const listed = byId.get(edit.id);
+    const sameTags =
+      listed?.tags.length === edit.tags.length && edit.tags.every((tag) => listed.tags.includes(tag));
+    byId.set(edit.id, { ...edit, role: edit.role ?? (sameTags ? listed.role : undefined) });
+  }
+
+  const byKey = new Map<string, Ingredient>();
+  const register = (ingredient: Ingredient) => {
+    for (const name of namesOf(ingredient)) byKey.set(keyOf(name), ingredient);
+  };
+  byId.forEach(register);
+  // Again, so that an editor's names win over the list's.
+  for (const edit of edits) register(byId.get(edit.id) ?? edit);
+  byKey.delete('');
+
+  const reference = {
+    byId,
+    byKey,
+    words,
+    looseKeys: new Set<string>(),
+    share: (id: string) => shares.get(id) ?? RAREST,
+  };
+  addPlantNames(reference);
+  return reference;
+}

@@ -1,0 +1,48 @@
+/** Kinds of word that turn up on packs but in no ingredient's name. All are as `wordsOf` gives them. */
+
+const setOf = (words: string) => new Set(words.trim().split(/\s+/));
+
+const QUALIFIERS = setOf(`
+  organic organically certified certifie bio biologique natural naturally naturel pure raw virgin extra unrefined
+  refined cold expeller pressed fair trade fairtrade wildcrafted purified deionized deionised distilled filtered
+  demineralized decolorized fresh vegetable vegetal vegetale vegan plant based derived essential usp nf bp nano
+  non gmo grown premium food grade active and or also plus contains
+`);
+
+/** "Certified Organic Shea Butter" is shea butter. */
+export const withoutQualifiers = (words: readonly string[]): string[] =>
+  words.filter((word) => !QUALIFIERS.has(word));
+
+const PROSE = setOf(`
+  the to for with your you our we is are be it its this that these on in at by from of not may can will if when
+  please hair scalp curls skin eyes use apply rinse keep avoid contact product products bottle tested animals
+  cruelty free helps leaves formula enriched infused made list label refer shampoo conditioner ingredient
+  le les des du pour avec vous votre vos est sur dans en au aux une cheveux peau yeux rincer issu issus agriculture
+  der die das und mit fur von auf aus bei nicht ist zu den im sie haar haut augen frei
+  el los las con para por del una cabello piel ojos uso com os da dos nao cabelo cabelos olhos
+  il di per della capelli pelle het een van voor met och og
+`);
+const CONTACT = /\b(?:www|https?|tel|inc|ltd|llc|gmbh|oz|\d* ?ml)\b/;
+
+/** Whether an entry that names no ingredient is a piece of a sentence or an address. */
+export function isProse(words: readonly string[]): boolean {
+  const count = words.filter((word) => PROSE.has(word)).length;
+  return count >= 2 || count * 4 >= words.length || CONTACT.test(words.join(' '));
+}
+
+/** Formula and batch numbers, and stray marks: "F.I.L. C166461/2", "12M". */
+export const isCode = (words: readonly string[]): boolean =>
+  /^(?:code )?f ?[il1] ?l(?: |$|[a-z]?\d)/.test(words.join(' ')) ||
+  !(words.some((word) => /^\D{3}|\D{5}/.test(word)) || /^c[il1]\d{5}$/.test(words.join('')));
+
+/** Words that say what is not in the product. Those that need no conjunction to reach past a comma are captured. */
+export const DENIAL =
+  /\b(?:(free\s+(?:of|from)|(?:(?:made|formulated)\s+)?without|(?:does\s+not|doesn.t|never)\s+(?:contains?|includes?|uses?|any)|(?:contains|has|with)\s+no|(?:not|never)\s+(?:made|formulated)\s+with|frei\s+von|libre\s+de|livre\s+de)|no(?![\s.:]{0,3}\d)|zero|sans|sin|sem|ohne|senza|zonder)(?=[\s:])|(?<![\d.,])0\s?%/;
+
+/** An aside on where an ingredient comes from, or on what it lacks, names nothing that is in the bottle. */
+export const NOT_CONTENTS = new RegExp(
+  `\\b(?:from|derived|based|source|free|non|alternative)\\b|${DENIAL.source}`,
+);
+
+export const withoutDeniedAsides = (text: string): string =>
+  text.replace(/\([^()]*\)/g, (aside) => (NOT_CONTENTS.test(aside.toLowerCase()) ? ' ' : aside));
