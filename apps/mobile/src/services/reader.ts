@@ -1,10 +1,10 @@
 import type { Reader } from '@hair/core/labels';
-import { accountService, useService } from './account';
-import { lazy, useLazy } from './lazy';
+import { useService, type AccountService } from './account';
+import { catalogueService } from './catalogue';
+import { useLazy, type Lazy } from './lazy';
 
-export const readerService = accountService(() =>
-  lazy(async () => (await import('@hair/core/labels')).createReader()),
-);
+export const readerService: AccountService<Lazy<Reader>> = (account, platform) =>
+  catalogueService(account, platform).reader;
 
-/** The label reader, or undefined for the moment that it takes to load. */
+/** The label reader, or undefined for the moment that it takes to load. An editor's change gives a new one. */
 export const useReader = (): Reader | undefined => useLazy(useService(readerService));

@@ -1,3 +1,7 @@
 import type { Module } from '../../module';
+import { routes } from './routes';
+import { eraseSubmissions } from './submissions';
 
-export const catalogueModule: Module = {};
+export { readSubmissions } from './submissions';
+
+export const catalogueModule: Module = { routes, erase: eraseSubmissions };

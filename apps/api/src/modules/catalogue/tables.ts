@@ -1,2 +1,23 @@
-/** Tables and columns are camelCase here and snake_case in SQL. */
-export type CatalogueTables = object;
+import type { CatalogProduct } from '@hair/core/catalogue';
+import type { Ingredient, Role } from '@hair/core/ingredients';
+import type { Generated } from 'kysely';
+
+export interface CatalogueTables {
+  catalogProducts: CatalogProduct & {
+    searchText: string;
+    /** A product that an editor removed is `rejected` too. */
+    status: 'approved' | 'pending' | 'rejected';
+    /** An editor or the starter file settled it, so an import leaves it alone. */
+    curated: Generated<boolean>;
+    submittedBy: string | null;
+    createdAt: Generated<Date>;
+    /** Null until it is first approved, which keeps submissions from ever reaching devices. */
+    seq: number | null;
+  };
+  /** Editors' corrections and additions, which override the list in the app by id. */
+  ingredients: Omit<Ingredient, 'role'> & { role: Role | null; seq: number };
+  catalogRevisions: { seq: Generated<number>; id: Generated<string> };
+}
+
+export const FACT_COLUMNS = ['barcode', 'name', 'brand', 'category', 'ingredientText'] as const;
+export const PRODUCT_COLUMNS = ['id', 'source', ...FACT_COLUMNS] as const;

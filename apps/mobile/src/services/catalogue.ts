@@ -1,0 +1,30 @@
+import { createCatalogue } from '@hair/client/catalogue';
+import { indexProducts } from '@hair/core/catalogue';
+import { useEffect, useMemo } from 'react';
+import { accountService, useService } from './account';
+import { useObserved } from './app';
+
+export const catalogueService = accountService((account, { client }) => createCatalogue(account, client));
+
+const NOT_LOADED = indexProducts([]);
+
+/**
+ * The catalogue for a screen, which also loads it and looks for changes. `search` and `products` answer at
+ * once, and find nothing until `ready`. The result keeps its identity until the products change.
+ */
+export function useCatalogue() {
+  const catalogue = useService(catalogueService);
+  const index = useObserved(catalogue.index);
+
+  useEffect(() => {
+    // She can check a product without it, so a failure does not take the screen down.
+    catalogue.index.load().catch(() => undefined);
+    void catalogue.refresh();
+  }, [catalogue]);
+
+  return useMemo(() => {
+    const { lookup, lookUpLater, submit } = catalogue;
+    const { search, products } = index ?? NOT_LOADED;
+    return { lookup, lookUpLater, submit, search, products, ready: index !== undefined };
+  }, [catalogue, index]);
+}

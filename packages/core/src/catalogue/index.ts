@@ -1,0 +1,4 @@
+export * from './openBeautyFacts';
+export * from './product';
+export * from './productIndex';
+export * from './routes';
