@@ -9,3 +9,14 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+/** Runs `work` one at a time. Everyone who asks during one run shares the next. */
+export function coalesce(work: () => Promise<void>): () => Promise<void> {
+  const inTurn = createQueue();
+  let next: Promise<void> | undefined;
+  return () =>
+    (next ??= inTurn(() => {
+      next = undefined;
+      return work();
+    }));
+}

@@ -5,9 +5,13 @@ const SOON_MS = 300;
 const IDLE_MS = 5 * 60_000;
 const FIRST_RETRY_MS = 2000;
 
+/** A plan gives way only to one that is later in this list, so steady tapping cannot put a round off. */
+const REASONS = ['idle', 'retry', 'work', 'askedToWait'] as const;
+type Reason = (typeof REASONS)[number];
+
 /** Decides when the next round starts. One timer is pending at a time. */
 export function createSchedule(timer: Timer, closed: AbortSignal, startRound: () => void) {
-  let pending: { cancel: () => void; firm: boolean } | undefined;
+  let pending: { cancel: () => void; reason: Reason } | undefined;
   let failures = 0;
 
   function cancel() {
@@ -16,34 +20,35 @@ export function createSchedule(timer: Timer, closed: AbortSignal, startRound: ()
   }
   closed.addEventListener('abort', cancel);
 
-  /** A firm time is not moved by later plans, so steady tapping cannot put a round off. */
-  function plan(delayMs: number, firm: boolean) {
-    if (closed.aborted || pending?.firm) return;
+  function plan(reason: Reason, delayMs: number) {
+    if (closed.aborted || (pending && REASONS.indexOf(pending.reason) >= REASONS.indexOf(reason))) return;
     cancel();
     const run = () => {
       pending = undefined;
       startRound();
     };
-    pending = { cancel: timer(run, delayMs), firm };
+    pending = { cancel: timer(run, delayMs), reason };
   }
+
+  /** Jitter keeps devices from returning all together after an outage. */
+  const backoff = () => Math.min(FIRST_RETRY_MS * 2 ** failures, IDLE_MS) * (1 - Math.random() / 2);
 
   return {
     cancel,
     atOnce() {
       cancel();
-      plan(0, true);
+      plan('work', 0);
     },
-    soon: () => plan(SOON_MS, true),
+    soon: () => plan('work', SOON_MS),
+    holdOff: (retryAfterMs: number) =>
+      plan('askedToWait', Math.max(backoff(), Math.min(retryAfterMs, IDLE_MS))),
     afterSuccess() {
       failures = 0;
-      plan(IDLE_MS, false);
+      plan('idle', IDLE_MS);
     },
-    /** Jitter keeps devices from returning all together after an outage. */
-    afterFailure(retryAfterMs: number) {
-      const backoff = Math.min(FIRST_RETRY_MS * 2 ** failures++, IDLE_MS) * (1 - Math.random() / 2);
-      const askedToWait = retryAfterMs > 0;
-      if (askedToWait) cancel();
-      plan(Math.max(backoff, Math.min(retryAfterMs, IDLE_MS)), askedToWait);
+    afterFailure() {
+      plan('retry', backoff());
+      failures++;
     },
   };
 }

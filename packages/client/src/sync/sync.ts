@@ -2,7 +2,7 @@ import type { AccountScope } from '../account/scope';
 import { ReadableError, RefusedError } from '../errors';
 import { createObservable, type Observable } from '../observable';
 import type { ClientPorts } from '../ports';
-import { createQueue } from '../queue';
+import { coalesce } from '../queue';
 import type { Rows } from '../records/rows';
 import { sameJson } from '../sameJson';
 import type { Api, Sync, SyncJob, SyncStatus } from '../types';
@@ -11,7 +11,7 @@ import { createSchedule } from './schedule';
 
 const UNEXPECTED = 'Something went wrong while syncing. We’ll try again shortly.';
 
-type Activity = Pick<SyncStatus, 'progress' | 'problem'> & { running: boolean };
+type Activity = Pick<SyncStatus, 'progress' | 'problem'> & { rounds: number };
 
 function onChange<T>(source: Observable<T>, listener: (now: T, before: T) => void) {
   let last = source.get();
@@ -29,19 +29,17 @@ export function createSync(
   api: Api,
 ): Sync {
   const jobs: SyncJob[] = [];
-  const schedule = createSchedule(timer, closed, () => void requestRound());
-  const inTurn = createQueue();
-  let activity: Activity = { running: false, progress: null, problem: null };
-  let nextRound: Promise<SyncStatus> | undefined;
+  const schedule = createSchedule(timer, closed, () => void runRound());
+  let activity: Activity = { rounds: 0, progress: null, problem: null };
   // The cause of a refusal can pass: she makes room, or the server is updated.
   let offerRefused = true;
 
   function describe(): SyncStatus {
     const { needsPassword, pulled, lastSyncedAt } = state.get();
     const { dirty, refused } = rows.outbox.get();
-    const { running, progress } = activity;
+    const { rounds, progress } = activity;
     const problem = needsPassword ? null : activity.problem;
-    const working = running ? 'syncing' : 'idle';
+    const working = rounds > 0 ? 'syncing' : 'idle';
     return {
       phase: needsPassword ? 'needs_password' : problem === null ? working : 'unreachable',
       waiting: jobs.reduce((sum, job) => sum + (job.waiting?.get() ?? 0), dirty.length),
@@ -77,9 +75,8 @@ export function createSync(
     }
   }
 
-  async function syncEverything() {
-    await syncRecords();
-    // A job that fails holds up no other.
+  /** A job that fails holds up no other. */
+  async function runJobs() {
     const failures: unknown[] = [];
     for (const job of jobs) {
       if (!closed.aborted) await job.run().catch((error: unknown) => failures.push(error));
@@ -87,28 +84,35 @@ export function createSync(
     if (failures.length > 0) throw failures[0];
   }
 
-  async function runRound() {
+  // Each takes its own turns, so what she saves during a long upload does not wait for it.
+  const lane = (name: string, work: () => Promise<void>) =>
+    coalesce(() => (tabs ? tabs.lock(`${name}/${id}`, work) : work()));
+  const recordsTurn = lane('records', syncRecords);
+  const jobsTurn = lane('jobs', runJobs);
+
+  async function runRound(): Promise<SyncStatus> {
+    if (closed.aborted) return status.get();
     schedule.cancel();
-    report({ running: true });
+    report({ rounds: activity.rounds + 1 });
     try {
-      await (tabs ? tabs.lock(`sync/${id}`, syncEverything) : syncEverything());
+      await recordsTurn().catch((error: unknown) => {
+        if (error instanceof RefusedError && error.retryAfterMs > 0) schedule.holdOff(error.retryAfterMs);
+        throw error;
+      });
+      await jobsTurn();
       schedule.afterSuccess();
-      report({ running: false });
+      report({ rounds: activity.rounds - 1 });
     } catch (error) {
-      const expected = error instanceof ReadableError;
-      if (!expected && !closed.aborted) console.error(error);
-      schedule.afterFailure(error instanceof RefusedError ? error.retryAfterMs : 0);
-      report({ running: false, progress: null, problem: expected ? error.message : UNEXPECTED });
+      schedule.afterFailure();
+      report({ rounds: activity.rounds - 1, progress: null, problem: explain(error) });
     }
+    return status.get();
   }
 
-  /** Everyone who asks during one round shares the next. */
-  function requestRound(): Promise<SyncStatus> {
-    return (nextRound ??= inTurn(async () => {
-      nextRound = undefined;
-      if (!closed.aborted) await runRound();
-      return status.get();
-    }));
+  function explain(error: unknown): string {
+    if (error instanceof ReadableError) return error.message;
+    if (!closed.aborted) console.error(error);
+    return UNEXPECTED;
   }
 
   function onWaiting(now: number, before: number) {
@@ -132,7 +136,7 @@ export function createSync(
     status,
     now() {
       offerRefused = true;
-      return requestRound();
+      return runRound();
     },
     addJob(job) {
       jobs.push(job);

@@ -1,4 +1,4 @@
-import { systemTimer, type ClientPorts, type StoreNews, type Tabs } from '@hair/client';
+import { ReadableError, systemTimer, type ClientPorts, type StoreNews, type Tabs } from '@hair/client';
 import { systemClock } from '@hair/core/calendar';
 import { indexedDbStore } from './indexedDbStore';
 
@@ -13,7 +13,11 @@ function browserTabs(): Tabs {
       channel.addEventListener('message', onMessage);
       return () => channel.removeEventListener('message', onMessage);
     },
-    lock: (name, work) => navigator.locks.request(`${NAME}/${name}`, work),
+    async lock(name, work) {
+      // Browsers offer locks only there, and signing in is the first thing that takes one.
+      if (!isSecureContext) throw new ReadableError('Open the app at its https address to sign in.');
+      return navigator.locks.request(`${NAME}/${name}`, work);
+    },
   };
 }
 
