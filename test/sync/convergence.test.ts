@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readRecords } from '../../apps/api/src/modules/sync';
 import { startTestApi, type TestApi } from '../support/api';
 import { networks, startDevice, type Device } from '../support/device';
-import { product } from './samples';
+import { product } from './helpers';
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 32);
 /** Each lane has its own seed. They run side by side, since much of a schedule is spent waiting. */

@@ -1,31 +1,7 @@
-export const product = (fields = {}) => ({
-  name: 'Curl cream',
-  brand: '',
-  category: 'cream',
-  catalogId: null,
-  barcode: null,
-  ingredientText: 'Water, Glycerin',
-  corrections: [],
-  moisture: null,
-  slip: null,
-  hold: null,
-  holyGrail: false,
-  status: 'in_use',
-  addedAt: 0,
-  ...fields,
-});
+import { sample } from '../support/samples';
 
-export const style = (fields = {}) => ({
-  styleName: 'Box braids',
-  installDate: '2026-03-01',
-  takedownDate: null,
-  plannedTakedownDate: null,
-  pausesWashDay: false,
-  photoIds: [],
-  notes: '',
-  keepRating: null,
-  ...fields,
-});
+export const product = (fields = {}) => sample('product', fields).data;
+export const style = (fields = {}) => sample('style', fields).data;
 
 export const stamp = (time: number) => time.toString(16).padStart(12, '0') + '00000000';
 
@@ -35,3 +11,13 @@ export const shelfOf = (device) =>
     .get()
     .map(({ name }) => name)
     .sort();
+
+export const shelve = (device, name: string) => device.records.create('product', product({ name }));
+
+/** Resolves once an observable's value passes a test. */
+export const until = (observable, holds) =>
+  new Promise<void>((resolve) => {
+    const look = () => holds(observable.get()) && resolve();
+    observable.subscribe(look);
+    look();
+  });

@@ -4,7 +4,7 @@ import { syncRoute } from '@hair/core/sync';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { photoIdsInUse, readRecords } from '../../apps/api/src/modules/sync';
 import { startTestApi, type TestApi } from '../support/api';
-import { product, stamp, style } from './samples';
+import { product, stamp, style } from './helpers';
 
 let api: TestApi;
 beforeAll(async () => void (api = await startTestApi()));
