@@ -1,0 +1,8 @@
+import type { DevicePorts } from '../../../apps/mobile/src/ports/device';
+
+export const standInDevice = (): DevicePorts => ({
+  shareFile: jest.fn(async () => undefined),
+  shareText: jest.fn(async () => 'shared'),
+  keepAwake: jest.fn(() => jest.fn()),
+  holdUnsaved: () => () => undefined,
+});
