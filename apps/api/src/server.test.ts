@@ -8,6 +8,7 @@ import { okSchema } from '@hair/core/api';
 import { sql } from 'kysely';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
 import { startTestApi } from '../../../test/support/api';
 import { startDatabaseProxy } from '../../../test/support/databaseProxy';
 import { smtpMailer } from './adapters/smtpMailer';
@@ -109,6 +110,7 @@ test('the web app is served compressed, cached and under a content policy', asyn
 test('logs name routes, and hold no token, code, email or signed address', async () => {
   await her.send(download, { query: { signature: 'signed-secret' } });
   await fetch(`${api.url}/api/nothing/signed-secret`);
+  await once(new WebSocket(`${api.url}/api/health/live?signature=signed-secret`), 'close');
   await her.call(accountRoutes.sendConfirmation);
   const code = await api.mailedCode(her.email);
   await api.as(her).call(accountRoutes.confirmEmail, { body: { code } });

@@ -8,7 +8,7 @@ import { notFound } from './http';
 import { api } from './http/api';
 import { sendProblem } from './http/errors';
 import { healthEndpoints } from './http/health';
-import { RequestLog, serializers } from './http/logging';
+import { redact, RequestLog, serializers } from './http/logging';
 import { drainConnections } from './http/shutdown';
 import { webApp } from './http/webApp';
 
@@ -33,7 +33,7 @@ export async function createServer({
 }: ServerDependencies): Promise<Server> {
   const { logLevel, trustProxy } = dependencies.settings;
   const app = Fastify({
-    logger: { level: logLevel, serializers, stream: logStream },
+    logger: { level: logLevel, serializers, redact, stream: logStream },
     logController: new RequestLog(),
     trustProxy: trustProxy.length > 0 && trustProxy,
     bodyLimit: 100_000,

@@ -20,6 +20,9 @@ export class RequestLog extends LogController {
   }
 }
 
+/** The WebSocket plugin logs a URL under this name. */
+export const redact = ['path'];
+
 export const serializers = {
   req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
   // PostgreSQL attaches the values of a refused row to its errors, so only these fields are kept.
