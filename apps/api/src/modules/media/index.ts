@@ -1,3 +1,19 @@
-import type { Module } from '../../module';
+import type { PhotoKeeper } from '../sync';
+import { memberAlbum } from './albums';
+import { erasePhotos, removeFiles, removePhotos } from './removal';
+import { routes } from './routes';
 
-export const mediaModule: Module = {};
+export { listPhotos, memberAlbum, openPhoto, postAlbum } from './albums';
+export { PHOTO_UPLOAD } from './encode';
+export { signPhoto, type PostPhotoGate } from './links';
+export { removePhotos } from './removal';
+export { storePhoto } from './store';
+
+export const mediaModule: PhotoKeeper = {
+  routes,
+  jobs: [removeFiles],
+  async photosChanged(context, tx, { userId, released }) {
+    if (released.length > 0) await removePhotos(context, tx, memberAlbum(userId), released);
+  },
+  erase: (context, tx, { userId }) => erasePhotos(context, tx, userId),
+};

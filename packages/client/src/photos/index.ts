@@ -1,0 +1,2 @@
+export { createPhotos, type Photos } from './photos';
+export type { PhotoData, PhotoFiles } from './store';

@@ -1,0 +1,4 @@
+export * from './cover';
+export * from './crop';
+export * from './files';
+export * from './routes';
