@@ -21,7 +21,8 @@ export function createDownloads({ api, closed }: Account, store: PhotoStore, fet
     try {
       const response = await fetch(api.baseUrl + link, { signal: request.signal });
       // A hotel's sign-in page also comes with a 200.
-      if (!response.ok || response.headers.get('content-type') !== PHOTO_TYPE) throw new Error('Not a photo.');
+      if (!response.ok || response.headers.get('content-type') !== PHOTO_TYPE)
+        throw new Error('Not a photo.');
       return new Uint8Array(await response.arrayBuffer());
     } catch (error) {
       throw new UnreachableError(error);

@@ -31,7 +31,8 @@ export type PhotoStore = ReturnType<typeof openPhotoStore>;
 /** One account's photo files, which one tab changes at a time and nothing changes once they are wiped. */
 export function openPhotoStore(account: Account, files: PhotoFiles, tabs: Tabs | undefined) {
   const inTurn = createQueue();
-  const alone = <T>(work: () => Promise<T>) => (tabs ? tabs.lock(`photos/${account.id}`, work) : inTurn(work));
+  const alone = <T>(work: () => Promise<T>) =>
+    tabs ? tabs.lock(`photos/${account.id}`, work) : inTurn(work);
 
   return {
     files,

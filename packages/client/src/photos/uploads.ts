@@ -1,6 +1,6 @@
 import { PHOTO_TYPE, PHOTO_UNUSED, photoFileName, photoRoutes } from '@hair/core/photos';
 import pRetry from 'p-retry';
-import { ReadableError, RefusedError } from '../errors';
+import { RefusedError } from '../errors';
 import type { Account } from '../types';
 import type { Outbox } from './outbox';
 import type { PhotoStore } from './store';
@@ -21,7 +21,7 @@ export async function uploadPhotos(
   outbox: Outbox,
   ids: readonly string[],
 ): Promise<void> {
-  let refusal: string | undefined;
+  let refusal: RefusedError | undefined;
   for (const id of ids) {
     const queued = outbox.get().get(id);
     const bytes = await store.files.read(store.saved, photoFileName(id, 'full'));
@@ -37,11 +37,10 @@ export async function uploadPhotos(
     } catch (error) {
       if (!(error instanceof RefusedError)) throw error;
       if (error.problem.code === PHOTO_UNUSED) continue;
-      refusal = error.message;
-      await outbox.write([id], { ...queued, refusal });
+      refusal = error;
+      await outbox.write([id], { ...queued, refusal: error.message });
       if (!isAboutTheFile(error)) break;
     }
   }
-  // Not the refusal itself: the wait that it asks for would hold up her records too.
-  if (refusal !== undefined) throw new ReadableError(refusal);
+  if (refusal) throw refusal;
 }

@@ -41,7 +41,11 @@ export const photoRoutes = {
     path: '/files/:album/:albumId/:id/:size',
     access: 'public',
     summary: 'The JPEG that a signed link names',
-    params: params.extend({ album: z.enum(['users', 'posts']), albumId: z.uuid(), size: z.enum(PHOTO_SIZES) }),
+    params: params.extend({
+      album: z.enum(['users', 'posts']),
+      albumId: z.uuid(),
+      size: z.enum(PHOTO_SIZES),
+    }),
     query: z.object({ viewer: z.uuid(), expires: z.coerce.number().int(), signature: z.string() }),
     response: z.unknown(),
   }),

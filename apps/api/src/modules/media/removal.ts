@@ -44,7 +44,11 @@ export async function removePhotos(
 
 /** Removes every photo that she uploaded, those in her posts too. */
 export async function erasePhotos({ files }: Context, tx: Db, userId: string): Promise<void> {
-  const rows = await tx.deleteFrom('photos').where('userId', '=', userId).returning(['album', 'albumId']).execute();
+  const rows = await tx
+    .deleteFrom('photos')
+    .where('userId', '=', userId)
+    .returning(['album', 'albumId'])
+    .execute();
   const postIds = new Set(rows.filter(({ album }) => album === 'posts').map(({ albumId }) => albumId));
   for (const postId of postIds) await files.remove(folderOf(postAlbum(postId)));
   await files.remove(`users/${userId}`);

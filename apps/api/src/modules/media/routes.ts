@@ -37,7 +37,9 @@ export const routes = (context: Context): Endpoint[] => [
 
   handle(photoRoutes.links, async ({ params: { id }, member }) => {
     const stored = await storedIds(context, member.id);
-    return { links: stored.has(id) ? signPhoto(context, { ...memberAlbum(member.id), id }, member.id) : null };
+    return {
+      links: stored.has(id) ? signPhoto(context, { ...memberAlbum(member.id), id }, member.id) : null,
+    };
   }),
 
   handle(photoRoutes.file, (link) => serveLink(context, link)),

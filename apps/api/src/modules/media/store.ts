@@ -24,7 +24,8 @@ interface Upload extends PhotoAddress {
   admit: (tx: Db) => Promise<void>;
 }
 
-export const unusedPhoto = () => new Refusal(409, PHOTO_UNUSED, 'That photo isn’t part of anything you’ve saved.');
+export const unusedPhoto = () =>
+  new Refusal(409, PHOTO_UNUSED, 'That photo isn’t part of anything you’ve saved.');
 
 /** Puts her uploads, her pushes, the removal of her files and her erasure in one order. */
 export const lockMember = (tx: Db, userId: string) =>

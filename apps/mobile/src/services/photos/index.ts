@@ -1,0 +1,2 @@
+export type { EditedPhoto } from './pipeline';
+export { photoService, photoSlotsSchema, type PhotoSlot } from './service';
