@@ -40,7 +40,7 @@ export interface Caller {
 }
 
 /** Calls the API at `origin` with none of the app's retries, for tests, benchmarks and demo data. */
-export function createCaller(origin: string, accessToken?: () => string | Promise<string>): Caller {
+export function createCaller(origin: string, accessToken?: () => string): Caller {
   const send: Caller['send'] = async ({ method, path }, { params = {}, query = {}, body, headers } = {}) => {
     const filled = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
     const url = new URL(API_PREFIX + filled, origin);
@@ -51,7 +51,7 @@ export function createCaller(origin: string, accessToken?: () => string | Promis
     return fetch(url, {
       method,
       headers: {
-        ...(accessToken && { authorization: `Bearer ${await accessToken()}` }),
+        ...(accessToken && { authorization: `Bearer ${accessToken()}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },

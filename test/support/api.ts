@@ -133,7 +133,7 @@ export async function startTestApi(options: Options = {}) {
       createdAt: new Date(context.clock.now()),
     });
     const signedIn = await startSignIn(context, db, member);
-    const claims = await context.accessTokens.read(signedIn.accessToken);
+    const claims = context.accessTokens.read(signedIn.accessToken);
     /** An access token of this sign-in that is good at the clock's present time. Her calls use one. */
     const freshToken = () => context.accessTokens.issue(member, claims?.signInId ?? '');
     return {

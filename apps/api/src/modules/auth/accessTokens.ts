@@ -1,38 +1,35 @@
-import { subtle } from 'node:crypto';
 import type { Member } from '@hair/core/accounts';
 import type { Clock } from '@hair/core/calendar';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { MINUTE, SECOND } from '../../durations';
 import type { Signer } from '../../signer';
 
 const LIFETIME = 15 * MINUTE;
 
 export interface AccessTokens {
-  issue(member: Pick<Member, 'id' | 'role'>, signInId: string): Promise<string>;
+  issue(member: Pick<Member, 'id' | 'role'>, signInId: string): string;
   /** Undefined for a token that has expired or is not ours. */
-  read(token: string): Promise<{ userId: string; signInId: string; expiresAt: number } | undefined>;
+  read(token: string): { userId: string; signInId: string; expiresAt: number } | undefined;
 }
 
+// fast-jwt works on this thread. WebCrypto would queue every request behind password hashes and photos.
 export function createAccessTokens(signer: Signer, clock: Clock): AccessTokens {
-  // Given bytes, jose would import the key again for every request.
-  const bytes = Buffer.from(signer.sign('access-token', 'key'), 'base64url');
-  const key = subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  const key = signer.sign('access-token', 'key');
+  const sign = createSigner({ key, algorithm: 'HS256', expiresIn: LIFETIME });
+  // Expiry is checked below, against the clock that was handed in.
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
 
   return {
-    async issue({ id, role }, signInId) {
-      const now = clock.now();
-      return new SignJWT({ sub: id, sid: signInId, role })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setIssuedAt(new Date(now))
-        .setExpirationTime(new Date(now + LIFETIME))
-        .sign(await key);
-    },
-    async read(token) {
-      const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
-      return jwtVerify<{ sub: string; sid: string; exp: number }>(token, await key, options).then(
-        ({ payload }) => ({ userId: payload.sub, signInId: payload.sid, expiresAt: payload.exp * SECOND }),
-        () => undefined,
-      );
+    issue: ({ id, role }, signInId) =>
+      sign({ sub: id, sid: signInId, role, iat: Math.floor(clock.now() / SECOND) }),
+    read(token) {
+      try {
+        const { sub, sid, exp } = verify(token) as { sub: string; sid: string; exp: number };
+        const expiresAt = exp * SECOND;
+        return expiresAt > clock.now() ? { userId: sub, signInId: sid, expiresAt } : undefined;
+      } catch {
+        return undefined;
+      }
     },
   };
 }

@@ -1,5 +1,5 @@
 import { accountRoutes, authRoutes } from '@hair/core/accounts';
-import { decodeJwt } from 'jose';
+import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestApi } from '../../../../../test/support/api';
 import { sweep } from '../../background';
@@ -119,6 +119,14 @@ describe('refreshing', () => {
       code: 'token_expired',
     });
     expect(await api.as(await refresh(her)).call(accountRoutes.get)).toEqual(her.member);
+  });
+
+  test('an access token that is unsigned, or signed with another key, is refused', async () => {
+    const claims = decodeJwt((await api.signUp()).accessToken);
+    const foreign = await new SignJWT(claims).setProtectedHeader({ alg: 'HS256' }).sign(new Uint8Array(32));
+    for (const accessToken of [new UnsecuredJWT(claims).encode(), foreign]) {
+      await expect(api.as({ accessToken }).call(accountRoutes.get)).rejects.toMatchObject({ status: 401 });
+    }
   });
 
   test('a lost reply, or ten requests at once, yields one successor', async () => {

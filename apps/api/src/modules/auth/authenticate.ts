@@ -36,7 +36,7 @@ export async function explainMissingSignIn(db: Db, userId: string): Promise<Refu
 
 /** Who holds this access token. Throws the 401 that tells the app what to do next. */
 export async function authenticate({ accessTokens, pool, db }: Context, token: string): Promise<Caller> {
-  const claims = await accessTokens.read(token);
+  const claims = accessTokens.read(token);
   if (!claims) throw new Refusal(401, UNAUTHORIZED.tokenExpired, 'Sign in to continue.');
 
   const { rows } = await pool.query<Omit<User, 'passwordHash'>>({

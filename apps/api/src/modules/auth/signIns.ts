@@ -45,7 +45,7 @@ export async function startSignIn(context: Context, db: Db, member: Member): Pro
     .insertInto('signIns')
     .values({ id, userId: member.id, tokenHash: hashOf(refreshToken), expiresAt })
     .execute();
-  return { member, refreshToken, accessToken: await accessTokens.issue(member, id) };
+  return { member, refreshToken, accessToken: accessTokens.issue(member, id) };
 }
 
 /**
@@ -75,7 +75,7 @@ export async function refreshSignIn(context: Context, token: string): Promise<Re
     throw await explainMissingSignIn(db, ids.userId);
   }
   const member = toMember(user);
-  return { member, refreshToken: successor, accessToken: await accessTokens.issue(member, ids.signInId) };
+  return { member, refreshToken: successor, accessToken: accessTokens.issue(member, ids.signInId) };
 }
 
 export async function endSignIn({ db, signer }: Context, token: string): Promise<void> {
