@@ -27,7 +27,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       seq integer unique
     );
     create unique index on catalog_products (barcode) where status = 'approved';
-    create index on catalog_products (created_at) where status = 'pending';
+    create index on catalog_products (coalesce(barcode, id)) where status = 'pending';
     create index on catalog_products (submitted_by) where submitted_by is not null;
 
     create table ingredients (
@@ -37,7 +37,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       aliases text[] not null,
       tags text[] not null,
       families text[] not null,
-      role text,
       seq integer not null unique
     );
   `.execute(db);

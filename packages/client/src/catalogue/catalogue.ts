@@ -57,7 +57,6 @@ export function createCatalogue(
 
   const queueLookup = createErrands<{ id: string; barcode: string }>(
     account,
-    clock,
     'catalogue.lookups',
     async ({ id, barcode }) => {
       const found = await askApi(barcode);
@@ -68,7 +67,6 @@ export function createCatalogue(
 
   const queueSubmission = createErrands<{ id: string; facts: ProductFacts }>(
     account,
-    clock,
     'catalogue.submissions',
     ({ id, facts }) => api.call(submitProductRoute, { params: { id }, body: facts }),
   );

@@ -1,4 +1,3 @@
-import type { Clock } from '@hair/core/calendar';
 import { RefusedError } from '../errors';
 import type { Account } from '../types';
 
@@ -8,29 +7,23 @@ import type { Account } from '../types';
  */
 export function createErrands<Errand extends { id: string }>(
   account: Account,
-  clock: Clock,
   name: string,
   run: (errand: Errand) => Promise<unknown>,
 ): (errand: Errand) => Promise<void> {
   const queue = account.value<Errand[]>(name);
   const all = () => queue.get() ?? [];
   const without = ({ id }: Errand) => all().filter((other) => other.id !== id);
-  let notBefore = 0;
 
   account.sync.addJob({
     waiting: { get: () => all().length, subscribe: queue.subscribe },
     async run() {
-      if (clock.now() < notBefore) return;
       for (const errand of all()) {
         try {
           await run(errand);
         } catch (error) {
           if (!(error instanceof RefusedError)) throw error;
-          if (error.status === 429) {
-            // Waited out here: passing it on would make her own records wait too.
-            notBefore = clock.now() + error.retryAfterMs;
-            return;
-          }
+          // Past a daily limit the rest simply wait: nothing is wrong with her sync.
+          if (error.status === 429) return;
           const neverAcceptable = error.status === 400;
           if (!neverAcceptable) throw error;
         }

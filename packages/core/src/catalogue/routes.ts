@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { okSchema, route } from '../api';
 import { barcodeSchema } from '../barcodes';
-import { FAMILIES, ROLES, TAGS, type Ingredient } from '../ingredients';
+import { FAMILIES, TAGS, type Ingredient } from '../ingredients';
 import { idSchema } from '../text';
 import { catalogProductSchema, productFactsSchema } from './product';
 
@@ -24,14 +24,13 @@ export const submitProductRoute = route({
   response: okSchema,
 });
 
-export const ingredientSchema = z.object({
+const ingredientSchema = z.object({
   id: idSchema,
   inciName: z.string(),
   everydayName: z.string().nullable(),
   aliases: z.array(z.string()).readonly(),
   tags: z.array(z.enum(TAGS)).readonly(),
   families: z.array(z.enum(FAMILIES)).readonly(),
-  role: z.enum(ROLES).optional(),
 }) satisfies z.ZodType<Ingredient>;
 
 export const catalogChangesRoute = route({

@@ -1,7 +1,6 @@
 import type { ResponseOf } from '@hair/core/api';
 import type { catalogChangesRoute } from '@hair/core/catalogue';
 import type { Db } from '../../database';
-import { toIngredient } from './ingredients';
 import { latestRevision } from './revisions';
 import { PRODUCT_COLUMNS } from './tables';
 
@@ -42,7 +41,7 @@ export async function readChanges(db: Db, cursor = ''): Promise<ResponseOf<typeo
     startOver: position === undefined,
     products: rows.filter(({ status }) => status === 'approved'),
     removedIds: rows.filter(({ status }) => status !== 'approved').map(({ id }) => id),
-    ingredients: ingredients.map(toIngredient),
+    ingredients,
     cursor: `${to}.${latest.id}`,
     more: to < latest.seq,
   };

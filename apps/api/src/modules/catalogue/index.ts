@@ -1,7 +1,13 @@
 import type { Module } from '../../module';
-import { routes } from './routes';
+import { adminRoutes } from './adminRoutes';
+import { commands } from './import/command';
+import { memberRoutes } from './memberRoutes';
 import { eraseSubmissions } from './submissions';
 
 export { readSubmissions } from './submissions';
 
-export const catalogueModule: Module = { routes, erase: eraseSubmissions };
+export const catalogueModule: Module = {
+  routes: (context) => [...memberRoutes(context), ...adminRoutes(context)],
+  erase: eraseSubmissions,
+  commands,
+};

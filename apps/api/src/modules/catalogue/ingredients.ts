@@ -1,7 +1,43 @@
+import type { IngredientChanges } from '@hair/core/catalogue/editing';
 import type { Ingredient } from '@hair/core/ingredients';
-import type { CatalogueTables } from './tables';
+import { createReader, type Reader } from '@hair/core/labels';
+import type { Db } from '../../database';
+import { notFound, Refusal } from '../../http';
+import { NEXT_SEQ } from './revisions';
 
-export const toIngredient = ({ role, seq, ...ingredient }: CatalogueTables['ingredients']): Ingredient => ({
-  ...ingredient,
-  role: role ?? undefined,
-});
+/** The reader that an up-to-date device has. */
+export const currentReader = async (db: Db): Promise<Reader> =>
+  createReader(await db.selectFrom('ingredients').selectAll().execute());
+
+function refuseTakenNames(reader: Reader, id: string, changes: IngredientChanges) {
+  const { inciName, everydayName, addAliases: aliases } = changes;
+  for (const [field, names] of Object.entries({ inciName, everydayName, aliases })) {
+    for (const name of [names ?? []].flat()) {
+      const owner = reader.find(name);
+      if (!owner || owner.id === id) continue;
+      throw new Refusal(409, 'name_taken', `“${name}” already belongs to ${owner.inciName}.`, { field });
+    }
+  }
+}
+
+/** Call it inside `revise`, whose lock keeps two editors from claiming one name at once. */
+export async function saveIngredient(tx: Db, id: string, changes: IngredientChanges): Promise<void> {
+  const reader = await currentReader(tx);
+  refuseTakenNames(reader, id, changes);
+
+  const blank: Ingredient = { id, inciName: '', everydayName: null, aliases: [], tags: [], families: [] };
+  const before = reader.ingredient(id) ?? blank;
+  const { addAliases = [], removeAliases = [] } = changes;
+  const { inciName, everydayName, tags, families } = { ...before, ...changes };
+  if (!inciName) throw notFound('We couldn’t find that ingredient.');
+
+  const aliases = [
+    ...new Set([...before.aliases.filter((name) => !removeAliases.includes(name)), ...addAliases]),
+  ];
+  const row = { id, inciName, everydayName, aliases, tags, families, seq: NEXT_SEQ };
+  await tx
+    .insertInto('ingredients')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+}

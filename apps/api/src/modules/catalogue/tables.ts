@@ -1,12 +1,12 @@
 import type { CatalogProduct } from '@hair/core/catalogue';
-import type { Ingredient, Role } from '@hair/core/ingredients';
+import type { CatalogStatus } from '@hair/core/catalogue/editing';
+import type { Ingredient } from '@hair/core/ingredients';
 import type { Generated } from 'kysely';
 
 export interface CatalogueTables {
   catalogProducts: CatalogProduct & {
     searchText: string;
-    /** A product that an editor removed is `rejected` too. */
-    status: 'approved' | 'pending' | 'rejected';
+    status: CatalogStatus;
     /** An editor or the starter file settled it, so an import leaves it alone. */
     curated: Generated<boolean>;
     submittedBy: string | null;
@@ -15,7 +15,7 @@ export interface CatalogueTables {
     seq: number | null;
   };
   /** Editors' corrections and additions, which override the list in the app by id. */
-  ingredients: Omit<Ingredient, 'role'> & { role: Role | null; seq: number };
+  ingredients: Ingredient & { seq: number };
   catalogRevisions: { seq: Generated<number>; id: Generated<string> };
 }
 

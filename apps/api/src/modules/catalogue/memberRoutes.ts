@@ -18,7 +18,7 @@ const BY_BARCODE = {
     where barcode = $1 and status = 'approved'`,
 };
 
-export const routes = (context: Context): Endpoint[] => [
+export const memberRoutes = (context: Context): Endpoint[] => [
   handle(barcodeRoute, async ({ params }) => {
     const { rows } = await context.pool.query<CatalogProduct>({ ...BY_BARCODE, values: [params.code] });
     return { product: rows[0] ?? null };
