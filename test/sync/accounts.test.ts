@@ -165,11 +165,14 @@ test('an account deleted elsewhere is wiped from the device', async () => {
   const clearPhotos = vi.fn(async () => {});
   await shelve(phone, 'Gel');
   await phone.restart();
-  phone.account.onWipe(clearPhotos);
+  const deleted = phone.account;
+  deleted.onWipe(clearPhotos);
   await deleteAccount(api.context, { userId: her.id, erasePosts: false });
 
   await phone.sync();
   await until(phone.client.account, (account) => account === null);
   expect(clearPhotos).toHaveBeenCalledOnce();
+  deleted.onWipe(clearPhotos);
+  expect(clearPhotos).toHaveBeenCalledTimes(2);
   await expect.poll(() => phone.store.entries.size, { timeout: 20_000 }).toBe(0);
 });

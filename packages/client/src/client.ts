@@ -41,13 +41,15 @@ export async function createClient(ports: ClientPorts): Promise<Client> {
       if (!stateIn(roster.get(), id)) await leaving.runWipeHooks();
     }
     const state = signedInState(roster.get());
-    if (state) {
+    try {
+      if (!state) return;
       const onDeleted = () => void wipe(state.member.id).catch(console.error);
       open = await openAccount({ ports, storage, roster, credentials }, state, onDeleted);
       if (closed.aborted) open.close();
       ports.keepStorage?.();
+    } finally {
+      account.set(open?.account ?? null);
     }
-    account.set(open?.account ?? null);
   }
 
   /** With no signal this fails, and is tried again at each start and wake. */

@@ -56,6 +56,7 @@ export async function openAccount(
   const value = await openValues(storage, keys.values, closed);
   const offer = await offerEarlier(scope, roster, rows);
   const wipeHooks: (() => Promise<void>)[] = [];
+  let wiped = false;
 
   return {
     account: {
@@ -70,11 +71,16 @@ export async function openAccount(
       value,
       collection: (name) => createCollection(storage, keys.collection(name)),
       closed,
-      onWipe: (clear) => void wipeHooks.push(clear),
+      onWipe(clear) {
+        // Word of a deletion can arrive before a part of the app has loaded.
+        if (wiped) clear().catch(console.error);
+        else wipeHooks.push(clear);
+      },
       ...offer,
     },
     close: () => closing.abort(),
     async runWipeHooks() {
+      wiped = true;
       const results = await Promise.allSettled(wipeHooks.splice(0).map(async (clear) => clear()));
       return results.every(({ status }) => status === 'fulfilled');
     },
