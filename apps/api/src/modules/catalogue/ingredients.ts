@@ -1,5 +1,4 @@
-import type { IngredientChanges } from '@hair/core/catalogue/editing';
-import type { Ingredient } from '@hair/core/ingredients';
+import { blankIngredient, type IngredientChanges } from '@hair/core/catalogue/editing';
 import { createReader, type Reader } from '@hair/core/labels';
 import type { Db } from '../../database';
 import { notFound, Refusal } from '../../http';
@@ -25,8 +24,7 @@ export async function saveIngredient(tx: Db, id: string, changes: IngredientChan
   const reader = await currentReader(tx);
   refuseTakenNames(reader, id, changes);
 
-  const blank: Ingredient = { id, inciName: '', everydayName: null, aliases: [], tags: [], families: [] };
-  const before = reader.ingredient(id) ?? blank;
+  const before = reader.ingredient(id) ?? blankIngredient(id);
   const { addAliases = [], removeAliases = [] } = changes;
   const { inciName, everydayName, tags, families } = { ...before, ...changes };
   if (!inciName) throw notFound('We couldn’t find that ingredient.');

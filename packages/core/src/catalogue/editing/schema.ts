@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { FAMILIES, TAGS } from '../../ingredients';
+import { FAMILIES, TAGS, type Ingredient } from '../../ingredients';
 import { text } from '../../text';
 import { catalogProductSchema } from '../product';
 
@@ -27,6 +27,15 @@ export type QueueGroup = z.infer<typeof queueGroupSchema>;
 
 export const productFilterSchema = z.enum(['approved', 'no_list', 'rejected']);
 export type ProductFilter = z.infer<typeof productFilterSchema>;
+
+export const blankIngredient = (id: string): Ingredient => ({
+  id,
+  inciName: '',
+  everydayName: null,
+  aliases: [],
+  tags: [],
+  families: [],
+});
 
 export const MAX_INGREDIENT_NAME = 200;
 
