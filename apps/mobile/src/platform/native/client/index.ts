@@ -15,7 +15,7 @@ function onWake(listener: () => void) {
   // NetInfo starts by reporting the present connection, which is no news.
   let last: string | undefined;
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
-    const connection = isConnected ? type : 'none';
+    const connection: string = isConnected ? type : 'none';
     if (isConnected && last !== undefined && last !== connection) listener();
     last = connection;
   });
