@@ -36,9 +36,10 @@ export const STATUS_NAMES: Record<ProductStatus, string> = {
 };
 
 export const MAX_LABEL_LENGTH = 20_000;
+export const MAX_CORRECTED_LENGTH = 500;
 
 /** Her word on one printed item: the ingredient that it is, or null to reject a guess. */
-const correctionSchema = z.object({ text: text(500), ingredientId: idSchema.nullable() });
+const correctionSchema = z.object({ text: text(MAX_CORRECTED_LENGTH), ingredientId: idSchema.nullable() });
 export type Correction = z.infer<typeof correctionSchema>;
 
 /** What a scan and a shelf product both know about a bottle. Verdict and flags are derived from it on read. */
@@ -76,3 +77,17 @@ export type Scan = z.infer<typeof scanSchema>;
 
 /** Either a scan or a shelf product. */
 export type Bottle = Pick<Scan, keyof typeof bottle | 'name'>;
+
+/** What she can type about a product. */
+export const productFormSchema = productSchema.pick({
+  name: true,
+  brand: true,
+  category: true,
+  ingredientText: true,
+});
+export type ProductForm = z.infer<typeof productFormSchema>;
+
+/** A check needs a list and nothing else. */
+export const labelFormSchema = z.object({
+  ingredientText: requiredText(MAX_LABEL_LENGTH, 'Add the ingredient list first.'),
+});

@@ -5,7 +5,19 @@ declare module '../../services/navigation' {
     /** `id` is a scan record's. */
     Result: { id: string };
     RecentScans: undefined;
+    /** Each is the id of a shelf product or of a scan. She picks any that is missing. */
+    CompareProducts: { first?: string; second?: string } | undefined;
   }
 }
 
-export const result: Feature = { screens: {} };
+export const result: Feature = {
+  screens: {
+    Result: { path: 'scans/:id', title: 'Product result', load: () => import('./ResultScreen') },
+    RecentScans: { path: 'scans', title: 'Recent scans', load: () => import('./RecentScansScreen') },
+    CompareProducts: {
+      path: 'shelf/compare',
+      title: 'Compare products',
+      load: () => import('./CompareScreen'),
+    },
+  },
+};

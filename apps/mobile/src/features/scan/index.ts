@@ -1,9 +1,28 @@
 import type { Feature } from '../../services/feature';
 
+export type ScanMode = 'barcode' | 'label' | 'paste' | 'type';
+
 declare module '../../services/navigation' {
   interface Routes {
-    Scan: { mode?: 'barcode' | 'label' | 'paste' | 'type' } | undefined;
+    /** Without a mode, it opens on the one that she used last. */
+    Scan: { mode?: ScanMode } | undefined;
+    FindProduct: undefined;
+    /** The form for a product with no known list, filled in with what is known. */
+    NewProduct: { barcode?: string; name?: string; brand?: string; category?: string };
+    /** Replaces the catalogue's list on a scan with the one on her bottle. */
+    ReadBottle: { id: string };
   }
 }
 
-export const scan: Feature = { screens: {} };
+export const scan: Feature = {
+  screens: {
+    Scan: { path: 'scan', title: 'Check a product', load: () => import('./ScanScreen') },
+    FindProduct: { path: 'scan/search', title: 'Find a product', load: () => import('./FindProductScreen') },
+    NewProduct: { path: 'scan/new', title: 'New product', load: () => import('./NewProductScreen') },
+    ReadBottle: {
+      path: 'scans/:id/bottle',
+      title: 'Read your bottle',
+      load: () => import('./ReadBottleScreen'),
+    },
+  },
+};

@@ -1,5 +1,136 @@
-import { Screen } from '../../ui';
+import { FREE_SHELF_SIZE } from '@hair/core/premium';
+import type { Saved } from '@hair/core/records';
+import { filterShelf, searchBottles, STATUS_NAMES, type Product, type ShelfFilter } from '@hair/core/shelf';
+import { count } from '@hair/core/text';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Search from 'lucide-react-native/icons/search';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useNav } from '../../services/navigation';
+import { useRecords } from '../../services/records';
+import { usePremium } from '../../services/time';
+import {
+  Button,
+  ChipChoice,
+  EmptyState,
+  ListScreen,
+  optionsOf,
+  Row,
+  SearchField,
+  Text,
+  TextButton,
+} from '../../ui';
+import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
+
+const { in_use, ...pastStatuses } = STATUS_NAMES;
+const FILTERS = optionsOf<ShelfFilter>({ in_use, holy_grail: 'Holy grails', ...pastStatuses, all: 'All' });
+
+const WHEN_EMPTY: Record<ShelfFilter, { title: string; message: string }> = {
+  all: {
+    title: 'Start with one bottle',
+    message: 'Check any product to see how it fits your hair, then keep it here with your own ratings.',
+  },
+  in_use: { title: 'Nothing in use', message: 'Check a product, or put a finished one back in use.' },
+  holy_grail: {
+    title: 'No holy grails yet',
+    message: 'When your hair loves a product, open it and mark it.',
+  },
+  finished: { title: 'No empties yet', message: 'Mark a product finished when you reach the bottom.' },
+  retired: {
+    title: 'Nothing retired',
+    message: 'Retire a product that let you down, and we’ll remind you if you ever scan it again.',
+  },
+};
+
+const ShelfRow = memo(function ShelfRow({ product }: { product: Saved<Product> }) {
+  const nav = useNav();
+  const status = product.status !== 'in_use' && STATUS_NAMES[product.status];
+  return (
+    <ProductRow
+      product={product}
+      detail={[brandAndCategory(product), status].filter(Boolean).join(' · ')}
+      onPress={() => nav.navigate('Product', { id: product.id })}
+    />
+  );
+});
+
+function Tally({ size }: { size: number }) {
+  const limit = usePremium() ? '' : ` · a free shelf holds ${FREE_SHELF_SIZE}`;
+  return (
+    <Text variant="small" color="quiet" center>
+      {`${count(size, 'product')} in all${limit}`}
+    </Text>
+  );
+}
 
 export default function ShelfScreen() {
-  return <Screen title="Shelf" />;
+  const nav = useNav();
+  const products = useRecords('product');
+  const [view, setView] = useState({ filter: 'in_use' as ShelfFilter, query: '', size: products.length });
+  // A product that she has just added must not be hidden by an old search or filter.
+  if (view.size !== products.length) {
+    setView({
+      ...view,
+      ...(products.length > view.size && { filter: 'in_use', query: '' }),
+      size: products.length,
+    });
+  }
+  const { filter, query } = useDeferredValue(view);
+  const found = useMemo(() => searchBottles(products, query), [products, query]);
+  const shown = useMemo(() => filterShelf(found, filter), [found, filter]);
+  const stocked = products.length > 0;
+
+  const empty =
+    stocked && query.trim() !== '' ? (
+      <EmptyState icon={Search} title="No match here" message="Search by name, brand or kind of product.">
+        {found.length > 0 && (
+          <Button
+            label={`Show ${count(found.length, 'match', 'matches')} elsewhere`}
+            variant="soft"
+            onPress={() => setView({ ...view, filter: 'all' })}
+          />
+        )}
+      </EmptyState>
+    ) : (
+      <EmptyState {...WHEN_EMPTY[stocked ? filter : 'all']} />
+    );
+
+  return (
+    <ListScreen
+      title="Your shelf"
+      action={<TextButton label="Analyze shelf" onPress={() => nav.navigate('ShelfReport')} />}
+      footer={<Button label="Check a product" icon={ScanLine} onPress={() => nav.navigate('Scan')} />}
+      items={shown}
+      renderItem={(product) => <ShelfRow product={product} />}
+      empty={empty}
+      end={shown.length > 0 ? <Tally size={products.length} /> : undefined}
+    >
+      {stocked && (
+        <>
+          <SearchField
+            label="Search your products"
+            value={view.query}
+            onChangeText={(typed) => setView({ ...view, query: typed })}
+          />
+          <ChipChoice
+            scroll
+            hideLabel
+            label="Show"
+            options={FILTERS}
+            value={view.filter}
+            onChange={(chosen) => setView({ ...view, filter: chosen })}
+          />
+        </>
+      )}
+      <Row wrap gap={0} style={{ columnGap: 20, marginVertical: -8 }}>
+        <TextButton label="Add by name" icon={Plus} onPress={() => nav.navigate('AddProduct')} />
+        <TextButton label="Recent scans" icon={Clock} onPress={() => nav.navigate('RecentScans')} />
+        {stocked && (
+          <TextButton label="Compare" icon={Columns2} onPress={() => nav.navigate('CompareProducts')} />
+        )}
+      </Row>
+    </ListScreen>
+  );
 }

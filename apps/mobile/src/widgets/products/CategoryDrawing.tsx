@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { radius, useTheme } from '../../ui';
 
 /** Each container stands on the line y = 29, in a drawing 32 square. */
-const OUTLINES: Record<Category, string> = {
+export const OUTLINES: Record<Category, string> = {
   shampoo: 'M13.5 3h5v5l3.5 4.5V27a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2V12.5L13.5 8zM13.5 7h5M10 17h12M10 24h12',
   cowash:
     'M12.5 12h7a3.5 3.5 0 0 1 3.5 3.5V27a2 2 0 0 1-2 2H11a2 2 0 0 1-2-2V15.5a3.5 3.5 0 0 1 3.5-3.5zM13.5 12V8.5h5V12M16 8.5V4M19 4h-8M11 4 9 5.5M12.5 21q1.75-2 3.5 0t3.5 0',

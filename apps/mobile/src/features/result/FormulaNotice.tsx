@@ -1,0 +1,21 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Info from 'lucide-react-native/icons/info';
+import { useNav } from '../../services/navigation';
+import { Notice, TextButton } from '../../ui';
+
+export function FormulaNotice({ scanId }: { scanId: string }) {
+  const nav = useNav();
+  return (
+    <Notice
+      icon={Info}
+      message="Formulas change, so the list on your bottle may differ from the one we have."
+    >
+      <TextButton
+        label="Read my bottle instead"
+        icon={Camera}
+        style={{ marginBottom: -12 }}
+        onPress={() => nav.navigate('ReadBottle', { id: scanId })}
+      />
+    </Notice>
+  );
+}

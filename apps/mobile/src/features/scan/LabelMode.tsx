@@ -1,0 +1,59 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Row, Text } from '../../ui';
+import { ListText } from '../../widgets/products/entry/ListText';
+import { PhotoActions, PhotoStatus } from '../../widgets/products/entry/photo';
+import type { ListEntry } from '../../widgets/products/entry/useListEntry';
+import { LabelDrawing } from './LabelDrawing';
+
+export function LabelMode({ entry, otherWays }: { entry: ListEntry; otherWays: ReactNode }) {
+  const status = <PhotoStatus entry={entry} otherWays={otherWays} />;
+  if (entry.text !== '') {
+    return (
+      <>
+        <ListText
+          entry={entry}
+          hint="Fix anything we misread. If the list goes on around the bottle, add another photo."
+        />
+        {status}
+        <PhotoActions entry={entry} />
+      </>
+    );
+  }
+  return (
+    <>
+      {status}
+      <Card style={styles.guide}>
+        <LabelDrawing />
+        <Text variant="heading" level={2} center>
+          Photograph the ingredients
+        </Text>
+        <Text variant="small" color="quiet" center>
+          Get close, and tilt the bottle away from glare. The photo is read on this device and goes nowhere
+          else.
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+export function PhotoButtons({ entry: { photograph, progress } }: { entry: ListEntry }) {
+  const disabled = progress !== null;
+  return (
+    <Row wrap>
+      <Button label="From gallery" variant="soft" disabled={disabled} onPress={() => photograph('gallery')} />
+      <Button
+        grow
+        label="Take photo"
+        icon={Camera}
+        disabled={disabled}
+        onPress={() => photograph('camera')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+});

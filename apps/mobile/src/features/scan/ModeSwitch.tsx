@@ -1,0 +1,47 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { Icon, Press, radius, Row, Text, themed, type IconShape } from '../../ui';
+import type { ScanMode } from '.';
+
+const MODES: { mode: ScanMode; label: string; icon: IconShape }[] = [
+  { mode: 'barcode', label: 'Barcode', icon: ScanBarcode },
+  { mode: 'label', label: 'Label photo', icon: Camera },
+  { mode: 'paste', label: 'Paste', icon: ClipboardPaste },
+  { mode: 'type', label: 'Type', icon: Keyboard },
+];
+
+export const isMode = (value: unknown): value is ScanMode => MODES.some(({ mode }) => mode === value);
+
+export function ModeSwitch({ value, onChange }: { value: ScanMode; onChange: (mode: ScanMode) => unknown }) {
+  const styles = useStyles();
+  return (
+    <Row wrap gap={0} role="radiogroup" aria-label="How to read it" style={styles.track}>
+      {MODES.map(({ mode, label, icon }) => {
+        const chosen = mode === value;
+        const ink = chosen ? 'onPrimary' : 'text';
+        return (
+          <Press
+            key={mode}
+            role="radio"
+            aria-checked={chosen}
+            style={[styles.mode, chosen && styles.chosen]}
+            onPress={() => onChange(mode)}
+          >
+            <Icon shape={icon} color={ink} />
+            <Text variant="label" color={ink}>
+              {label}
+            </Text>
+          </Press>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  track: { padding: 4, borderRadius: radius.card, backgroundColor: colors.soft },
+  mode: { flexGrow: 1, alignItems: 'center', gap: 2, minWidth: 56, padding: 8, borderRadius: radius.small },
+  chosen: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,103 @@
+import { labelFormSchema } from '@hair/core/shelf';
+import Clock from 'lucide-react-native/icons/clock';
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useLocalValue } from '../../services/account';
+import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
+import { useNav } from '../../services/navigation';
+import { useRecord } from '../../services/records';
+import { FormButton, Row, Screen, TextButton } from '../../ui';
+import type { Input } from '../../widgets/products/entry/ListText';
+import { useListEntry } from '../../widgets/products/entry/useListEntry';
+import type { ScanMode } from '.';
+import { BarcodeMode } from './BarcodeMode';
+import { LabelMode, PhotoButtons } from './LabelMode';
+import { isMode, ModeSwitch } from './ModeSwitch';
+import { PasteMode, Suggestions, TypeMode } from './textModes';
+import { TypedBarcode } from './TypedBarcode';
+import { useBarcodeLookup } from './useBarcodeLookup';
+import { useSaveScan } from './useSaveScan';
+
+export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
+  const nav = useNav();
+  const saveScan = useSaveScan();
+  const lookup = useBarcodeLookup();
+  const [remembered, remember] = useLocalValue<ScanMode>('scan.mode');
+  const [mode, setMode] = useState([linked, remembered].find(isMode) ?? 'label');
+
+  // One list serves the photo, paste and type modes, so switching between them loses nothing.
+  const form = useZodForm(labelFormSchema, { ingredientText: '' });
+  const entry = useListEntry(form.control);
+  const input = useRef<Input>(null);
+
+  const [checkedId, setCheckedId] = useState<string>();
+  const checked = useRecord('scan', checkedId);
+  useLeaveGuard(!['', checked?.ingredientText].includes(entry.text.trim()));
+
+  // Back from the result finds her text as she left it. Discard makes way for the next product.
+  const discarded = checkedId !== undefined && !checked;
+  const { reset } = form;
+  useEffect(() => {
+    if (discarded) reset();
+  }, [discarded, reset]);
+
+  const check = submitter(form, async ({ ingredientText }) => {
+    const corrections = checked?.corrections.filter(({ text }) => ingredientText.includes(text));
+    const id = await saveScan({ ingredientText, corrections }, mode);
+    Keyboard.dismiss();
+    setCheckedId(id);
+    nav.navigate('Result', { id });
+  });
+
+  function choose(next: ScanMode) {
+    setMode(next);
+    return remember(next);
+  }
+
+  const otherWays = (
+    <>
+      <TextButton label="Paste the list" onPress={() => choose('paste')} />
+      <TextButton label="Type the list" onPress={() => choose('type')} />
+    </>
+  );
+  const checkButton = <FormButton control={form.control} label="Check ingredients" onPress={check} />;
+
+  const { body, footer } = {
+    barcode: {
+      body: <BarcodeMode lookup={lookup} otherWays={otherWays} />,
+      footer: <TypedBarcode lookup={lookup} />,
+    },
+    label: {
+      body: <LabelMode entry={entry} otherWays={otherWays} />,
+      footer: entry.text === '' ? <PhotoButtons entry={entry} /> : checkButton,
+    },
+    paste: { body: <PasteMode entry={entry} />, footer: checkButton },
+    type: {
+      body: <TypeMode entry={entry} inputRef={input} />,
+      footer: (
+        <>
+          <Suggestions entry={entry} inputRef={input} />
+          {checkButton}
+        </>
+      ),
+    },
+  }[mode];
+
+  return (
+    <Screen
+      title="Check a product"
+      footer={footer}
+      action={
+        <Row wrap gap={0} style={{ columnGap: 20, flexShrink: 1 }}>
+          <TextButton label="Find by name" icon={Search} onPress={() => nav.navigate('FindProduct')} />
+          <TextButton label="Recent" icon={Clock} onPress={() => nav.navigate('RecentScans')} />
+        </Row>
+      }
+    >
+      <ModeSwitch value={mode} onChange={choose} />
+      {body}
+      {entry.editor}
+    </Screen>
+  );
+}

@@ -1,0 +1,145 @@
+import { formatBarcode } from '@hair/core/barcodes';
+import { dayOf, formatDay } from '@hair/core/calendar';
+import type { Saved } from '@hair/core/records';
+import { RATING_NAMES, RATINGS, STATUS_NAMES, type Product } from '@hair/core/shelf';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useAccount } from '../../services/account';
+import { useLabels } from '../../services/labels';
+import { useNav } from '../../services/navigation';
+import { useRecord } from '../../services/records';
+import {
+  ChipChoice,
+  ListRow,
+  Loading,
+  optionsOf,
+  RatingInput,
+  RowGroup,
+  Screen,
+  Stack,
+  SwitchRow,
+  Text,
+  TextButton,
+  useFeedback,
+  useGoBack,
+} from '../../ui';
+import { Missing } from '../../widgets/Missing';
+import { FitNotes } from '../../widgets/products/fit/FitNotes';
+import { FlagCards } from '../../widgets/products/fit/FlagCards';
+import { IngredientList } from '../../widgets/products/fit/IngredientList';
+import { VerdictBanner } from '../../widgets/products/fit/VerdictBanner';
+import { brandAndCategory } from '../../widgets/products/ProductRow';
+
+interface PartProps {
+  product: Saved<Product>;
+  onChange: (changes: Partial<Product>) => Promise<void>;
+}
+
+function HerTake({ product, onChange }: PartProps) {
+  return (
+    <>
+      <ChipChoice
+        hideLabel
+        label="Status"
+        options={optionsOf(STATUS_NAMES)}
+        value={product.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <RowGroup>
+        <Stack gap={0} style={{ paddingVertical: 8 }}>
+          {RATINGS.map((rating) => (
+            <RatingInput
+              key={rating}
+              label={RATING_NAMES[rating]}
+              value={product[rating]}
+              onChange={(score) => onChange({ [rating]: score })}
+            />
+          ))}
+        </Stack>
+        <SwitchRow
+          title="Holy grail"
+          value={product.holyGrail}
+          onChange={(holyGrail) => onChange({ holyGrail })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function FitToday({ product, onChange }: PartProps) {
+  const labels = useLabels();
+  if (!labels) return <Loading label="Reading the label" />;
+  const label = labels.label(product);
+  const fit = labels.fit(product);
+  return (
+    <>
+      <VerdictBanner fit={fit} />
+      <FlagCards label={label} fit={fit} />
+      <FitNotes label={label} category={product.category} />
+      <IngredientList
+        label={label}
+        fit={fit}
+        corrections={product.corrections}
+        onCorrect={(corrections) => onChange({ corrections })}
+      />
+    </>
+  );
+}
+
+export default function ProductScreen({ id }: { id: string }) {
+  const nav = useNav();
+  const goBack = useGoBack();
+  const { records } = useAccount();
+  const { confirm, toast } = useFeedback();
+  const product = useRecord('product', id);
+  if (!product) return <Missing what="product" />;
+
+  const change: PartProps['onChange'] = (changes) => records.update('product', id, changes);
+  const edit = () => nav.navigate('EditProduct', { id });
+
+  async function remove() {
+    const sure = await confirm({
+      title: 'Delete this product?',
+      message: 'Its label and your ratings go with it. To keep them, mark it finished or retired instead.',
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (!sure) return;
+    goBack();
+    await records.remove('product', id);
+    toast('Product deleted');
+  }
+
+  return (
+    <Screen
+      title={product.name}
+      subtitle={brandAndCategory(product)}
+      action={<TextButton label="Edit" icon={Pencil} onPress={edit} />}
+    >
+      <HerTake product={product} onChange={change} />
+      {product.ingredientText !== '' && <FitToday product={product} onChange={change} />}
+      <RowGroup>
+        {product.ingredientText === '' && (
+          <ListRow
+            icon={ScanText}
+            title="Add the ingredients"
+            detail="Then we can say how it fits your hair."
+            onPress={edit}
+          />
+        )}
+        <ListRow
+          icon={Columns2}
+          title="Compare with another"
+          onPress={() => nav.navigate('CompareProducts', { first: id })}
+        />
+        <ListRow danger icon={Trash} title="Delete product" trailing={false} onPress={remove} />
+      </RowGroup>
+      <Text variant="small" color="quiet" center>
+        Added {formatDay(dayOf(product.addedAt))}
+        {product.barcode !== null && ` · Barcode ${formatBarcode(product.barcode)}`}
+      </Text>
+    </Screen>
+  );
+}

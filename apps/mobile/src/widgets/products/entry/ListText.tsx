@@ -1,0 +1,50 @@
+import X from 'lucide-react-native/icons/x';
+import type { ComponentRef, RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { Row, Stack, TARGET, Text, TextButton, TextField, useFeedback } from '../../../ui';
+import type { TextFieldProps } from '../../../ui/TextField';
+import type { ListEntry } from './useListEntry';
+
+export type Input = ComponentRef<typeof TextInput>;
+
+interface Props extends Pick<TextFieldProps, 'hint' | 'placeholder' | 'autoFocus' | 'lines'> {
+  entry: ListEntry;
+  inputRef?: RefObject<Input | null>;
+}
+
+export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
+  const { text, setText, error, attach, progress } = entry;
+  const { toast } = useFeedback();
+
+  function clear() {
+    setText('');
+    toast('List cleared', { label: 'Undo', onPress: () => setText(text) });
+  }
+
+  return (
+    <Stack gap={0}>
+      <Row spread wrap gap={0} style={{ minHeight: TARGET, marginTop: -8 }}>
+        <Text variant="label">Ingredients</Text>
+        {text !== '' && progress === null && <TextButton label="Clear" icon={X} onPress={clear} />}
+      </Row>
+      <TextField
+        hideLabel
+        label="Ingredients"
+        ref={(input) => {
+          attach(input);
+          if (inputRef) inputRef.current = input;
+        }}
+        value={text}
+        onChangeText={setText}
+        error={error}
+        readOnly={progress !== null}
+        lines={lines}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        {...field}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import { joinLabelTexts } from '@hair/core/recognition';
+import { useEffect, useRef, useState } from 'react';
+import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
+import { CameraDeniedError, type PhotoSource } from '../../../ports/photos';
+import { useService } from '../../../services/account';
+import { usePlatform } from '../../../services/app';
+import { readerService } from '../../../services/reader';
+import { useLabelPhoto, type LabelPhoto } from '../../photos/useLabelPhoto';
+
+export interface ListValues {
+  ingredientText: string;
+}
+
+export type PhotoProblem = 'denied' | 'blank' | 'failed';
+
+/** A form's ingredient list, which she can type or fill from photos. Render `editor` anywhere in the screen. */
+export function useListEntry<Values extends ListValues>(control: Control<Values, unknown, Values>) {
+  const { readers } = usePlatform();
+  const reader = useService(readerService);
+  const { pick, editor } = useLabelPhoto();
+  const { field, fieldState } = useController({
+    control,
+    name: 'ingredientText' as FieldPathByValue<Values, string>,
+  });
+  const [progress, setProgress] = useState<number | null>(null);
+  const [problem, setProblem] = useState<PhotoProblem>();
+  const job = useRef<AbortController>(null);
+  const photographed = useRef('');
+  const text: string = field.value;
+  const setText: (text: string) => void = field.onChange;
+
+  const stop = () => job.current?.abort();
+  useEffect(() => stop, []);
+
+  // The field is read-only meanwhile, so `text` is still what she sees when the reading ends.
+  async function read(photo: LabelPhoto) {
+    job.current = new AbortController();
+    const { signal } = job.current;
+    setProgress(0);
+    try {
+      const [lines, { tidy }] = await Promise.all([
+        readers.readText(photo, { signal, onProgress: setProgress }),
+        reader.load(),
+      ]);
+      const earlier = text === '' ? '' : photographed.current;
+      photographed.current = joinLabelTexts(earlier, lines);
+      const more = tidy(photographed.current.slice(earlier.length));
+      // A line break, not a comma: the reader rejoins a name that the edge of a photo cut in two.
+      if (more) setText(`${text}\n${more}`.trim());
+      else setProblem('blank');
+    } catch {
+      if (!signal.aborted) setProblem('failed');
+    } finally {
+      photo.release();
+      setProgress(null);
+    }
+  }
+
+  async function photograph(source: PhotoSource) {
+    setProblem(undefined);
+    try {
+      const photo = await pick(source);
+      if (photo) void read(photo);
+    } catch (error) {
+      if (!(error instanceof CameraDeniedError)) throw error;
+      setProblem('denied');
+    }
+  }
+
+  const error = fieldState.error?.message;
+  return { text, setText, error, attach: field.ref, photograph, progress, problem, stop, editor };
+}
+
+export type ListEntry = ReturnType<typeof useListEntry>;

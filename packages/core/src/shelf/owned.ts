@@ -1,0 +1,45 @@
+import { searchable } from '../text';
+import type { Bottle, Product, ProductStatus } from './schema';
+
+export interface Owned<P> {
+  product: P;
+  /** Two products can print one list, so a match by `list` alone is only likely. */
+  by: 'identity' | 'list';
+}
+
+/** With several bottles of one product, the one in use matters most, and then that she gave up on it. */
+const TELLING: readonly ProductStatus[] = ['in_use', 'retired', 'finished'];
+
+const OPENING = 24;
+
+const letters = (text: string) => searchable(text).replace(/^ingredients?|\W/g, '');
+
+/** A test for the same list, heading, case, spacing and punctuation aside. */
+export function sameListAs(text: string): (other: string) => boolean {
+  const wanted = letters(text);
+  // Most lists differ in their first words, which spares comparing a whole shelf of them in full.
+  return (other) =>
+    wanted !== '' && wanted.startsWith(letters(other.slice(0, OPENING))) && letters(other) === wanted;
+}
+
+function sameProductAs({ barcode, catalogId, ...bottle }: Bottle): (other: Bottle) => boolean {
+  const name = searchable(bottle.name);
+  const brand = searchable(bottle.brand);
+  return (other) =>
+    (barcode !== null && other.barcode === barcode) ||
+    (catalogId !== null && other.catalogId === catalogId) ||
+    (name !== '' && searchable(other.name) === name && searchable(other.brand) === brand);
+}
+
+/** The product on her shelf that a scanned bottle is, if any. */
+export function findOwned<P extends Product>(bottle: Bottle, products: readonly P[]): Owned<P> | undefined {
+  const mostTelling = (found: P[]) =>
+    found.sort((a, b) => TELLING.indexOf(a.status) - TELLING.indexOf(b.status))[0];
+
+  const same = mostTelling(products.filter(sameProductAs(bottle)));
+  if (same) return { product: same, by: 'identity' };
+
+  const isSameList = sameListAs(bottle.ingredientText);
+  const alike = mostTelling(products.filter(({ ingredientText }) => isSameList(ingredientText)));
+  return alike && { product: alike, by: 'list' };
+}
