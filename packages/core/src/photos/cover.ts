@@ -7,7 +7,7 @@ export interface Cover extends Point {
 }
 
 /** A cover fades out between its radius and this many times its radius. */
-export const COVER_REACH = 1.22;
+export const COVER_REACH = 1.3;
 
 /** The sides, in pixels, of the sample that `coverPatch` takes and of the patch that it gives. */
 export const SAMPLE_SIDE = 24;
@@ -15,7 +15,7 @@ export const PATCH_SIDE = 96;
 
 const GRID = 3;
 /** Of a face's longer side. It takes in the ends of the brows and the chin, and stops short of the hair. */
-const FACE_RADIUS = 0.58;
+const FACE_RADIUS = 0.55;
 
 export const coverOfFace = ({ x, y, width, height }: Box): Cover => ({
   x: x + width / 2,

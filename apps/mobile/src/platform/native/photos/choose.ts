@@ -31,7 +31,12 @@ export async function clearPickerCopies(): Promise<void> {
   await Promise.all(folders.filter(([parent]) => parent).map((parts) => removePath(parts.join('/'))));
 }
 
+let choosing = false;
+
 export async function choose(source: PhotoSource): Promise<Uint8Array | null> {
+  // The picker keeps one promise, so a double tap would strand the first.
+  if (choosing) return null;
+  choosing = true;
   try {
     const { path } = await (source === 'camera'
       ? ImagePicker.openCamera(OPTIONS)
@@ -58,5 +63,6 @@ export async function choose(source: PhotoSource): Promise<Uint8Array | null> {
     }
   } finally {
     await clearPickerCopies().catch(console.error);
+    choosing = false;
   }
 }

@@ -7,7 +7,7 @@ import { startCanvasKit } from './canvasKit';
 
 const started = startCanvasKit(
   engineUrl,
-  download(fontUrl).then((font) => font.arrayBuffer()),
+  download(fontUrl).then(async (font) => new Uint8Array(await font.arrayBuffer())),
 );
 
 const darkroom = {

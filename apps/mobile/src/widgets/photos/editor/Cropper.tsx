@@ -1,9 +1,11 @@
 import { PHOTO_SIDES, UNFRAMED } from '@hair/core/photos';
-import { useEffect, useState, type ReactNode } from 'react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { Print } from '../../../ports/photos';
 import { usePlatform } from '../../../services/app';
+import { describeError } from '../../../services/errors';
 import { printed } from '../../../services/photos/pipeline';
-import { Loading, TextButton } from '../../../ui';
+import { Button, EmptyState, Loading, TextButton } from '../../../ui';
 import { Page } from '../FullScreen';
 import { CropStep, type CropWords } from './CropStep';
 
@@ -24,15 +26,32 @@ export function Cropper({ original, longestSide, onCropped, next, onCancel, onFa
   const [whole, setWhole] = useState<Print>();
   const [framing, setFraming] = useState(UNFRAMED);
   const [cropped, setCropped] = useState<Print>();
+  const [problem, setProblem] = useState<string>();
 
-  useEffect(() => {
-    darkroom.develop(original, { longestSide: PHOTO_SIDES.full }).then(printed).then(setWhole, onFailure);
-  }, [darkroom, original, onFailure]);
+  // Skia may fail to load on a weak signal. A photo that she has just taken exists nowhere else, so it waits here.
+  const open = useCallback(
+    () =>
+      darkroom
+        .develop(original, { longestSide: PHOTO_SIDES.full })
+        .then(
+          (print) => setWhole(printed(print)),
+          (error: unknown) => setProblem(describeError(error)),
+        )
+        .catch(onFailure),
+    [darkroom, original, onFailure],
+  );
+  useEffect(() => void open(), [open]);
 
   if (!whole) {
     return (
       <Page title="Crop and rotate" exit={<TextButton label="Cancel" onPress={onCancel} />}>
-        <Loading label="Opening your photo" />
+        {problem === undefined ? (
+          <Loading label="Opening your photo" />
+        ) : (
+          <EmptyState icon={ImageOff} title="Your photo didn’t open" message={problem}>
+            <Button label="Try again" onPress={open} />
+          </EmptyState>
+        )}
       </Page>
     );
   }
