@@ -1,1 +1,1 @@
-export type Notifier = object;
+export type { Notifier, Permission } from '@hair/client/reminders';

@@ -1,1 +1,2 @@
+export * from './photoDay';
 export * from './schema';

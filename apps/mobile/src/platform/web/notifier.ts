@@ -1,3 +1,68 @@
-import type { Notifier } from '../../ports/reminders';
+import { createObservable } from '@hair/client';
+import type { PlannedAlert, Subject } from '@hair/core/reminders';
+import type { Notifier, Permission } from '../../ports/reminders';
 
-export const webNotifier = (): Notifier => ({});
+const CHIME_HZ = [784, 988, 1319, 784, 988, 1319];
+const NOTE_SECONDS = 0.3;
+
+function permission(): Permission {
+  if (!('Notification' in window)) return 'unsupported';
+  return Notification.permission === 'default' ? 'unasked' : Notification.permission;
+}
+
+function chime() {
+  // A page that she has not touched since it loaded may neither sound nor vibrate.
+  if (!navigator.userActivation.hasBeenActive) return;
+  if ('vibrate' in navigator) navigator.vibrate([500, 250, 500, 250, 500]);
+  const audio = new AudioContext();
+  const tone = new OscillatorNode(audio);
+  const volume = new GainNode(audio);
+  CHIME_HZ.forEach((pitch, index) => {
+    const start = index * NOTE_SECONDS;
+    tone.frequency.setValueAtTime(pitch, start);
+    volume.gain.setValueAtTime(0.5, start).exponentialRampToValueAtTime(0.01, start + NOTE_SECONDS);
+  });
+  tone.connect(volume).connect(audio.destination);
+  tone.onended = () => void audio.close();
+  tone.start();
+  tone.stop(CHIME_HZ.length * NOTE_SECONDS);
+}
+
+const worker = async () =>
+  'serviceWorker' in navigator ? navigator.serviceWorker.getRegistration() : undefined;
+
+export function webNotifier(): Notifier {
+  const tapped = createObservable<Subject | null>(null);
+  const shown: Notification[] = [];
+
+  async function show({ at, title, body, subject }: PlannedAlert) {
+    // With several tabs open, the tag makes their notifications one.
+    const options = { body, icon: '/icon-192.png', tag: JSON.stringify([subject, at]) };
+    try {
+      const notification = new Notification(title, options);
+      shown.push(notification);
+      notification.onclick = () => {
+        window.focus();
+        notification.close();
+        tapped.set(subject);
+      };
+    } catch {
+      // Browsers on phones let only a service worker show one.
+      await (await worker())?.showNotification(title, options);
+    }
+  }
+
+  return {
+    tapped,
+    permission: () => Promise.resolve(permission()),
+    ask: async () => permission() === 'unasked' && Notification.requestPermission(),
+    announce(alert) {
+      if (permission() === 'granted') show(alert).catch(console.error);
+      if (alert.subject.topic === 'step_timer') chime();
+    },
+    async clear() {
+      const ofWorker = permission() === 'granted' ? await (await worker())?.getNotifications() : undefined;
+      for (const notification of [...shown.splice(0), ...(ofWorker ?? [])]) notification.close();
+    },
+  };
+}
