@@ -1,6 +1,7 @@
 import { productFormSchema, type ProductForm, type Scan } from '@hair/core/shelf';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { submitter, useZodForm } from '../../services/forms';
 import { FormButton, Sheet, Text } from '../../ui';
 import { ProductFields, SharedWithEditors } from '../../widgets/products/ProductFields';
@@ -40,10 +41,16 @@ export function AddSheet({ open, scan, full, share, onAdd, onClose }: Props) {
     <Sheet
       title="Add to your shelf"
       onClose={onClose}
-      footer={<FormButton control={form.control} label="Save to shelf" onPress={save} />}
+      footer={
+        <>
+          {share && <SharedWithEditors />}
+          <FormButton control={form.control} label="Save to shelf" onPress={save} />
+        </>
+      }
     >
-      <ProductFields form={form} autoFocus={scan.name === ''} />
-      {share && <SharedWithEditors />}
+      <FormProvider {...form}>
+        <ProductFields autoFocus={scan.name === ''} />
+      </FormProvider>
     </Sheet>
   );
 }

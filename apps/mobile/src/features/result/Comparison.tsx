@@ -1,5 +1,6 @@
 import { itemName, type FlagCode } from '@hair/core/fit';
 import { ingredientName, type Ingredient } from '@hair/core/ingredients';
+import type { Label } from '@hair/core/labels';
 import { betterFit, LEADING_POSITIONS, overlap, RATING_NAMES, RATINGS } from '@hair/core/shelf';
 import { count, ordinal } from '@hair/core/text';
 import Scale from 'lucide-react-native/icons/scale';
@@ -50,7 +51,7 @@ function Line({ title, children }: { title: string; children: ReactNode }) {
       <Text variant="strong" level={2}>
         {title}
       </Text>
-      <Row top gap={24}>
+      <Row top gap={12}>
         {children}
       </Row>
     </Stack>
@@ -64,6 +65,24 @@ const words = (text: string, otherwise = 'None') => (
 );
 
 const names = (ingredients: Ingredient[]) => words(ingredients.map(ingredientName).join(', '));
+
+function FirstFive({ label: { items } }: { label: Label }) {
+  if (items.length === 0) return words('', 'No list yet');
+  const positions = [...new Set(items.map(({ position }) => position))].slice(0, LEADING_POSITIONS);
+  return positions.map((position) => (
+    <Row key={position} top gap={8}>
+      <Text variant="label" color="quiet" style={styles.position}>
+        {position}
+      </Text>
+      {words(
+        items
+          .filter((item) => item.position === position)
+          .map(itemName)
+          .join(', '),
+      )}
+    </Row>
+  ));
+}
 
 /** Two products line by line, each under its own card. */
 export function Comparison({ first, second, labels }: Props) {
@@ -107,16 +126,9 @@ export function Comparison({ first, second, labels }: Props) {
             return score ? <Stars value={score} /> : words('', 'Not rated');
           }),
         )}
-        {line('First five', (bottle) =>
-          words(
-            labels
-              .label(bottle)
-              .items.filter(({ position }) => position <= LEADING_POSITIONS)
-              .map((item) => `${item.position}. ${itemName(item)}`)
-              .join('\n'),
-            'No list yet',
-          ),
-        )}
+        {line('First five', (bottle) => (
+          <FirstFive label={labels.label(bottle)} />
+        ))}
         <Line title={`In both (${shared.both.length})`}>{names(shared.both)}</Line>
         {line('Only in one', (bottle) => names(bottle === first ? shared.first : shared.second))}
       </RowGroup>
@@ -124,4 +136,7 @@ export function Comparison({ first, second, labels }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  line: { paddingVertical: 12 },
+  position: { minWidth: 10, flexShrink: 0 },
+});

@@ -1,10 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Info from 'lucide-react-native/icons/info';
-import { useNav } from '../../services/navigation';
 import { Notice, TextButton } from '../../ui';
 
-export function FormulaNotice({ scanId }: { scanId: string }) {
-  const nav = useNav();
+export function FormulaNotice({ onReadBottle }: { onReadBottle: () => void }) {
   return (
     <Notice
       icon={Info}
@@ -14,7 +12,7 @@ export function FormulaNotice({ scanId }: { scanId: string }) {
         label="Read my bottle instead"
         icon={Camera}
         style={{ marginBottom: -12 }}
-        onPress={() => nav.navigate('ReadBottle', { id: scanId })}
+        onPress={onReadBottle}
       />
     </Notice>
   );

@@ -67,7 +67,7 @@ export function ResultActions({ scan, owned }: Props) {
 
   return (
     <Row wrap>
-      <Button label="Discard" variant="soft" onPress={discard} />
+      <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
       <Button grow {...mainAction()} />
       <AddSheet
         open={asking}

@@ -41,6 +41,7 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
   const label = labels.label(scan);
   const fit = labels.fit(scan);
   const change = (changes: Partial<Scan>) => records.update('scan', scan.id, changes);
+  const editList = () => nav.navigate('EditScan', { id: scan.id });
 
   return (
     <Screen
@@ -58,13 +59,13 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
       <VerdictBanner fit={fit} />
       {owned && <OwnedNotice owned={owned} />}
       <FlagCards label={label} fit={fit} />
-      {isFromCatalogue(scan) && <FormulaNotice scanId={scan.id} />}
+      {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
       {fit.recognized > 0 && (
         <FitNotes label={label} category={scan.category}>
           {asksCategory && (
             <ChipChoice
-              scroll
               label="What kind of product is it?"
+              hint="Our notes depend on whether it rinses out."
               options={CATEGORY_OPTIONS}
               value={scan.category}
               onChange={(category) => change({ category })}
@@ -75,6 +76,7 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
       <IngredientList
         label={label}
         fit={fit}
+        action={!isFromCatalogue(scan) && <TextButton label="Edit the text" onPress={editList} />}
         corrections={scan.corrections}
         onCorrect={(corrections) => change({ corrections })}
       />

@@ -42,7 +42,7 @@ export function PhotoButtons({ entry: { photograph, progress } }: { entry: ListE
   const disabled = progress !== null;
   return (
     <Row wrap>
-      <Button label="From gallery" variant="soft" disabled={disabled} onPress={() => photograph('gallery')} />
+      <Button label="Gallery" variant="soft" disabled={disabled} onPress={() => photograph('gallery')} />
       <Button
         grow
         label="Take photo"

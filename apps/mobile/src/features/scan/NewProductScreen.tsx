@@ -1,17 +1,25 @@
-import { parseBarcode } from '@hair/core/barcodes';
-import { CATEGORIES, labelFormSchema, productFormSchema, type ProductForm } from '@hair/core/shelf';
+import { barcodeSchema } from '@hair/core/barcodes';
+import { CATEGORIES, labelFormSchema, productFormSchema, type Bottle } from '@hair/core/shelf';
+import { useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import * as z from 'zod';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useNav, type Routes } from '../../services/navigation';
-import { Button, FieldError, Row, Screen, TextField, useFeedback } from '../../ui';
+import { useRecords } from '../../services/records';
+import { Button, FieldError, FormText, Row, Screen, useFeedback } from '../../ui';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
 import { ProductFields, SharedWithEditors } from '../../widgets/products/ProductFields';
 import { ShelfFull } from '../../widgets/products/ShelfFull';
 import { useShelving } from '../../widgets/products/useShelving';
 import { useSaveScan } from './useSaveScan';
 
+const schema = productFormSchema.extend({ barcode: barcodeSchema.or(z.literal('')) });
+
+const codeOf = (digits: string) => barcodeSchema.safeParse(digits).data ?? null;
+
 /** For a product whose list nobody knows yet. Checking needs only the list, and saving only the name. */
 export default function NewProductScreen({
-  barcode: digits = '',
+  barcode = '',
   name = '',
   brand = '',
   category,
@@ -20,55 +28,75 @@ export default function NewProductScreen({
   const { toast } = useFeedback();
   const saveScan = useSaveScan();
   const { full, shelve } = useShelving();
-  const form = useZodForm(productFormSchema, {
-    name,
-    brand,
-    category: CATEGORIES.find((each) => each === category) ?? 'other',
+  const products = useRecords('product');
+  // She saved it once without its list. The result will offer to fill that in.
+  const [owned] = useState(() => {
+    const code = codeOf(barcode);
+    return code === null ? undefined : products.find((product) => product.barcode === code);
+  });
+  const form = useZodForm(schema, {
+    name: owned?.name ?? name,
+    brand: owned?.brand ?? brand,
+    category: owned?.category ?? CATEGORIES.find((each) => each === category) ?? 'other',
     ingredientText: '',
+    barcode,
   });
   const release = useLeaveGuard(form.formState.isDirty);
-  const parsed = parseBarcode(digits);
-  const barcode = parsed.ok ? parsed.code : null;
+  const hasBarcode = useWatch({ control: form.control, name: 'barcode' }) !== '';
+  const canSave = !full && !owned;
 
-  async function showResult(values: ProductForm) {
-    const id = await saveScan({ ...values, barcode }, 'label');
-    release();
-    nav.replace('Result', { id });
-  }
-
-  async function justCheck() {
+  async function check() {
     const values = form.getValues();
-    const { error } = labelFormSchema.safeParse(values);
-    if (error) form.setError('ingredientText', { message: error.issues[0]?.message }, { shouldFocus: true });
-    else await showResult(values);
+    const { data, error } = labelFormSchema.safeParse(values);
+    if (error)
+      return form.setError('ingredientText', { message: error.issues[0]?.message }, { shouldFocus: true });
+    const id = await saveScan({ ...values, ...data, barcode: codeOf(values.barcode) }, 'label');
+    // It is all in the scan now, so leaving loses nothing.
+    form.reset(values);
+    nav.navigate('Result', { id });
   }
 
   const save = submitter(form, async (values) => {
-    await shelve({ ...values, barcode }, { share: true });
-    toast(barcode ? 'On your shelf, and shared with our editors' : 'Added to your shelf');
+    const bottle: Partial<Bottle> = { ...values, barcode: values.barcode || null };
+    await shelve(bottle, { share: true });
+    toast(hasBarcode ? 'Added to your shelf, and shared with our editors' : 'Added to your shelf');
     release();
     if (values.ingredientText === '') nav.popTo('Home', { screen: 'Shelf' });
-    else await showResult(values);
+    else nav.replace('Result', { id: await saveScan(bottle, 'label') });
   });
 
   return (
     <Screen
-      title={barcode && name ? 'We just need its list' : 'This one’s new to us'}
-      subtitle="One photo of the ingredients gets you your verdict."
+      title={owned || (barcode && name) ? 'We just need its list' : 'This one’s new to us'}
+      subtitle="One photo of the list gets you a verdict."
       footer={
         <>
           <FieldError message={form.formState.errors.root?.message} />
+          {canSave && hasBarcode && <SharedWithEditors />}
           <Row wrap>
-            <Button grow label="Just check" variant={full ? 'primary' : 'soft'} onPress={justCheck} />
-            {!full && <Button grow label="Save to shelf" onPress={save} />}
+            <Button
+              grow
+              label={canSave ? 'Just check' : 'Check ingredients'}
+              variant={canSave ? 'soft' : 'primary'}
+              onPress={check}
+            />
+            {canSave && <Button grow label="Save to shelf" onPress={save} />}
           </Row>
         </>
       }
     >
-      <IngredientsField leading control={form.control} />
-      {barcode && <TextField readOnly label="Barcode" value={digits} />}
-      <ProductFields form={form} />
-      {full ? <ShelfFull /> : barcode && <SharedWithEditors />}
+      <FormProvider {...form}>
+        <IngredientsField leading control={form.control} />
+        <FormText
+          control={form.control}
+          name="barcode"
+          label="Barcode"
+          placeholder="Optional"
+          inputMode="numeric"
+        />
+        <ProductFields />
+      </FormProvider>
+      {full && !owned && <ShelfFull />}
     </Screen>
   );
 }

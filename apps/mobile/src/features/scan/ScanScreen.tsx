@@ -31,22 +31,22 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
   const entry = useListEntry(form.control);
   const input = useRef<Input>(null);
 
-  const [checkedId, setCheckedId] = useState<string>();
-  const checked = useRecord('scan', checkedId);
-  useLeaveGuard(!['', checked?.ingredientText].includes(entry.text.trim()));
+  const [last, setLast] = useState<{ id: string; text: string }>();
+  const checked = useRecord('scan', last?.id);
+  useLeaveGuard(!['', last?.text].includes(entry.text.trim()));
 
   // Back from the result finds her text as she left it. Discard makes way for the next product.
-  const discarded = checkedId !== undefined && !checked;
-  const { reset } = form;
+  const discarded = checked ? undefined : last?.text;
+  const { getValues, reset } = form;
   useEffect(() => {
-    if (discarded) reset();
-  }, [discarded, reset]);
+    if (getValues('ingredientText').trim() === discarded) reset();
+  }, [discarded, getValues, reset]);
 
   const check = submitter(form, async ({ ingredientText }) => {
     const corrections = checked?.corrections.filter(({ text }) => ingredientText.includes(text));
     const id = await saveScan({ ingredientText, corrections }, mode);
     Keyboard.dismiss();
-    setCheckedId(id);
+    setLast({ id, text: ingredientText });
     nav.navigate('Result', { id });
   });
 
@@ -91,7 +91,12 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
       action={
         <Row wrap gap={0} style={{ columnGap: 20, flexShrink: 1 }}>
           <TextButton label="Find by name" icon={Search} onPress={() => nav.navigate('FindProduct')} />
-          <TextButton label="Recent" icon={Clock} onPress={() => nav.navigate('RecentScans')} />
+          <TextButton
+            label="Recent"
+            aria-label="Recent scans"
+            icon={Clock}
+            onPress={() => nav.navigate('RecentScans')}
+          />
         </Row>
       }
     >

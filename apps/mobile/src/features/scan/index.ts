@@ -9,8 +9,8 @@ declare module '../../services/navigation' {
     FindProduct: undefined;
     /** The form for a product with no known list, filled in with what is known. */
     NewProduct: { barcode?: string; name?: string; brand?: string; category?: string };
-    /** Replaces the catalogue's list on a scan with the one on her bottle. */
-    ReadBottle: { id: string };
+    /** Edits a scan's list, or replaces the catalogue's with the one on her bottle. */
+    EditScan: { id: string };
   }
 }
 
@@ -19,10 +19,6 @@ export const scan: Feature = {
     Scan: { path: 'scan', title: 'Check a product', load: () => import('./ScanScreen') },
     FindProduct: { path: 'scan/search', title: 'Find a product', load: () => import('./FindProductScreen') },
     NewProduct: { path: 'scan/new', title: 'New product', load: () => import('./NewProductScreen') },
-    ReadBottle: {
-      path: 'scans/:id/bottle',
-      title: 'Read your bottle',
-      load: () => import('./ReadBottleScreen'),
-    },
+    EditScan: { path: 'scans/:id/edit', title: 'Edit the list', load: () => import('./EditScanScreen') },
   },
 };

@@ -1,26 +1,25 @@
 import type { CatalogProduct } from '@hair/core/catalogue';
-import { bottleOf, productFormSchema } from '@hair/core/shelf';
+import { bottleOf, productFormSchema, type ProductForm } from '@hair/core/shelf';
 import { useDeferredValue, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useCatalogue } from '../../services/catalogue';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { Field, FormButton, Screen, useFeedback, useGoBack } from '../../ui';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
-import { ProductFields, type ProductFormHandle } from '../../widgets/products/ProductFields';
+import { ProductFields } from '../../widgets/products/ProductFields';
 import { ProductRow } from '../../widgets/products/ProductRow';
 import { ShelfFull } from '../../widgets/products/ShelfFull';
 import { useShelving } from '../../widgets/products/useShelving';
 
 interface SuggestionProps {
-  form: ProductFormHandle;
   picked: CatalogProduct | undefined;
   onPick: (product: CatalogProduct) => void;
 }
 
 /** A product that the catalogue knows spares her the rest of the form. */
-function Suggestions({ form, picked, onPick }: SuggestionProps) {
+function Suggestions({ picked, onPick }: SuggestionProps) {
   const { search } = useCatalogue();
-  const name = useDeferredValue(useWatch({ control: form.control, name: 'name' }));
+  const name = useDeferredValue(useWatch<ProductForm, 'name'>({ name: 'name' }));
   const found = name.trim().length < 3 || name === picked?.name ? [] : search(name, 3);
   if (found.length === 0) return null;
   return (
@@ -64,9 +63,11 @@ export default function AddProductScreen() {
       footer={!full && <FormButton control={form.control} label="Save to shelf" onPress={save} />}
     >
       {full && <ShelfFull />}
-      <ProductFields form={form} autoFocus={!full}>
-        <Suggestions form={form} picked={picked} onPick={pick} />
-      </ProductFields>
+      <FormProvider {...form}>
+        <ProductFields autoFocus={!full}>
+          <Suggestions picked={picked} onPick={pick} />
+        </ProductFields>
+      </FormProvider>
       <IngredientsField control={form.control} />
     </Screen>
   );

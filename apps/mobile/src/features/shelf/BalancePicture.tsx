@@ -62,7 +62,7 @@ export function BalancePicture({ report: { inUse, balance, findings } }: { repor
   return (
     <Card hero>
       <Text variant="heading" level={2} color="onHero">
-        What your {count(inUse.length, 'product')} in use bring
+        {count(inUse.length, 'product')} in use
       </Text>
       {TRAITS.map((trait) => {
         const products = balance[trait];

@@ -1,6 +1,7 @@
 import type { Saved } from '@hair/core/records';
 import { productFormSchema, type Product } from '@hair/core/shelf';
 import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useAccount } from '../../services/account';
 import { changedFields, submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useRecord } from '../../services/records';
@@ -29,7 +30,9 @@ function Editor({ product }: { product: Saved<Product> }) {
 
   return (
     <Screen title="Edit product" footer={<FormButton control={form.control} label="Save" onPress={save} />}>
-      <ProductFields form={form} />
+      <FormProvider {...form}>
+        <ProductFields />
+      </FormProvider>
       <IngredientsField control={form.control} />
     </Screen>
   );

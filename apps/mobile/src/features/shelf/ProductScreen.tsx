@@ -16,6 +16,7 @@ import {
   Loading,
   optionsOf,
   RatingInput,
+  Row,
   RowGroup,
   Screen,
   Stack,
@@ -24,6 +25,7 @@ import {
   TextButton,
   useFeedback,
   useGoBack,
+  useTheme,
 } from '../../ui';
 import { Missing } from '../../widgets/Missing';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
@@ -38,6 +40,7 @@ interface PartProps {
 }
 
 function HerTake({ product, onChange }: PartProps) {
+  const { textScale } = useTheme();
   return (
     <>
       <ChipChoice
@@ -50,12 +53,18 @@ function HerTake({ product, onChange }: PartProps) {
       <RowGroup>
         <Stack gap={0} style={{ paddingVertical: 8 }}>
           {RATINGS.map((rating) => (
-            <RatingInput
-              key={rating}
-              label={RATING_NAMES[rating]}
-              value={product[rating]}
-              onChange={(score) => onChange({ [rating]: score })}
-            />
+            <Row key={rating} spread wrap gap={0}>
+              {/* Names of one width, so that on a narrow screen all three rows wrap alike. */}
+              <Text variant="strong" style={{ minWidth: 80 * textScale }}>
+                {RATING_NAMES[rating]}
+              </Text>
+              <RatingInput
+                hideLabel
+                label={RATING_NAMES[rating]}
+                value={product[rating]}
+                onChange={(score) => onChange({ [rating]: score })}
+              />
+            </Row>
           ))}
         </Stack>
         <SwitchRow

@@ -124,9 +124,14 @@ export default function ShelfScreen() {
           />
         </>
       )}
-      <Row wrap gap={0} style={{ columnGap: 20, marginVertical: -8 }}>
+      <Row wrap gap={0} style={{ columnGap: 16, marginVertical: -8 }}>
         <TextButton label="Add by name" icon={Plus} onPress={() => nav.navigate('AddProduct')} />
-        <TextButton label="Recent scans" icon={Clock} onPress={() => nav.navigate('RecentScans')} />
+        <TextButton
+          label="Recent"
+          aria-label="Recent scans"
+          icon={Clock}
+          onPress={() => nav.navigate('RecentScans')}
+        />
         {stocked && (
           <TextButton label="Compare" icon={Columns2} onPress={() => nav.navigate('CompareProducts')} />
         )}

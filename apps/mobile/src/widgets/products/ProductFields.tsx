@@ -1,25 +1,22 @@
 import { CATEGORY_NAMES, type ProductForm } from '@hair/core/shelf';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
-import { ChipChoice, FormText, Notice, optionsOf } from '../../ui';
-
-export type ProductFormHandle = UseFormReturn<ProductForm, unknown, ProductForm>;
+import { useController, useFormContext } from 'react-hook-form';
+import { ChipChoice, FormText, optionsOf, Text } from '../../ui';
 
 export const CATEGORY_OPTIONS = optionsOf(CATEGORY_NAMES);
 
+const AS_PRINTED = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
+
 interface Props {
-  form: ProductFormHandle;
   autoFocus?: boolean;
   /** Under the name, for suggestions. */
   children?: ReactNode;
 }
 
-/** Name, brand and category. */
-export function ProductFields({ form, autoFocus, children }: Props) {
-  const { control } = form;
-  const category = useController({ control, name: 'category' }).field;
-  const asPrinted = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
+/** Name, brand and category, for the `FormProvider` around it. */
+export function ProductFields({ autoFocus, children }: Props) {
+  const { control, setFocus } = useFormContext<ProductForm>();
+  const { value, onChange } = useController({ control, name: 'category' }).field;
   return (
     <>
       <FormText
@@ -27,24 +24,19 @@ export function ProductFields({ form, autoFocus, children }: Props) {
         name="name"
         label="Product name"
         autoFocus={autoFocus}
-        onNext={() => form.setFocus('brand')}
-        {...asPrinted}
+        onNext={() => setFocus('brand')}
+        {...AS_PRINTED}
       />
       {children}
-      <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...asPrinted} />
-      <ChipChoice
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
+      <ChipChoice label="Category" options={CATEGORY_OPTIONS} value={value} onChange={onChange} />
     </>
   );
 }
 
+/** Goes right above the button that does it. */
 export const SharedWithEditors = () => (
-  <Notice
-    icon={Users}
-    message="The barcode, name, brand and ingredients are shared with our editors, so the next person to scan it finds it. Your ratings stay private."
-  />
+  <Text variant="small" color="quiet" center>
+    Saved details are shared with our editors, so others can scan it too.
+  </Text>
 );

@@ -13,7 +13,7 @@ function Opinion({ product }: { product: Product }) {
   const rating = overallRating(product);
   if (rating === null && !product.holyGrail) return null;
   return (
-    <Row wrap gap={0} style={styles.opinion}>
+    <Row wrap gap={4} style={styles.opinion}>
       {rating !== null && <Stars value={rating} size={14} />}
       {product.holyGrail && (
         <Text variant="label" color="accent">
@@ -59,5 +59,5 @@ export function ProductRow({ product, detail = brandAndCategory(product), traili
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  opinion: { columnGap: 8, minHeight: 20 },
+  opinion: { minHeight: 20, alignContent: 'center' },
 });

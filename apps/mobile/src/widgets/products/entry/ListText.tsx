@@ -23,7 +23,7 @@ export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
 
   return (
     <Stack gap={0}>
-      <Row spread wrap gap={0} style={{ minHeight: TARGET, marginTop: -8 }}>
+      <Row spread gap={0} style={{ minHeight: TARGET, marginTop: -8 }}>
         <Text variant="label">Ingredients</Text>
         {text !== '' && progress === null && <TextButton label="Clear" icon={X} onPress={clear} />}
       </Row>

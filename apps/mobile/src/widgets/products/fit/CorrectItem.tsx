@@ -24,7 +24,7 @@ export function CorrectItem({
 }: Correcting & { item: LabelItem; onDone: () => void }) {
   const reader = useReader();
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query.trim() || stemsOf(item.text), '');
+  const sought = useDeferredValue(query.trim() || (item.ingredient ? '' : stemsOf(item.text)), '');
   const found = useMemo(() => (sought && reader ? reader.search(sought, 4) : []), [reader, sought]);
 
   function correct(ingredientId: string | null | undefined) {

@@ -14,7 +14,7 @@ const hairOf = ({ porosity, curlPattern }: Profile) =>
 interface Props {
   label: Label;
   category: Category;
-  /** Above the notes, for a control that changes them. */
+  /** Under the notes, for a control that changes them. */
   children?: ReactNode;
 }
 
@@ -24,7 +24,6 @@ export function FitNotes({ label, category, children }: Props) {
   if (notes.length === 0 && !children) return null;
   return (
     <Section title={`For ${hairOf(profile)}`}>
-      {children}
       {notes.map(({ tone, title, text }) => (
         <Card key={title}>
           <Row top>
@@ -33,6 +32,7 @@ export function FitNotes({ label, category, children }: Props) {
           </Row>
         </Card>
       ))}
+      {children}
     </Section>
   );
 }

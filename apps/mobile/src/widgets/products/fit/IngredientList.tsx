@@ -3,7 +3,7 @@ import type { Label, LabelItem } from '@hair/core/labels';
 import { LEADING_POSITIONS } from '@hair/core/shelf';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, ListRow, Press, Row, RowGroup, Section, Stack, Text } from '../../../ui';
 import { useFirstFew } from '../useFirstFew';
@@ -52,8 +52,15 @@ function ItemRow({ item, flag, onPress }: { item: LabelItem; flag?: Flag; onPres
   );
 }
 
+interface Props extends Correcting {
+  label: Label;
+  fit: Fit;
+  /** Beside the heading. */
+  action?: ReactNode;
+}
+
 /** The whole label in its own order. An item opens to say what it does, and to be disliked or corrected. */
-export function IngredientList({ label, fit, ...correcting }: { label: Label; fit: Fit } & Correcting) {
+export function IngredientList({ label, fit, action, ...correcting }: Props) {
   const { shown, hidden, lastPage, showMore } = useFirstFew(label.items, LEADING_POSITIONS);
   const [openIndex, setOpenIndex] = useState(-1);
   const open = label.items[openIndex];
@@ -61,7 +68,7 @@ export function IngredientList({ label, fit, ...correcting }: { label: Label; fi
   const doubts = hidden.filter(isInDoubt).length;
   if (shown.length === 0) return null;
   return (
-    <Section title="On the label">
+    <Section title="On the label" action={action}>
       <RowGroup>
         {shown.map((item, index) => (
           <ItemRow key={index} item={item} flag={flagsOn(item).at(-1)} onPress={() => setOpenIndex(index)} />

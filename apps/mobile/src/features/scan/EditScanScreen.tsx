@@ -1,4 +1,6 @@
-import { labelFormSchema, scanName } from '@hair/core/shelf';
+import type { Saved } from '@hair/core/records';
+import { isFromCatalogue, labelFormSchema, scanName, type Scan } from '@hair/core/shelf';
+import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useNav } from '../../services/navigation';
@@ -7,23 +9,28 @@ import { FormButton, Screen } from '../../ui';
 import { Missing } from '../../widgets/Missing';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
 
-export default function ReadBottleScreen({ id }: { id: string }) {
+export default function EditScanScreen({ id }: { id: string }) {
+  const scan = useRecord('scan', id);
+  return scan ? <Editor key={id} scan={scan} /> : <Missing what="scan" />;
+}
+
+function Editor({ scan }: { scan: Saved<Scan> }) {
+  const { id } = scan;
   const nav = useNav();
   const { records } = useAccount();
-  const scan = useRecord('scan', id);
-  const form = useZodForm(labelFormSchema, { ingredientText: '' });
+  const [afresh] = useState(isFromCatalogue(scan));
+  const form = useZodForm(labelFormSchema, { ingredientText: afresh ? '' : scan.ingredientText });
   const release = useLeaveGuard(form.formState.isDirty);
-  if (!scan) return <Missing what="scan" />;
 
   const check = submitter(form, async ({ ingredientText }) => {
-    await records.update('scan', id, { ingredientText, source: 'label' });
+    await records.update('scan', id, { ingredientText, source: afresh ? 'label' : undefined });
     release();
     nav.popTo('Result', { id });
   });
 
   return (
     <Screen
-      title="Read your bottle"
+      title={afresh ? 'Read your bottle' : 'Edit the list'}
       subtitle={scanName(scan)}
       footer={<FormButton control={form.control} label="Check ingredients" onPress={check} />}
     >
