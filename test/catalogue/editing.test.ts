@@ -179,7 +179,7 @@ describe('ingredients', () => {
   test('unrecognized names are counted from shared labels only, until they become aliases', async () => {
     const label = (names) => ({ ingredientText: `Aloe Vera, ${names}, ${LIST}` });
     for (const sender of [member, other]) await submit(sender, label('Zorblax, ZORBLAX'));
-    await add(editor, label('ZORBLAX'));
+    const added = await add(editor, label('ZORBLAX'));
     await review(editor, await submit(member, label('Spamium')), 'pending', 'rejected');
     const phone = await signedInDevice(api, member);
     await phone.records.create('product', sample('product', label('Secretium')).data);
@@ -191,5 +191,10 @@ describe('ingredients', () => {
 
     await saveIngredient(editor, 'glycerin', { addAliases: ['Zorblax'] });
     expect(JSON.stringify(await editor.call(editorRoutes.unrecognized))).not.toMatch(/zorblax/i);
+
+    await correct(editor, added, label('ZORBLAX, Quuxite'));
+    expect(JSON.stringify(await editor.call(editorRoutes.unrecognized))).toContain('Quuxite');
+    await saveIngredient(editor, 'glycerin', { removeAliases: ['Zorblax'] });
+    expect((await editor.call(editorRoutes.unrecognized)).names[0]).toEqual(names[0]);
   });
 });

@@ -19,6 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       category text not null,
       ingredient_text text not null,
       search_text text collate "C" not null,
+      unrecognized text[],
       source text not null check (source in ('open_beauty_facts', 'member', 'editor')),
       status text not null check (status in ('approved', 'pending', 'rejected')),
       curated boolean not null default false,

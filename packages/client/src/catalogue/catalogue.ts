@@ -61,7 +61,8 @@ export function createCatalogue(
     async ({ id, barcode }) => {
       const found = await askApi(barcode);
       const hers = records.get('product', id);
-      if (found && hers) await records.update('product', id, fillBlanks(hers, found));
+      if (found && hers?.barcode === found.barcode)
+        await records.update('product', id, fillBlanks(hers, found));
     },
   );
 

@@ -38,4 +38,16 @@ export async function saveIngredient(tx: Db, id: string, changes: IngredientChan
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
+
+  const kept = [inciName, everydayName, ...aliases];
+  const lostAName = [before.inciName, before.everydayName, ...before.aliases].some(
+    (name) => name && !kept.includes(name),
+  );
+  if (lostAName) {
+    await tx
+      .updateTable('catalogProducts')
+      .set({ unrecognized: null })
+      .where('unrecognized', 'is not', null)
+      .execute();
+  }
 }

@@ -50,6 +50,7 @@ export async function correctProduct(tx: Db, id: string, changes: Partial<Produc
     .set({
       ...changes,
       searchText: searchTextOf(product),
+      unrecognized: null,
       curated: true,
       ...(published && { seq: NEXT_SEQ }),
     })

@@ -6,6 +6,8 @@ import type { Generated } from 'kysely';
 export interface CatalogueTables {
   catalogProducts: CatalogProduct & {
     searchText: string;
+    /** The names on its list that the reader did not know. Null when the list has to be read again. */
+    unrecognized: string[] | null;
     status: CatalogStatus;
     /** An editor or the starter file settled it, so an import leaves it alone. */
     curated: Generated<boolean>;

@@ -1,6 +1,7 @@
 import { editorRoutes, type UnrecognizedName } from '@hair/core/catalogue/editing';
 import type { Ingredient } from '@hair/core/ingredients';
 import type { Reader } from '@hair/core/labels';
+import { searchable } from '@hair/core/text';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import { Button, CardChoice, Row, SearchField, Sheet, Text, TextButton, useFeedback } from '../../ui';
@@ -8,11 +9,19 @@ import { useSave } from './queries';
 
 const MOST_CHOICES = 4;
 
-/** A name that no search finds whole often shares a word with the right ingredient. Long words say the most. */
+/** Searches for the whole name, then for it without each word in turn, then for each word alone. */
 function likelyIngredients(reader: Reader, name: string): Ingredient[] {
-  const words = [...(name.match(/[a-z]{4,}/gi) ?? [])].sort((a, b) => b.length - a.length).slice(0, 3);
-  const found = [...reader.search(name, MOST_CHOICES), ...words.flatMap((word) => reader.search(word, 2))];
-  return [...new Set(found)].slice(0, MOST_CHOICES);
+  const words = searchable(name).split(' ').slice(0, 5);
+  const found = new Set<Ingredient>();
+  for (const query of [
+    name,
+    ...words.map((word) => words.filter((other) => other !== word).join(' ')),
+    ...words,
+  ]) {
+    if (found.size >= MOST_CHOICES) break;
+    for (const ingredient of reader.search(query, 1)) found.add(ingredient);
+  }
+  return [...found];
 }
 
 interface Props {

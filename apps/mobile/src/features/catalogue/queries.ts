@@ -55,13 +55,12 @@ export function useProduct(id: string) {
   });
 }
 
-/** The server reads every label for this, so it is fetched once a visit and not after each save. */
+/** After an import the server has thousands of labels to read for this, so no save waits for it. */
 export function useUnrecognizedNames() {
   const { api } = useAccount();
   return useQuery({
     queryKey: ['catalogue-unrecognized'],
     queryFn: () => api.call(editorRoutes.unrecognized, {}, { timeoutMs: 120_000 }),
-    refetchOnWindowFocus: false,
   });
 }
 

@@ -15,7 +15,6 @@ const WANTED = 'Give the tab-separated export as Open Beauty Facts publishes it,
 // The export has no quoting: a tab never occurs in a cell, and a quotation mark may stand alone.
 const FORMAT = {
   delimiter: '\t',
-  record_delimiter: ['\r\n', '\n'],
   quote: false,
   bom: true,
   relax_column_count: true,

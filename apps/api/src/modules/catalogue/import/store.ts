@@ -38,7 +38,7 @@ export async function storeBatch(tx: Db, batch: CatalogProduct[]): Promise<Store
       )
       .onConflict((conflict) =>
         conflict.column('id').doUpdateSet((eb) => {
-          const columns = [...FACT_COLUMNS, 'searchText', 'seq'] as const;
+          const columns = [...FACT_COLUMNS, 'searchText', 'unrecognized', 'seq'] as const;
           return Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)]));
         }),
       )
