@@ -38,7 +38,8 @@ export function watchFor(dislikes: Dislikes): (item: LabelItem) => string | unde
     const names = [text, ingredient?.inciName ?? '', ingredient?.everydayName ?? '']
       .map(comparable)
       .join('|');
-    const found = words.find(({ word }) => mentions(names, word));
+    const aliases = ingredient?.aliases.map(comparable) ?? [];
+    const found = words.find(({ word }) => mentions(names, word) || aliases.includes(word));
     return found && `You asked us to watch for “${found.typed}”.`;
   };
 }

@@ -25,6 +25,10 @@ const USES: Record<Exclude<Category, 'other'>, Use> = {
 
 const MOST_NAMES = 3;
 
+/** Without the capitals of a label, but for those of PVP or PEG-8. */
+const nameInSentence = (item: LabelItem) =>
+  itemName(item).replace(/\b[A-Z](?=[a-z]{2})/g, (first) => first.toLowerCase());
+
 const isMainCleanser = ({ position, ingredient }: LabelItem) =>
   position <= 4 && ['strong_cleanser', 'mild_cleanser', 'soap'].includes(ingredient?.role ?? '');
 
@@ -44,8 +48,13 @@ export function fitNotes(label: Label, profile: Profile, category: Category): Fi
   for (const { topic, tone, title, text, uses, when, finds, within = Infinity } of NOTE_RULES) {
     if (notes.has(topic) || uses?.includes(use) === false || when?.(profile) === false) continue;
     const found = items[tone].filter((item) => item.position <= within && finds(item));
-    const names = [...new Set(found.map(itemName))].slice(0, MOST_NAMES);
-    if (names.length > 0) notes.set(topic, { tone, title, text: text(listOf(names)) });
+    const names = [...new Set(found.map(nameInSentence))].slice(0, MOST_NAMES);
+    if (names.length > 0)
+      notes.set(topic, {
+        tone,
+        title,
+        text: text(listOf(names)).replace(/^[a-z]/, (first) => first.toUpperCase()),
+      });
   }
   return [...notes.values()];
 }

@@ -1,5 +1,16 @@
-/** A partner further off than this is taken for another bracket's, whose own was lost. */
 const LONGEST_ASIDE = 1200;
+
+/** When one name loses its closing bracket and a later one its opening bracket, the two that are left seem a pair. */
+function belongTogether(text: string, open: number, close: number): boolean {
+  if (close - open > LONGEST_ASIDE) return false;
+  if (!text.slice(open, close).includes(',')) return true;
+  // Brackets around the whole list don't make it a blend.
+  if (open === 0 || /: ?$/.test(text.slice(Math.max(open - 2, 0), open))) return false;
+  const isMidName = /^\s?(?:seed|leaf|fruit|flower|root|kernel|peel|oil|butter|extract\b)/i.test(
+    text.slice(close + 1, close + 12),
+  );
+  return !(isMidName && close - open > 30);
+}
 
 /** Where each outermost pair of brackets opens and closes. A bracket without a partner is just a mark. */
 export function bracketPairs(text: string): { open: number; close: number }[] {
@@ -11,7 +22,7 @@ export function bracketPairs(text: string): { open: number; close: number }[] {
     else if ('([{'.includes(mark[0])) waiting.push(mark.index);
     else {
       const open = waiting.pop();
-      if (open === undefined || mark.index - open > LONGEST_ASIDE) continue;
+      if (open === undefined || !belongTogether(text, open, mark.index)) continue;
       while ((pairs[pairs.length - 1]?.open ?? -1) > open) pairs.pop();
       pairs.push({ open, close: mark.index });
     }
@@ -21,6 +32,7 @@ export function bracketPairs(text: string): { open: number; close: number }[] {
 
 /** The text with all that is in brackets blotted out, so that a search finds only what is outside them. */
 export function maskBrackets(text: string): string {
+  if (!/[([{]/.test(text)) return text;
   let masked = '';
   for (const { open, close } of bracketPairs(text)) {
     masked += text.slice(masked.length, open + 1) + '_'.repeat(close - open - 1);
@@ -30,11 +42,13 @@ export function maskBrackets(text: string): string {
 
 /** Splits at a global pattern, but not inside brackets. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  if (text.search(separator) < 0) return [text];
+  const masked = maskBrackets(text);
   const parts: string[] = [];
   let start = 0;
-  for (const found of maskBrackets(text).matchAll(separator)) {
+  for (let found = separator.exec(masked); found; found = separator.exec(masked)) {
     parts.push(text.slice(start, found.index));
-    start = found.index + found[0].length;
+    start = separator.lastIndex;
   }
   return [...parts, text.slice(start)].filter((part) => /\w/.test(part));
 }

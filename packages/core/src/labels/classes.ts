@@ -16,7 +16,7 @@ interface ChemicalClass {
 
 const SILICONE = /meth[il1]con|s[il1]loxan|s[il1]loxy|silicone|silsesquioxan|dimeticon|oxytrimethylsilane/;
 const EVAPORATES =
-  /^(?:(?:\w+methyl ?)?cyclo ?[a-z]* ?(?:siloxane|methicone)|(?:(?:hexam|octam)?ethyl ?)?(?:di|tri)siloxane|methyl trimethicone)(?: d?\d)?$/;
+  /^(?:(?:\w{4,6}methyl ?)?cyclo ?(?:tri|tetra|penta|hexa|hepta|poly)? ?(?:siloxane|methicone)|(?:(?:hexam|octam)?ethyl ?)?(?:di|tri)siloxane|methyl trimethicone)(?: d?\d)?$/;
 const DISSOLVES = /peg ?(?:ppg ?)?(?:[89]|[1-9]\d)|copolyol/;
 
 /** What a name says about itself. The reference list is tagged by the same rules, and a test holds it to them. */
@@ -24,7 +24,7 @@ const CLASSES: readonly ChemicalClass[] = [
   { tag: 'protein', is: /protein/, except: /proteinase|protein (?:amino acid|peptide)s?$/ },
   {
     tag: 'protein',
-    is: /keratin|collagen|elastin|sericin|fibroin|casein|gelatine?\b|album[ei]n|gluten|globulin|conchiolin|\b(?:zein|whey|serica)\b|(?:^|ed ?)silk\b|\bsilk (?:powder|extract)/,
+    is: /keratin|collagen|elastin|sericin|fibroin|casein|gelatine?\b|album[ei]n|gluten|globulin|conchiolin|\b(?:zein|whey|serica)\b|(?:^|ed ?)silk\b|\bsilk(?:$| powder| extract)/,
     except: /amino ?acid|peptide|(?:keratin|collagen)ase|(?:corn|mays) silk/,
   },
   {
@@ -63,9 +63,12 @@ const CLASSES: readonly ChemicalClass[] = [
   { family: 'fragrance', is: /\b(?:fragrance|parfum|perfume)/ },
 ];
 
+const STANDS_IN = /silicone (?:alternative|substitute|replacement)/;
+
 export function classify(name: string): Traits {
   const words = wordsOf(name).join(' ');
   const traits: Traits = { tags: [], families: [] };
+  if (STANDS_IN.test(words)) return traits;
   for (const { tag, family, is, except } of CLASSES) {
     if (!is.test(words) || except?.test(words)) continue;
     if (tag && !traits.tags.includes(tag)) traits.tags.push(tag);
@@ -73,3 +76,5 @@ export function classify(name: string): Traits {
   }
   return traits;
 }
+
+export const hasClass = (name: string): boolean => classify(name).tags.length > 0;

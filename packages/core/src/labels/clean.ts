@@ -4,13 +4,24 @@ const ENTITIES: Record<string, string> = { amp: '&', quot: '*', apos: "'", '#39'
 const CYRILLIC = 'АВЕКМНОРСТХаеорсухі';
 const LATIN = 'ABEKMHOPCTXaeopcyxi';
 
+/** Turns "1. Water 2. Glycerin" into bullets. Only numbers that count up are taken, so "Polysorbate 20." stays. */
+function withoutNumbering(text: string): string {
+  if (!/(?:^|[\n:]) ?1[.)](?!\d)/.test(text)) return text;
+  let next = 1;
+  return text.replace(/(?<=^|[\s,;:])(\d{1,3})[.)](?!\d)/g, (marker, number: string) => {
+    if (Number(number) !== next) return marker;
+    next++;
+    return '•';
+  });
+}
+
 /** Undoes what web pages, word processors and line wrapping do to a label. */
 export const clean = (text: string): string =>
-  text
+  withoutNumbering(text)
     .replace(/&(#?\w{2,6});/g, (_, name: string) => ENTITIES[name.toLowerCase()] ?? ' ')
     .replace(/<\/?(?:br|p|li|div)\s?\/?>|\r\n?|[\u2028\u2029\v\f]/gi, '\n')
-    .replace(/<\/?(?:b|i|em|strong|span|ul)>|\u00ad\n?|[\u200b-\u200f\u2060\ufeff®™©]/gi, '')
-    .replace(/[¹²³⁴†‡°♥♡^~]/g, '*')
+    .replace(/<\/?(?:b|i|em|strong|span|ul|iln ?\d+)>|\u00ad\n?|[\u200b-\u200f\u2060\ufeff®™©]/gi, '')
+    .replace(/[¹²³⁴†‡°♥♡^~ψΨ]/g, '*')
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/[А-і]+/g, (run, at: number, whole: string) =>

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Ingredient } from '../ingredients';
-import type { Reference } from './reference';
-import { mostCost, SLIP, type Speller } from './spelling';
+import { type Reference, withoutPlantParts } from './reference';
+import { mostCost, SLIP, spell } from './spelling';
 
 interface Candidate {
   key: string;
@@ -9,10 +9,11 @@ interface Candidate {
 }
 
 /** Syllables that make another chemical when they come or go: Sodium and Disodium, Stearyl and Isostearyl. */
-const SYLLABLE = /^(?:di|id|tri|bis?|iso|mono|poly|tetra|oxy|eth|meth|hydro|amo|per|sulfo)$/;
+const SYLLABLE = /^(?:di|id|tri|bis?|iso|mono|poly|tetra|oxy|eth|meth|hydro|amo|per|sulfo|ol)$/;
 const KIN = [
   /m?ethyl|propyl|butyl|hexyl|octyl|decyl|a?cetyl/g,
   /m?ethan/g,
+  /tetra|penta|hexa|hepta|octa/g,
   /(?:sulf|chlor|nitr|phosph)(?:ate|ite|ide)/g,
 ];
 
@@ -29,15 +30,21 @@ function difference(one: string, other: string): [string, string] {
 /** Whether the printed words could be `key` gone wrong, rather than the right name of something else. */
 export function couldBeMisread(printed: readonly string[], key: string, { words }: Reference): boolean {
   const letters = printed.join('');
-  if (letters === `${key}s` || key === `${letters}s` || letters === key) return true;
+  if (letters === `${key}s` || (key === `${letters}s` && /[ed]s$/.test(key))) return true;
   if (
     printed.every((word) => words.has(word)) &&
     printed.every((word) => word.length > 2 || key.includes(word))
   )
     return false;
   if (printed.some((word) => word.length > 2 && words.has(word) && !key.includes(word))) return false;
+  if (printed.some((word) => /^[1-9]\d*$/.test(word) && !key.includes(word)) && /\d|eth/.test(key))
+    return false;
   // Ceramide NG is not Ceramide NP, nor Vitamin K Vitamin E.
   if (/^(?:ceramide|vitamin)..?.?$/.test(letters)) return false;
+
+  // A plant's name alone is not its oil, and "leaf extract" is not any one plant's.
+  if (key.endsWith('oil') && !/[o0dq][il1].{0,2}$|[il1]{2}$|[o0].?l$/.test(letters)) return false;
+  if (withoutPlantParts(letters.replace(/extract$/, '')) === '') return false;
 
   const [extra, lost] = difference(letters, key);
   if (!(extra && lost) && SYLLABLE.test(extra + lost)) return false;
@@ -56,19 +63,40 @@ export interface Guesser {
 }
 
 const LONGEST_NAME = 100;
-const COMMON = 0.001;
+const COMMON = 0.0005;
 const MOST_DAMAGE = 0.3;
 const SCRAP = 4;
+/** A scrap like "ract" is in too many keys to tell anything, so only the commonest are kept for it. */
+const MOST_KEYS_A_SCRAP = 20;
 
-export function createGuesser(reference: Reference, spell: Speller): Guesser {
-  const { byKey, share } = reference;
-  let commonKeys = '\n';
+const numberIn = (text: string) => text.replace(/\D/g, '');
+
+/** Common keys by the scraps that they can be cut into. A damaged name still holds some of them whole. */
+function indexScraps({ byKey, share }: Reference): Map<string, string[]> {
+  const index = new Map<string, string[]>();
   byKey.forEach(({ id }, key) => {
-    if (share(id) >= COMMON) commonKeys += `${key}\n`;
+    if (share(id) < COMMON) return;
+    for (let start = 0; start < key.length; start += SCRAP) {
+      const scrap = key.slice(Math.min(start, key.length - SCRAP), start + SCRAP);
+      const keys = index.get(scrap);
+      if (!keys) index.set(scrap, [key]);
+      else if (keys.length < MOST_KEYS_A_SCRAP) keys.push(key);
+    }
   });
+  return index;
+}
+
+export function createGuesser(reference: Reference): Guesser {
+  const { byKey, share, tree, words } = reference;
+  const scraps = indexScraps(reference);
+  const isKnown = (word: string) => word.length > 2 && words.has(word);
+  /** Misreadings can only be in the other words, so a long name with one short odd word allows few. */
+  const suspectLetters = (printed: readonly string[]) =>
+    printed.filter((word) => !isKnown(word)).join('').length;
 
   /** The likeliest candidate, if it stands clear of the rest. Being a hundred times commoner is worth one slip. */
   function choose(printed: readonly string[], candidates: Candidate[]): Ingredient | undefined {
+    if (candidates.length === 0) return undefined;
     const [best, ...others] = candidates
       .flatMap(({ key, cost }) => {
         const ingredient = byKey.get(key);
@@ -82,45 +110,45 @@ export function createGuesser(reference: Reference, spell: Speller): Guesser {
     return rival && rival.doubt - best.doubt < margin ? undefined : best.ingredient;
   }
 
-  /** Common keys that share a scrap of letters with the text and are about as long. */
-  function resembling(letters: string): Set<string> {
-    const keys = new Set<string>();
-    for (let start = 0; start + SCRAP <= letters.length; start += SCRAP) {
-      const scrap = letters.slice(start, start + SCRAP + 1);
-      // The commonest come first, and a scrap like "xtrac" is in too many keys to tell anything.
-      for (let at = commonKeys.indexOf(scrap), seen = 0; at >= 0 && seen < 25; seen++) {
-        const end = commonKeys.indexOf('\n', at);
-        const key = commonKeys.slice(commonKeys.lastIndexOf('\n', at) + 1, end);
-        if (Math.abs(key.length - letters.length) <= key.length * MOST_DAMAGE) keys.add(key);
-        at = commonKeys.indexOf(scrap, end);
+  function resembling(letters: string): string[] {
+    const found = new Set<string>();
+    for (let start = 0; start + SCRAP <= letters.length; start++) {
+      for (const key of scraps.get(letters.slice(start, start + SCRAP)) ?? []) {
+        if (Math.abs(key.length - letters.length) <= key.length * MOST_DAMAGE) found.add(key);
       }
     }
-    return keys;
+    return [...found];
   }
 
   return {
     near(printed) {
       const letters = printed.join('');
-      if (letters.length > LONGEST_NAME) return undefined;
-      const mayEndInExtra = /\D\D$/.test(letters);
-      const candidates = spell(letters, 0).flatMap(({ key, end, cost }) => {
-        if (end === letters.length) return { key, cost };
-        const oneExtra = mayEndInExtra && end === letters.length - 1 && cost + SLIP <= mostCost(key.length);
-        return oneExtra ? { key, cost: cost + SLIP } : [];
+      if (letters.length < 4 || letters.length > LONGEST_NAME) return undefined;
+      const sound = printed
+        .slice(
+          0,
+          printed.findIndex((word) => !isKnown(word)),
+        )
+        .join('').length;
+      const most = Math.max(SLIP, mostCost(suspectLetters(printed) + 3));
+      const candidates = spell(tree, letters, 0, sound).flatMap(({ key, end, cost }) => {
+        const extra = letters.length - end;
+        if (extra > 1 || (extra === 1 && /\d.?$/.test(letters))) return [];
+        const total = cost + extra * SLIP;
+        return total <= Math.min(most, mostCost(key.length)) ? { key, cost: total } : [];
       });
       return choose(printed, candidates);
     },
 
     far(printed) {
       const letters = printed.join('');
-      if (letters.length < 6 || letters.length > LONGEST_NAME) return undefined;
-      const numberIn = (text: string) => text.replace(/\D/g, '');
-      const number = numberIn(letters);
-      const candidates = [...resembling(letters)]
-        .map((key) => ({ key, cost: distance(letters, key) * SLIP }))
-        .filter(
-          ({ key, cost }) => cost <= key.length * MOST_DAMAGE * SLIP && ['', number].includes(numberIn(key)),
-        );
+      const suspect = suspectLetters(printed);
+      if (suspect === 0 || letters.length < 6 || letters.length > LONGEST_NAME) return undefined;
+      const candidates = resembling(letters).flatMap((key) => {
+        const slips = distance(letters, key);
+        if (slips > key.length * MOST_DAMAGE || !['', numberIn(letters)].includes(numberIn(key))) return [];
+        return slips <= 1 + suspect * 0.4 || key.includes(letters) ? { key, cost: slips * SLIP } : [];
+      });
       const ingredient = choose(printed, candidates);
       return ingredient?.tags.includes('drying_alcohol') ? undefined : ingredient;
     },

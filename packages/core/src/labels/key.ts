@@ -5,13 +5,21 @@ export const fold = (text: string): string =>
 // Letters of other scripts count, so that a sentence in Russian with one Latin word in it is not that word.
 export const WORD = /[a-z0-9\u0370-\u1fff\u3040-\ud7af]+/g;
 
-const BRITISH = /sulph|lysed|aluminium/g;
-const AMERICAN: Record<string, string> = { sulph: 'sulf', lysed: 'lyzed', aluminium: 'aluminum' };
+const USUAL: Record<string, string> = {
+  sulph: 'sulf',
+  lysed: 'lyzed',
+  aluminium: 'aluminum',
+  leaves: 'leaf',
+};
+const VARIANT = new RegExp(Object.keys(USUAL).join('|'), 'g');
+const NEEDS_CARE = new RegExp(`[À-ɏ]|${VARIANT.source}`, 'i');
 
-export const wordsOf = (text: string): string[] =>
-  fold(text)
-    .replace(BRITISH, (spelling) => AMERICAN[spelling] ?? spelling)
-    .match(WORD) ?? [];
+export function wordsOf(text: string): string[] {
+  const plain = NEEDS_CARE.test(text)
+    ? fold(text).replace(VARIANT, (variant) => USUAL[variant] ?? variant)
+    : text.toLowerCase();
+  return plain.match(WORD) ?? [];
+}
 
 /** A name as the reader compares it. Spaces and punctuation are the first things that print and photos lose. */
 export const keyOf = (text: string): string => wordsOf(text).join('');

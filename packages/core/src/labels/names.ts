@@ -4,6 +4,7 @@ import { classify } from './classes';
 import type { Guesser } from './guess';
 import { keyOf, wordsOf } from './key';
 import { type Reference, withoutPlantParts } from './reference';
+import { remembering } from './remembering';
 import { withoutQualifiers } from './words';
 
 export interface Named {
@@ -22,11 +23,10 @@ export interface Names {
 type LookUp = (words: string[]) => Named | undefined;
 
 const DECORATION =
-  /\d[\d.,]{0,6}\s?%|\bw\/[wv]\b|\b(?:f\s?)?d\s?&\s?c\b|\bno\b\.?(?=\s?\d)|^\W{0,4}\w{1,20}[-\s]free\s(?=\w)/gi;
+  /\d[\d.,]{0,6}\s?%|\b[wv]\/[wv]\b|\b(?:f\s?)?d\s?&\s?c\b|\bno\b\.?(?=\s?\d)|^\W{0,4}\w{1,20}[-\s]free\s(?=\w)/gi;
 /** In these a slash joins the parts of one name. Elsewhere it stands between translations. */
 export const COMPOUND = /polymer|ferment|filtrate|esters?\b|glycerides?\b|\bp[ep]g\W{0,2}\d*\/p[ep]g/i;
 const LONGEST_ENTRY = 400;
-const MOST_REMEMBERED = 20_000;
 
 export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, guesser: Guesser): Names {
   function byName(key: string): Named | undefined {
@@ -45,6 +45,13 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
       : undefined;
   };
 
+  function guessed(words: string[], reach: keyof Guesser): Named | undefined {
+    const plain = withoutQualifiers(words);
+    return asGuess(
+      guesser[reach](words) ?? (plain.length < words.length ? guesser[reach](plain) : undefined),
+    );
+  }
+
   /** "Hydrolyzed Triticum Vulgare (Wheat) Protein": the bracket stands in for the Latin name before it. */
   function byCommonName(text: string): Named | undefined {
     const [pair] = bracketPairs(text);
@@ -57,37 +64,48 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
     return listed(after) || listed(latin) ? undefined : asGuess(listed(words)?.ingredient);
   }
 
+  /** Whether an unknown part next to a slash could be `name` in another language, and nothing more. */
+  function mayTranslate(part: string, name: string, { tags }: Ingredient): boolean {
+    const words = wordsOf(maskBrackets(part));
+    const own = wordsOf(name);
+    if (words.length > own.length + 3 || part.length > name.length + 18) return false;
+    if (classify(part).tags.some((tag) => !tags.includes(tag))) return false;
+    // A known name at its end means a lost comma: "Aqua/Water Glycerin".
+    if (words.some((_, at) => at > 0 && byKey.has(words.slice(at).join('')))) return false;
+    return (
+      words[0] === own[0] ||
+      !(words.every((word) => vocabulary.has(word)) || /(?:ate|extract)$/.test(words.join('')))
+    );
+  }
+
   /** "Aqua/Water/Eau": every part is the same ingredient, or no ingredient that we know. */
   function byTranslations(text: string, lookUp: LookUp): Named | undefined {
     const parts = splitOutsideBrackets(text, /[/\\]/g);
     if (parts.length < 2 || parts.length > 6) return undefined;
-    const found = parts.map((part) => oneName(part, listed) ?? oneName(part, lookUp));
+    const found = parts.map((part) => oneName(part, lookUp));
     const named = found.find((each) => each && !each.isGuess) ?? found.find(Boolean);
     if (!named) return undefined;
-    const own = wordsOf(parts[found.indexOf(named)] ?? '');
-
-    const agrees = (part: string, index: number) => {
+    const { ingredient } = named;
+    const agree = parts.every((part, index) => {
       const other = found[index];
       if (other)
         return (
-          other.ingredient === named.ingredient ||
-          (other.isGuess && other.ingredient.role === named.ingredient.role)
+          other.ingredient === ingredient || (other.isGuess && other.ingredient.role === ingredient.role)
         );
-      if (COMPOUND.test(text)) return false;
-      const words = wordsOf(maskBrackets(part));
-      if (words.length > own.length + 3 || words.join('').length > own.join('').length + 15) return false;
-      if (classify(part).tags.some((tag) => !named.ingredient.tags.includes(tag))) return false;
-      // A known name with more behind it is a lost comma: "Aqua/Water Glycerin".
-      if (words.some((_, at) => at > 0 && byKey.has(words.slice(at).join('')))) return false;
-      return index > 0 || words[0] === own[0] || !words.some((word) => vocabulary.has(word));
-    };
-    return parts.every(agrees) ? named : undefined;
+      return !COMPOUND.test(text) && mayTranslate(part, parts[found.indexOf(named)] ?? '', ingredient);
+    });
+    return agree ? { ingredient, isGuess: named.isGuess || !found[0] } : undefined;
   }
 
   function oneName(text: string, lookUp: LookUp): Named | undefined {
     const outside = maskBrackets(text);
     if (outside === text) return lookUp(wordsOf(text));
-    return listed(wordsOf(text)) ?? lookUp(wordsOf(outside)) ?? lookUp(wordsOf(text));
+    const all = wordsOf(text);
+    const outer = wordsOf(outside);
+    // The second try is for "Alcohol (Cetearyl)".
+    return (
+      listed(all) ?? byName([...all.slice(outer.length), ...outer].join('')) ?? lookUp(outer) ?? lookUp(all)
+    );
   }
 
   function read(decorated: string, lookUp: LookUp): Named | undefined {
@@ -96,25 +114,15 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
     return oneName(text, lookUp) ?? byTranslations(text, lookUp);
   }
 
-  // The same few hundred entries make up most of every label.
-  const remembered = new Map<string, Named | undefined>();
-
   return {
     isListed: (words) => byKey.has(words.join('')),
-    exact(text) {
-      if (!remembered.has(text)) {
-        if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-        remembered.set(text, byName(keyOf(text)) ?? read(text, listed));
-      }
-      return remembered.get(text);
-    },
+    exact: remembering((text) => byName(keyOf(text)) ?? read(text, listed)),
     guess(text, reach) {
-      const found =
-        read(text, (words) => asGuess(guesser[reach](withoutQualifiers(words)))) ?? byCommonName(text);
+      const found = read(text, (words) => listed(words) ?? guessed(words, reach)) ?? byCommonName(text);
       // What is plainly a protein or a silicone is never guessed to be something else.
       const agrees =
         found && classify(maskBrackets(text)).tags.every((tag) => found.ingredient.tags.includes(tag));
-      return agrees ? found : undefined;
+      return agrees ? asGuess(found.ingredient) : undefined;
     },
   };
 }

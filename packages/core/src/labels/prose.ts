@@ -1,23 +1,34 @@
 import { maskBrackets } from './brackets';
-import { classify } from './classes';
+import { hasClass } from './classes';
 import { wordsOf } from './key';
-import { isNamed, type Part } from './parts';
-import { isCode, isProse, withoutQualifiers } from './words';
+import { isNamed } from './members';
+import type { Part } from './parts';
+import { remembering } from './remembering';
+import { isCode, isProse, withoutDisclaimers, withoutQualifiers } from './words';
 
 /** A run of parts with no full stop, colon or heading among them. */
 type Passage = Part[];
 
 const CONJUNCTION = /(?:^|\s)(?:and|or|nor|&|et|ni|ou|und|oder|y)\s/i;
+const ONLY_IN_DENIALS = /\s(?:or|nor|ni)\s|^\W{0,3}(?:sul(?:f|ph)ates|parabens|phthalates|silicones)\b/i;
 const CLAIM = /(?:\bfree|frei)\b/i;
 const LONGEST_DENIAL = 25;
 
 const continues = ({ opener }: Part) => opener === 'comma' || opener === 'line' || opener === 'pause';
 const isWater = (part?: Part) => part?.members[0]?.named?.ingredient.role === 'water';
-const isClaim = (part: Part) => !isNamed(part) && CLAIM.test(maskBrackets(part.text));
-const isSentence = (part: Part) => !isNamed(part) && isProse(wordsOf(maskBrackets(part.text)));
-const isMark = (part: Part) => !isNamed(part) && isCode(withoutQualifiers(wordsOf(part.text)));
-const isIngredient = (part: Part) =>
-  isNamed(part) || (!isSentence(part) && classify(part.text).tags.length > 0);
+
+const kindOfText = remembering((text) => {
+  const stated = withoutDisclaimers(text);
+  const outside = maskBrackets(stated !== text && hasClass(stated) ? stated : text);
+  if (CLAIM.test(outside)) return 'claim';
+  if (isProse(wordsOf(outside))) return 'sentence';
+  if (hasClass(stated)) return 'ingredient';
+  return isCode(withoutQualifiers(wordsOf(text))) ? 'mark' : 'unknown';
+});
+const kindOf = (part: Part) => (isNamed(part) ? 'ingredient' : kindOfText(part.text));
+const isClaim = (part: Part) => kindOf(part) === 'claim';
+const isSentence = (part: Part) => !isNamed(part) && (isClaim(part) || kindOf(part) === 'sentence');
+const isIngredient = (part: Part) => kindOf(part) === 'ingredient';
 const ingredientsIn = (parts: Part[]) => parts.filter(isIngredient).length;
 
 /** How many parts a "no" or a "free of" at `start` governs. */
@@ -31,7 +42,9 @@ function reachOfDenial(parts: Part[], start: number): number {
   const governed = stop < 0 ? rest : rest.slice(0, stop);
   const closing = governed.findIndex((part) => CONJUNCTION.test(part.text));
   // A stray "no parabens" in the middle of a list must not swallow the rest of it.
-  const most = first.opener === 'freeOf' ? LONGEST_DENIAL : 6;
+  const isPlain =
+    first.opener === 'freeOf' || governed.some((part) => ONLY_IN_DENIALS.test(maskBrackets(part.text)));
+  const most = isPlain ? LONGEST_DENIAL : first.opener === 'no' ? 6 : 0;
   const reach = closing < 0 ? governed.length : closing + 1;
   return reach > most ? 1 : reach + 1;
 }
@@ -40,8 +53,9 @@ function reachOfDenial(parts: Part[], start: number): number {
 function withoutDenials(parts: Part[]): Part[] {
   let resume = 0;
   return parts.filter(({ opener }, index) => {
-    if (opener === 'no' || opener === 'freeOf') resume = index + reachOfDenial(parts, index);
-    if (opener === 'aside') resume = index + 1;
+    if (opener === 'no' || opener === 'freeOf' || opener === 'aside')
+      resume = index + reachOfDenial(parts, index);
+
     return index >= resume;
   });
 }
@@ -110,6 +124,13 @@ function trimmed(parts: Part[]): Part[] {
   return parts.slice(start, end);
 }
 
+/** Claims and stray codes are not items, though anything that she set between commas is. */
+function takesAPlace(part: Part, index: number, parts: Part[]): boolean {
+  if (kindOf(part) !== 'mark') return !isClaim(part);
+  const isSetOff = (index === 0 || part.opener === 'comma') && parts[index + 1]?.opener === 'comma';
+  return isSetOff && parts.slice(index, index + 10).some(isNamed);
+}
+
 /** Picks the ingredient list out of everything that is printed on a pack. */
 export function listIn(parts: Part[]): Part[] {
   const passages = passagesOf(withoutDenials(parts));
@@ -125,13 +146,9 @@ export function listIn(parts: Part[]): Part[] {
   const isDotted = passages.every((passage) => passage.length === 1);
 
   const kept = [
-    ...adjoining(
-      passages.slice(0, Math.max(main, 0)).reverse(),
-      !startsAtHeading && (isDotted || !isWater(passages[main]?.[0])),
-      isDotted,
-    ).reverse(),
+    ...adjoining(passages.slice(0, Math.max(main, 0)).reverse(), !startsAtHeading, isDotted).reverse(),
     passages[main] ?? [],
     ...adjoining(passages.slice(main + 1), true, isDotted),
   ];
-  return trimmed(kept.flat()).filter((part) => !isMark(part) && !isClaim(part));
+  return trimmed(([] as Part[]).concat(...kept)).filter(takesAPlace);
 }

@@ -3,11 +3,12 @@ import { type Correction, MAX_LABEL_LENGTH } from '../shelf/schema';
 import { classify } from './classes';
 import { keyOf } from './key';
 import type { Label, LabelItem } from './label';
-import { createPartReader, isNamed, type Member } from './parts';
+import { isNamed, type Member } from './members';
+import { createPartReader } from './parts';
 import { listIn } from './prose';
 import { buildReference } from './reference';
 import { createSearch } from './search';
-import { withoutDeniedAsides } from './words';
+import { withoutDisclaimers } from './words';
 
 export interface Reader {
   /** Throws a RangeError, worded for her, past MAX_LABEL_LENGTH. */
@@ -47,7 +48,7 @@ export function createReader(edits: readonly Ingredient[] = []): Reader {
       const match = chosen ? 'corrected' : named?.isGuess ? 'guess' : 'exact';
       return { position, text, ingredient, tags: ingredient.tags, families: ingredient.families, match };
     }
-    const { tags, families } = classify(withoutDeniedAsides(printed));
+    const { tags, families } = classify(withoutDisclaimers(printed));
     return {
       position,
       text,
@@ -65,9 +66,10 @@ export function createReader(edits: readonly Ingredient[] = []): Reader {
         throw new RangeError(`That’s more than ${most} characters. Keep just the ingredient list.`);
       }
       const corrected = new Map(corrections.map((each) => [keyOf(each.text), each.ingredientId]));
-      const items = listIn(partsOf(text)).flatMap(({ members }, index) =>
-        members.map((member) => itemOf(member, index + 1, corrected)),
-      );
+      const items: LabelItem[] = [];
+      listIn(partsOf(text)).forEach(({ members }, index) => {
+        members.forEach((member) => items.push(itemOf(member, index + 1, corrected)));
+      });
       return { items };
     },
     tidy(text) {

@@ -1,7 +1,7 @@
 import type { Family, Ingredient, Role, Tag } from '../ingredients';
 import { keyOf, wordsOf } from './key';
+import { type Branch, keyTree } from './key-tree';
 import { LIST } from './list';
-import OTHER_WORDS from './list/other-words';
 import PLANTS from './list/plants';
 
 export interface Reference {
@@ -9,6 +9,7 @@ export interface Reference {
   byId: Map<string, Ingredient>;
   /** Every spelling that stands for an ingredient, by its key. */
   byKey: Map<string, Ingredient>;
+  tree: Branch;
   /** Keys that leave the part of the plant open. They stand for its commonest ingredient, as a guess. */
   looseKeys: Set<string>;
   /** Words that are spelled correctly, and so are never taken for a misreading of another. */
@@ -48,7 +49,7 @@ export function parseList(): { ingredient: Ingredient; share: number }[] {
 }
 
 /** Adds "Coconut Oil" and "Cocos Nucifera (Coconut) Oil" for Cocos Nucifera Oil, and so on for every plant. */
-function addPlantNames({ byId, byKey, looseKeys }: Reference): void {
+function addPlantNames({ byId, byKey, looseKeys }: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): void {
   const plants = new Map<string, string[]>();
   for (const [latin = '', others = ''] of rowsOf(PLANTS)) {
     const key = keyOf(latin);
@@ -87,12 +88,7 @@ export function buildReference(edits: readonly Ingredient[]): Reference {
       byId.set(ingredient.id, ingredient);
       shares.set(ingredient.id, share);
     });
-  const words = new Set(
-    [...byId.keys()]
-      .join('-')
-      .split('-')
-      .concat(wordsOf(PLANTS + OTHER_WORDS)),
-  );
+  const words = new Set([...byId.keys()].join('-').split('-').concat(wordsOf(PLANTS)));
 
   for (const edit of edits) {
     // The role's sentence may no longer be true once an editor has changed the tags.
@@ -111,13 +107,14 @@ export function buildReference(edits: readonly Ingredient[]): Reference {
   for (const edit of edits) register(byId.get(edit.id) ?? edit);
   byKey.delete('');
 
-  const reference = {
+  const looseKeys = new Set<string>();
+  addPlantNames({ byId, byKey, looseKeys });
+  return {
     byId,
     byKey,
+    tree: keyTree(byKey.keys()),
+    looseKeys,
     words,
-    looseKeys: new Set<string>(),
-    share: (id: string) => shares.get(id) ?? RAREST,
+    share: (id) => shares.get(id) ?? RAREST,
   };
-  addPlantNames(reference);
-  return reference;
 }

@@ -27,7 +27,9 @@ export function createSearch({
     if (typed.length === 0) return [];
     const all = (rows ??= Array.from(byId.values(), (ingredient) => ({
       ingredient,
-      names: ` ${wordsOf(namesOf(ingredient).join(' ')).join(' ')}`,
+      names: namesOf(ingredient)
+        .map((name) => `| ${wordsOf(name).join(' ')}`)
+        .join(''),
     })));
 
     const exact = byKey.get(typed.join('')) ?? byKey.get(withoutQualifiers(typed).join(''));
@@ -36,7 +38,10 @@ export function createSearch({
       all.some(({ ingredient, names }) => matches(names) && found.add(ingredient).size >= limit);
 
     const beginnings = typed.map((word) => ` ${word}`);
-    collect((names) => beginnings.every((word) => names.includes(word)));
+    const hasAll = (names: string) => beginnings.every((word) => names.includes(word));
+    // Names that begin with one of her words come first: castor oil before PEG-40 Hydrogenated Castor Oil.
+    collect((names) => hasAll(names) && beginnings.some((word) => names.includes(`|${word}`)));
+    if (found.size < limit) collect(hasAll);
     if (found.size < limit)
       collect((names) => typed.every((word) => names.includes(word.length > 3 ? word : ` ${word}`)));
     if (found.size === 0) {

@@ -1,19 +1,19 @@
 // id | INCI name | everyday name | aliases | role | tags | families | hair labels in 10,000
 export default `
-arachidyl-behenyl-betainate-esylate|Arachidyl/Behenyl Betainate Esylate|||detangler|||14
-behenamidopropyl-dimethylamine|Behenamidopropyl Dimethylamine|||detangler|||48
-behenoyl-pg-trimonium-chloride|Behenoyl PG-Trimonium Chloride|||detangler|||6
-behentrimonium-chloride|Behentrimonium Chloride|||detangler|||1500
-behentrimonium-methosulfate|Behentrimonium Methosulfate||BTMS;BTMS-50;BTMS-25|detangler|||510
+arachidyl-behenyl-betainate-esylate|Arachidyl/Behenyl Betainate Esylate|||detangler|||20
+behenamidopropyl-dimethylamine|Behenamidopropyl Dimethylamine|||detangler|||56
+behenoyl-pg-trimonium-chloride|Behenoyl PG-Trimonium Chloride|||detangler|||8
+behentrimonium-chloride|Behentrimonium Chloride|||detangler|||1600
+behentrimonium-methosulfate|Behentrimonium Methosulfate||BTMS;BTMS-50;BTMS-25|detangler|||520
 bis-isostearoyl-oleoyl-isopropyl-dimonium-methosulfate|Bis-(Isostearoyl/Oleoyl Isopropyl) Dimonium Methosulfate|||detangler|||17
 brassicamidopropyl-dimethylamine|Brassicamidopropyl Dimethylamine|||detangler|||65
 brassicyl-isoleucinate-esylate|Brassicyl Isoleucinate Esylate|||detangler|||37
 brassicyl-valinate-esylate|Brassicyl Valinate Esylate|||detangler|||20
-c10-40-isoalkylamidopropylethyldimonium-ethosulfate|C10-40 Isoalkylamidopropylethyldimonium Ethosulfate|||detangler|||31
-cetrimonium-bromide|Cetrimonium Bromide|||detangler|||26
-cetrimonium-chloride|Cetrimonium Chloride||Centrimonium Chloride;Cloreto de Cetrimônio|detangler|||1600
+c10-40-isoalkylamidopropylethyldimonium-ethosulfate|C10-40 Isoalkylamidopropylethyldimonium Ethosulfate|||detangler|||34
+cetrimonium-bromide|Cetrimonium Bromide|||detangler|||25
+cetrimonium-chloride|Cetrimonium Chloride||Centrimonium Chloride;Cloreto de Cetrimônio|detangler|||1700
 cetrimonium-methosulfate|Cetrimonium Methosulfate|||detangler|||51
-cetylpyridinium-chloride|Cetylpyridinium Chloride|||detangler|||7
+cetylpyridinium-chloride|Cetylpyridinium Chloride|||detangler|||6
 cinnamidopropyltrimonium-chloride|Cinnamidopropyltrimonium Chloride|||detangler|||82
 cocamidopropyl-dimethylamine|Cocamidopropyl Dimethylamine|||detangler|||20
 cocamidopropyl-pg-dimonium-chloride|Cocamidopropyl PG-Dimonium Chloride|||detangler|||6
@@ -21,46 +21,47 @@ cocamidopropyl-pg-dimonium-chloride-phosphate|Cocamidopropyl PG-Dimonium Chlorid
 cocoalkonium-chloride|Cocoalkonium Chloride|||detangler|||1
 cocodimonium-hydroxypropyl-silk-amino-acids|Cocodimonium Hydroxypropyl Silk Amino Acids|||detangler|||6
 cocoglucosides-hydroxypropyltrimonium-chloride|Cocoglucosides Hydroxypropyltrimonium Chloride|||detangler|||34
-cocotrimonium-methosulfate|Cocotrimonium Methosulfate|||detangler|||6
-dicetyldimonium-chloride|Dicetyldimonium Chloride|||detangler|||79
-didecyldimonium-chloride|Didecyldimonium Chloride|||detangler|||6
-dihydroxypropyltrimonium-chloride|Dihydroxypropyltrimonium Chloride|||detangler|||6
+cocotrimonium-methosulfate|Cocotrimonium Methosulfate|||detangler|||8
+dicetyldimonium-chloride|Dicetyldimonium Chloride|||detangler|||85
+dicocoylethyl-hydroxyethylmonium-methosulfate|Dicocoylethyl Hydroxyethylmonium Methosulfate|||detangler|||3
+didecyldimonium-chloride|Didecyldimonium Chloride|||detangler|||8
+dihydroxypropyltrimonium-chloride|Dihydroxypropyltrimonium Chloride|||detangler|||14
 dimethylpabamidopropyl-laurdimonium-tosylate|Dimethylpabamidopropyl Laurdimonium Tosylate|||detangler|||14
 dipalmitoylethyl-dimonium-chloride|Dipalmitoylethyl Dimonium Chloride|||detangler|||14
-dipalmitoylethyl-hydroxyethylmonium-methosulfate|Dipalmitoylethyl Hydroxyethylmonium Methosulfate|||detangler|||74
-distearoylethyl-dimonium-chloride|Distearoylethyl Dimonium Chloride|||detangler|||28
-distearoylethyl-hydroxyethylmonium-methosulfate|Distearoylethyl Hydroxyethylmonium Methosulfate|||detangler|||43
+dipalmitoylethyl-hydroxyethylmonium-methosulfate|Dipalmitoylethyl Hydroxyethylmonium Methosulfate|||detangler|||73
+distearoylethyl-dimonium-chloride|Distearoylethyl Dimonium Chloride|||detangler|||45
+distearoylethyl-hydroxyethylmonium-methosulfate|Distearoylethyl Hydroxyethylmonium Methosulfate|||detangler|||65
 distearyldimonium-chloride|Distearyldimonium Chloride|||detangler|||85
 disunfloweroylethyl-dimonium-chloride|Disunfloweroylethyl Dimonium Chloride|||detangler|||6
-ethalkonium-chloride-acrylate-hema-styrene-copolymer|Ethalkonium Chloride Acrylate/HEMA/Styrene Copolymer|||detangler|||3
-hydroxyanthraquinoneaminopropyl-methyl-morpholinium-methosulfate|Hydroxyanthraquinoneaminopropyl Methyl Morpholinium Methosulfate|||detangler|||1
+ethalkonium-chloride-acrylate-hema-styrene-copolymer|Ethalkonium Chloride Acrylate/HEMA/Styrene Copolymer|||detangler|||6
+hydroxyanthraquinoneaminopropyl-methyl-morpholinium-methosulfate|Hydroxyanthraquinoneaminopropyl Methyl Morpholinium Methosulfate|||detangler|||3
 hydroxycetyl-hydroxyethyl-dimonium-chloride|Hydroxycetyl Hydroxyethyl Dimonium Chloride|||detangler|||3
 hydroxyethyl-behenamidopropyl-dimonium-chloride|Hydroxyethyl Behenamidopropyl Dimonium Chloride|||detangler|||8
 hydroxyethyl-cetearamidopropyldimonium-chloride|Hydroxyethyl Cetearamidopropyldimonium Chloride|||detangler|||20
-hydroxyethyl-cetyldimonium-phosphate|Hydroxyethyl Cetyldimonium Phosphate|||detangler|||6
+hydroxyethyl-cetyldimonium-phosphate|Hydroxyethyl Cetyldimonium Phosphate|||detangler|||8
 hydroxyethyl-oleyl-dimonium-chloride|Hydroxyethyl Oleyl Dimonium Chloride|||detangler|||6
 hydroxypropyl-bis-hydroxyethyldimonium-chloride|Hydroxypropyl Bis-Hydroxyethyldimonium Chloride|||detangler|||11
 hydroxypropyl-bisstearyldimonium-chloride|Hydroxypropyl Bisstearyldimonium Chloride|||detangler|||3
 isostearamidopropyl-ethyldimonium-ethosulfate|Isostearamidopropyl Ethyldimonium Ethosulfate|||detangler|||1
 isostearyl-ethylimidazolinium-ethosulfate|Isostearyl Ethylimidazolinium Ethosulfate|||detangler|||6
-laurtrimonium-chloride|Laurtrimonium Chloride|||detangler|||40
+laurtrimonium-chloride|Laurtrimonium Chloride|||detangler|||42
 lauryl-methyl-gluceth-10-hydroxypropyldimonium-chloride|Lauryl Methyl Gluceth-10 Hydroxypropyldimonium Chloride|||detangler|||14
-linoleamidopropyl-dimethylamine-dimer-dilinoleate|Linoleamidopropyl Dimethylamine Dimer Dilinoleate|||detangler|||25
+linoleamidopropyl-dimethylamine-dimer-dilinoleate|Linoleamidopropyl Dimethylamine Dimer Dilinoleate|||detangler|||28
 linoleamidopropyl-ethyldimonium-ethosulfate|Linoleamidopropyl Ethyldimonium Ethosulfate|||detangler|||8
-linoleamidopropyl-pg-dimonium-chloride-phosphate|Linoleamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||82
+linoleamidopropyl-pg-dimonium-chloride-phosphate|Linoleamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||96
 locust-bean-hydroxypropyltrimonium-chloride|Locust Bean Hydroxypropyltrimonium Chloride|||detangler|||6
-myristamidopropyl-pg-dimonium-chloride-phosphate|Myristamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||9
-myrtrimonium-bromide|Myrtrimonium Bromide|||detangler|||1
+myristamidopropyl-pg-dimonium-chloride-phosphate|Myristamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||8
+myrtrimonium-bromide|Myrtrimonium Bromide|||detangler|||3
 olealkonium-chloride|Olealkonium Chloride|||detangler|||17
-palmitamidopropyltrimonium-chloride|Palmitamidopropyltrimonium Chloride|||detangler|||45
+palmitamidopropyltrimonium-chloride|Palmitamidopropyltrimonium Chloride|||detangler|||51
 panthenyl-hydroxypropyl-steardimonium-chloride|Panthenyl Hydroxypropyl Steardimonium Chloride|||detangler|||37
 peg-2-dimeadowfoamamidoethylmonium-methosulfate|PEG-2 Dimeadowfoamamidoethylmonium Methosulfate|||detangler|||3
-peg-5-cocomonium-methosulfate|PEG-5 Cocomonium Methosulfate|||detangler|||3
+peg-5-cocomonium-methosulfate|PEG-5 Cocomonium Methosulfate|||detangler|||6
 pg-hydroxyethylcellulose-cocodimonium-chloride|PG-Hydroxyethylcellulose Cocodimonium Chloride|||detangler|||25
-quaternium-16|Quaternium-16|||detangler|||3
-quaternium-18|Quaternium-18|||detangler|||34
-quaternium-22|Quaternium-22|||detangler|||6
-quaternium-26|Quaternium-26|||detangler|||1
+quaternium-16|Quaternium-16|||detangler|||1
+quaternium-18|Quaternium-18|||detangler|||37
+quaternium-22|Quaternium-22|||detangler|||11
+quaternium-26|Quaternium-26|||detangler|||3
 quaternium-33|Quaternium-33|||detangler|||37
 quaternium-51|Quaternium-51|||detangler|||3
 quaternium-52|Quaternium-52|||detangler|||3
@@ -68,7 +69,7 @@ quaternium-70|Quaternium-70|||detangler|||3
 quaternium-75|Quaternium-75|||detangler|||3
 quaternium-80|Quaternium-80|||detangler|||190
 quaternium-82|Quaternium-82|||detangler|||3
-quaternium-87|Quaternium-87|||detangler|||150
+quaternium-87|Quaternium-87|||detangler|||160
 quaternium-91|Quaternium-91|||detangler|||120
 quaternium-95|Quaternium-95|||detangler|||140
 quaternium-96|Quaternium-96|||detangler|||3
@@ -79,63 +80,63 @@ ricinoleamidopropyltrimonium-methosulfate|Ricinoleamidopropyltrimonium Methosulf
 sodium-coco-pg-dimonium-chloride-phosphate|Sodium Coco PG-Dimonium Chloride Phosphate|||detangler|||11
 sodium-grapeseedamidopropyl-pg-dimonium-chloride-phosphate|Sodium Grapeseedamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||8
 soytrimonium-chloride|Soytrimonium Chloride|||detangler|||3
-stearalkonium-chloride|Stearalkonium Chloride|||detangler|||96
-stearamidopropyl-dimethylamine|Stearamidopropyl Dimethylamine|||detangler|||700
+stearalkonium-chloride|Stearalkonium Chloride|||detangler|||100
+stearamidopropyl-dimethylamine|Stearamidopropyl Dimethylamine|||detangler|||780
 stearamidopropyl-dimethylamine-lactate|Stearamidopropyl Dimethylamine Lactate|||detangler|||3
 stearamidopropyl-pg-dimonium-chloride-phosphate|Stearamidopropyl PG-Dimonium Chloride Phosphate|||detangler|||1
-steartrimonium-chloride|Steartrimonium Chloride|||detangler|||31
+steartrimonium-chloride|Steartrimonium Chloride|||detangler|||34
 stearyldimoniumhydroxypropyl-laurylglucosides-chloride|Stearyldimoniumhydroxypropyl Laurylglucosides Chloride|||detangler|||3
 trigonella-foenum-graecum-hydroxypropyltrimonium-chloride|Trigonella Foenum-Graecum Hydroxypropyltrimonium Chloride|||detangler|||6
 undecylenamidopropyltrimonium-methosulfate|Undecylenamidopropyltrimonium Methosulfate|||detangler|||3
-acrylamidopropyltrimonium-chloride-acrylamide-copolymer|Acrylamidopropyltrimonium Chloride/Acrylamide Copolymer|||conditioning_film|||23
+acrylamidopropyltrimonium-chloride-acrylamide-copolymer|Acrylamidopropyltrimonium Chloride/Acrylamide Copolymer|||conditioning_film|||25
 acrylamidopropyltrimonium-chloride-acrylates-copolymer|Acrylamidopropyltrimonium Chloride/Acrylates Copolymer|||conditioning_film|||25
-cassia-hydroxypropyltrimonium-chloride|Cassia Hydroxypropyltrimonium Chloride|||conditioning_film|||11
-guar-hydroxypropyltrimonium-chloride|Guar Hydroxypropyltrimonium Chloride|||conditioning_film|||1900
-hydroxypropyl-guar-hydroxypropyltrimonium-chloride|Hydroxypropyl Guar Hydroxypropyltrimonium Chloride|||conditioning_film|||390
-hydroxypropyl-oxidized-starch-pg-trimonium-chloride|Hydroxypropyl Oxidized Starch PG-Trimonium Chloride|||conditioning_film|||11
+cassia-hydroxypropyltrimonium-chloride|Cassia Hydroxypropyltrimonium Chloride|||conditioning_film|||14
+guar-hydroxypropyltrimonium-chloride|Guar Hydroxypropyltrimonium Chloride|||conditioning_film|||2000
+hydroxypropyl-guar-hydroxypropyltrimonium-chloride|Hydroxypropyl Guar Hydroxypropyltrimonium Chloride|||conditioning_film|||450
+hydroxypropyl-oxidized-starch-pg-trimonium-chloride|Hydroxypropyl Oxidized Starch PG-Trimonium Chloride|||conditioning_film|||14
 hydroxypropyltrimonium-honey|Hydroxypropyltrimonium Honey|||conditioning_film|||34
 hydroxypropyltrimonium-hyaluronate|Hydroxypropyltrimonium Hyaluronate|||conditioning_film|||11
 hydroxypropyltrimonium-hydrolyzed-corn-starch|Hydroxypropyltrimonium Hydrolyzed Corn Starch|||conditioning_film|||54
-hydroxypropyltrimonium-inulin|Hydroxypropyltrimonium Inulin|||conditioning_film|||3
+hydroxypropyltrimonium-inulin|Hydroxypropyltrimonium Inulin|||conditioning_film|||6
 hydroxypropyltrimonium-maltodextrin-crosspolymer|Hydroxypropyltrimonium Maltodextrin Crosspolymer|||conditioning_film|||1
 pei-10|PEI-10|||conditioning_film|||3
 pei-14-peg-24-ppg-16-copolymer|PEI-14 PEG-24/PPG-16 Copolymer|||conditioning_film|||1
 pei-45-tmp-xylene-diisocyanate-crosspolymer|PEI-45/TMP/Xylene Diisocyanate Crosspolymer|||conditioning_film|||6
 polyacrylamidopropyltrimonium-chloride|Polyacrylamidopropyltrimonium Chloride|||conditioning_film|||17
 polymethacrylamidopropyltrimonium-chloride|Polymethacrylamidopropyltrimonium Chloride|||conditioning_film|||3
-polyquaternium-1|Polyquaternium-1|||conditioning_film|||1
-polyquaternium-10|Polyquaternium-10|||conditioning_film|||1400
+polyquaternium-1|Polyquaternium-1|||conditioning_film|||8
+polyquaternium-10|Polyquaternium-10|||conditioning_film|||1500
 polyquaternium-107|Polyquaternium-107|||conditioning_film|||3
 polyquaternium-110|Polyquaternium-110|||conditioning_film|||3
 polyquaternium-113|Polyquaternium-113|||conditioning_film|||14
-polyquaternium-22|Polyquaternium-22|||conditioning_film|||82
+polyquaternium-22|Polyquaternium-22|||conditioning_film|||90
 polyquaternium-30|Polyquaternium-30|||conditioning_film|||17
 polyquaternium-32|Polyquaternium-32|||conditioning_film|||6
-polyquaternium-37|Polyquaternium-37|||conditioning_film|||430
-polyquaternium-39|Polyquaternium-39|||conditioning_film|||60
+polyquaternium-37|Polyquaternium-37|||conditioning_film|||450
+polyquaternium-39|Polyquaternium-39|||conditioning_film|||68
 polyquaternium-43|Polyquaternium-43|||conditioning_film|||1
-polyquaternium-44|Polyquaternium-44|||conditioning_film|||28
-polyquaternium-47|Polyquaternium-47|||conditioning_film|||62
-polyquaternium-51|Polyquaternium-51|||conditioning_film|||9
+polyquaternium-44|Polyquaternium-44|||conditioning_film|||31
+polyquaternium-47|Polyquaternium-47|||conditioning_film|||65
+polyquaternium-51|Polyquaternium-51|||conditioning_film|||8
 polyquaternium-53|Polyquaternium-53|||conditioning_film|||20
-polyquaternium-59|Polyquaternium-59|||conditioning_film|||65
-polyquaternium-6|Polyquaternium-6|||conditioning_film|||94
+polyquaternium-59|Polyquaternium-59|||conditioning_film|||68
+polyquaternium-6|Polyquaternium-6|||conditioning_film|||110
 polyquaternium-61|Polyquaternium-61|||conditioning_film|||1
-polyquaternium-67|Polyquaternium-67|||conditioning_film|||45
-polyquaternium-7|Polyquaternium-7|||conditioning_film|||870
-polyquaternium-70|Polyquaternium-70|||conditioning_film|||40
+polyquaternium-67|Polyquaternium-67|||conditioning_film|||51
+polyquaternium-7|Polyquaternium-7|||conditioning_film|||910
+polyquaternium-70|Polyquaternium-70|||conditioning_film|||39
 polyquaternium-71|Polyquaternium-71|||conditioning_film|||11
-polyquaternium-73|Polyquaternium-73|||conditioning_film|||37
+polyquaternium-73|Polyquaternium-73|||conditioning_film|||39
 polyquaternium-76|Polyquaternium-76|||conditioning_film|||11
 polyquaternium-80|Polyquaternium-80|||conditioning_film|||11
 polyquaternium-81|Polyquaternium-81|||conditioning_film|||1
 polyquaternium-crosspolymer-3|Polyquaternium Crosspolymer-3|||conditioning_film|||8
-starch-hydroxypropyltrimonium-chloride|Starch Hydroxypropyltrimonium Chloride|||conditioning_film|||20
-1-methylhydantoin-2-imide|1-Methylhydantoin-2-Imide|||conditioner|||1
+starch-hydroxypropyltrimonium-chloride|Starch Hydroxypropyltrimonium Chloride|||conditioning_film|||25
+1-methylhydantoin-2-imide|1-Methylhydantoin-2-Imide|||conditioner|||3
 10-hydroxydecenoic-acid|10-Hydroxydecenoic Acid|||conditioner|||1
 2-mercaptonicotinoyl-glycine|2-Mercaptonicotinoyl Glycine|||conditioner|||1
 2-methyl-5-cyclohexylpentanol|2-Methyl 5-Cyclohexylpentanol|||conditioner|||3
-acetyl-glucosamine|Acetyl Glucosamine|||conditioner|||9
+acetyl-glucosamine|Acetyl Glucosamine|||conditioner|||8
 acetyl-trifluoromethylphenyl-valylglycine|Acetyl Trifluoromethylphenyl Valylglycine|||conditioner|||1
 acetylarginyltryptophyl-diphenylglycine|Acetylarginyltryptophyl Diphenylglycine|||conditioner|||1
 acrylates-carbamate-copolymer|Acrylates/Carbamate Copolymer|||conditioner|||1
@@ -144,18 +145,21 @@ adenosine-phosphate|Adenosine Phosphate|||conditioner|||3
 adenosine-triphosphate|Adenosine Triphosphate|||conditioner|||3
 aleuritic-acid|Aleuritic Acid|||conditioner|||1
 algae|Algae|||conditioner|||1
-alpha-glucan-oligosaccharide|Alpha-Glucan Oligosaccharide|||conditioner|||20
+alpha-glucan-oligosaccharide|Alpha-Glucan Oligosaccharide|||conditioner|||23
 aluminum-sucrose-octasulfate|Aluminum Sucrose Octasulfate|||conditioner|||1
+amber-extract|Amber Extract|||conditioner|||31
+amethyst-extract|Amethyst Extract|||conditioner|||8
 aminobutyric-acid|Aminobutyric Acid|||conditioner|||1
+artemia-extract|Artemia Extract|||conditioner|||1
 asiatic-acid|Asiatic Acid|||conditioner|||1
 astaxanthin|Astaxanthin|||conditioner|||1
 bakuchiol|Bakuchiol|||conditioner|||3
 bee-venom|Bee Venom|||conditioner|||1
-beer|Beer|||conditioner|||9
+beer|Beer|||conditioner|||8
 behenyl-octyldodecyl-propanediol-citrate-crosspolymer|Behenyl/Octyldodecyl Propanediol Citrate Crosspolymer|||conditioner|||11
 behenyl-pca|Behenyl PCA|||conditioner|||1
 benzyl-nicotinate|Benzyl Nicotinate|||conditioner|||3
-beta-glucan|Beta-Glucan|||conditioner|||20
+beta-glucan|Beta-Glucan|||conditioner|||23
 bifidobacterium|Bifidobacterium|||conditioner|||1
 bis-aminopropyl-diglycol-dimaleate|Bis-Aminopropyl Diglycol Dimaleate|||conditioner|||45
 bis-ethyl-isostearylimidazoline-isostearamide|Bis-Ethyl(Isostearylimidazoline) Isostearamide|||conditioner|||14
@@ -171,11 +175,12 @@ calcite|Calcite|||conditioner|||1
 calcium-hydroxyapatite|Calcium Hydroxyapatite|||conditioner|||1
 calcium-ketogluconate|Calcium Ketogluconate|||conditioner|||1
 calcium-pantetheine-sulfonate|Calcium Pantetheine Sulfonate|||conditioner|||1
-capryloyl-salicylic-acid|Capryloyl Salicylic Acid|||conditioner|||1
+capryloyl-salicylic-acid|Capryloyl Salicylic Acid|||conditioner|||7
 cassia-angustifolia-seed-polysaccharide|Cassia Angustifolia Seed Polysaccharide|||conditioner|||3
 castor-isostearate-beeswax-succinate|Castor Isostearate Beeswax Succinate|||conditioner||waxes|3
 castor-isostearate-succinate|Castor Isostearate Succinate|||conditioner|||1
 castoryl-maleate|Castoryl Maleate|||conditioner|||1
+caviar-extract|Caviar Extract|||conditioner|||71
 cetearyl-phosphate|Cetearyl Phosphate|||conditioner|||3
 cetylhydroxyproline-palmitamide|Cetylhydroxyproline Palmitamide|||conditioner|||1
 chrysin|Chrysin|||conditioner|||1
@@ -184,7 +189,7 @@ cineole|Cineole|||conditioner|||1
 cocoyl-proline|Cocoyl Proline|||conditioner|||1
 coenzyme-a|Coenzyme A|||conditioner|||1
 colloidal-gold|Colloidal Gold|||conditioner|||1
-colostrum|Colostrum|||conditioner|||1
+colostrum|Colostrum|||conditioner|||3
 copper-lysinate-prolinate|Copper Lysinate/Prolinate|||conditioner|||1
 crithmum-maritimum-callus-culture-filtrate|Crithmum Maritimum Callus Culture Filtrate|||conditioner|||1
 curcuma-longa-callus-conditioned-media|Curcuma Longa Callus Conditioned Media|||conditioner|||6
@@ -196,20 +201,23 @@ dextran-sulfate|Dextran Sulfate|||conditioner|||1
 diacetyl-boldine|Diacetyl Boldine|||conditioner|||1
 dibutyl-ethylhexanoyl-glutamide|Dibutyl Ethylhexanoyl Glutamide|||conditioner|||1
 diethyl-toluamide|Diethyl Toluamide|||conditioner|||1
-diethylhexyl-syringylidenemalonate|Diethylhexyl Syringylidenemalonate|||conditioner|||9
+diethylhexyl-syringylidenemalonate|Diethylhexyl Syringylidenemalonate|||conditioner|||11
 dihydroxy-methylchromonyl-palmitate|Dihydroxy Methylchromonyl Palmitate|||conditioner|||1
 dihydroxypropyl-peg-5-linoleammonium-chloride|Dihydroxypropyl PEG-5 Linoleammonium Chloride|||conditioner|||8
 dimethyl-heptenal|Dimethyl Heptenal|||conditioner|||3
-dipalmitoyl-hydroxyproline|Dipalmitoyl Hydroxyproline|||conditioner|||1
+dimethyl-lauramine|Dimethyl Lauramine|||conditioner|||1
+dimethyl-sulfone|Dimethyl Sulfone||MSM;Methylsulfonylmethane|conditioner|||3
+dipalmitoyl-hydroxyproline|Dipalmitoyl Hydroxyproline|||conditioner|||2
 disodium-acetyl-glucosamine-phosphate|Disodium Acetyl Glucosamine Phosphate|||conditioner|||1
 disodium-adenosine-triphosphate|Disodium Adenosine Triphosphate|||conditioner|||1
 disodium-uridine-phosphate|Disodium Uridine Phosphate|||conditioner|||1
-distearyl-ether|Distearyl Ether|||conditioner|||26
+distearyl-ether|Distearyl Ether|||conditioner|||31
 donkey-milk|Donkey Milk|||conditioner|||3
 dried-cream|Dried Cream|||conditioner|||1
-ectoin|Ectoin|||conditioner|||1
+ectoin|Ectoin|||conditioner|||3
+egg-yolk-extract|Egg Yolk Extract|||conditioner|||3
 ergocalciferol|Ergocalciferol|||conditioner|||1
-ethylenediamine-stearyl-dimer-dilinoleate-copolymer|Ethylenediamine/Stearyl Dimer Dilinoleate Copolymer|||conditioner|||1
+ethylenediamine-stearyl-dimer-dilinoleate-copolymer|Ethylenediamine/Stearyl Dimer Dilinoleate Copolymer|||conditioner|||3
 ethylhexyl-methoxycrylene|Ethylhexyl Methoxycrylene|||conditioner|||1
 ferrous-fumarate|Ferrous Fumarate|||conditioner|||1
 ferrous-gluconate|Ferrous Gluconate|||conditioner|||1
@@ -221,15 +229,17 @@ glucosamine|Glucosamine|||conditioner|||1
 glucosamine-hcl|Glucosamine HCl|||conditioner|||8
 glucuronolactone|Glucuronolactone|||conditioner|||1
 glutamylamidoethyl-imidazole|Glutamylamidoethyl Imidazole|||conditioner|||1
-goat-milk|Goat Milk||Caprae Lac|conditioner|||1
+goat-milk|Goat Milk||Caprae Lac|conditioner|||2
+goat-milk-extract|Goat Milk Extract|||conditioner|||1
 guanosine|Guanosine|||conditioner|||1
-hexadimethrine-chloride|Hexadimethrine Chloride|||conditioner|||15
+hematite-extract|Hematite Extract|||conditioner|||1
+hexadimethrine-chloride|Hexadimethrine Chloride|||conditioner|||14
 hexyl-nicotinate|Hexyl Nicotinate|||conditioner|||3
 homarine-hcl|Homarine HCl|||conditioner|||1
 hydrogenated-acetophenone-oxymethylene-copolymer|Hydrogenated Acetophenone/Oxymethylene Copolymer|||conditioner|||1
 hydrogenated-castor-oil-dimer-dilinoleate|Hydrogenated Castor Oil Dimer Dilinoleate|||conditioner|||1
 hydrogenated-didecene|Hydrogenated Didecene|||conditioner|||1
-hydrogenated-dimer-dilinoleyl-dimethylcarbonate-copolymer|Hydrogenated Dimer Dilinoleyl/Dimethylcarbonate Copolymer|||conditioner|||1
+hydrogenated-dimer-dilinoleyl-dimethylcarbonate-copolymer|Hydrogenated Dimer Dilinoleyl/Dimethylcarbonate Copolymer|||conditioner|||2
 hydrolyzed-algin|Hydrolyzed Algin|||conditioner|||1
 hydrolyzed-beta-glucan|Hydrolyzed Beta-Glucan|||conditioner|||1
 hydrolyzed-dna|Hydrolyzed DNA|||conditioner|||1
@@ -239,54 +249,58 @@ hydrolyzed-millet|Hydrolyzed Millet|||conditioner|||1
 hydrolyzed-pearl|Hydrolyzed Pearl|||conditioner|||28
 hydrolyzed-rna|Hydrolyzed RNA|||conditioner|||1
 hydrolyzed-sweet-almond-seedcake|Hydrolyzed Sweet Almond Seedcake|||conditioner|||6
-hydroxyapatite|Hydroxyapatite|||conditioner|||1
+hydroxyapatite|Hydroxyapatite|||conditioner|||6
 hydroxycapric-acid|Hydroxycapric Acid|||conditioner|||1
 hydroxyethyl-diethylenetriamine-dioleamide-palmitamide|Hydroxyethyl Diethylenetriamine Dioleamide/Palmitamide|||conditioner|||11
 hydroxymethoxyphenyl-decanone|Hydroxymethoxyphenyl Decanone|||conditioner|||1
 hydroxypalmitoyl-sphinganine|Hydroxypalmitoyl Sphinganine|||conditioner|||3
 hydroxyphenoxy-propionic-acid|Hydroxyphenoxy Propionic Acid|||conditioner|||1
-hydroxyphenyl-propamidobenzoic-acid|Hydroxyphenyl Propamidobenzoic Acid|||conditioner|||1
-hydroxypropyl-tetrahydropyrantriol|Hydroxypropyl Tetrahydropyrantriol|||conditioner|||1
-hydroxypropylammonium-gluconate|Hydroxypropylammonium Gluconate|||conditioner|||74
-hydroxypropylgluconamide|Hydroxypropylgluconamide|||conditioner|||71
+hydroxyphenyl-propamidobenzoic-acid|Hydroxyphenyl Propamidobenzoic Acid|||conditioner|||3
+hydroxypropyl-tetrahydropyrantriol|Hydroxypropyl Tetrahydropyrantriol|||conditioner|||2
+hydroxypropylammonium-gluconate|Hydroxypropylammonium Gluconate|||conditioner|||79
+hydroxypropylgluconamide|Hydroxypropylgluconamide|||conditioner|||79
 hydroxytyrosol|Hydroxytyrosol|||conditioner|||1
 ibuprofen|Ibuprofen|||conditioner|||1
 isodecyl-salicylate|Isodecyl Salicylate|||conditioner|||1
 isosorbide-dicaprylate|Isosorbide Dicaprylate|||conditioner|||1
-isostearamidopropyl-morpholine-lactate|Isostearamidopropyl Morpholine Lactate|||conditioner|||9
+isostearamidopropyl-morpholine-lactate|Isostearamidopropyl Morpholine Lactate|||conditioner|||8
 lac-powder|Lac Powder|||conditioner|||1
 lactic-acid-glycolic-acid-copolymer|Lactic Acid/Glycolic Acid Copolymer|||conditioner|||1
 lactide|Lactide|||conditioner|||1
 lauramide-dipa|Lauramide Dipa|||conditioner|||1
 lauroyl-lysine|Lauroyl Lysine|||conditioner|||6
-lauryl-hydroxyethyl-imidazoline|Lauryl Hydroxyethyl Imidazoline|||conditioner|||3
+lauryl-hydroxyethyl-imidazoline|Lauryl Hydroxyethyl Imidazoline|||conditioner|||6
 lauryl-pyrrolidone|Lauryl Pyrrolidone|||conditioner|||11
 leptospermone|Leptospermone|||conditioner|||1
-magnesium-citrate|Magnesium Citrate|||conditioner|||6
+magnesium-citrate|Magnesium Citrate|||conditioner|||8
 malachite|Malachite|||conditioner|||3
+malachite-extract|Malachite Extract|||conditioner|||6
 mare-milk|Mare Milk|||conditioner|||1
-melanin|Melanin|||conditioner|||3
+maris-limus-extract|Maris Limus Extract|||conditioner|||3
+melanin|Melanin|||conditioner|||6
 meteorite-powder|Meteorite Powder|||conditioner|||1
 methyl-tyrosinate-hcl|Methyl Tyrosinate HCl|||conditioner|||3
 methylarachidic-acid|Methylarachidic Acid|||conditioner|||6
 methylsilanol-hydroxyproline-aspartate|Methylsilanol Hydroxyproline Aspartate|||conditioner|||1
 methylsilanol-mannuronate|Methylsilanol Mannuronate|||conditioner|||1
 methylspermidine|Methylspermidine|||conditioner|||1
-methylthiopropylamido-acetyl-methionine|Methylthiopropylamido Acetyl Methionine|||conditioner|||23
-milk|Milk||Lac;Lait|conditioner|||1
+methylthiopropylamido-acetyl-methionine|Methylthiopropylamido Acetyl Methionine|||conditioner|||25
+milk|Milk||Lac;Lait|conditioner|||2
 mineral-salts|Mineral Salts|||conditioner|||1
 molasses|Molasses|||conditioner|||1
 myristyl-malate-phosphonic-acid|Myristyl Malate Phosphonic Acid|||conditioner|||1
 n-hydroxysuccinimide|N-Hydroxysuccinimide|||conditioner|||1
 nicotinamide-adenine-dinucleotide|Nicotinamide Adenine Dinucleotide|||conditioner|||1
 nonfat-dry-milk|Nonfat Dry Milk|||conditioner|||3
-oleanolic-acid|Oleanolic Acid|||conditioner|||26
+oleanolic-acid|Oleanolic Acid|||conditioner|||25
 oleoyl-tyrosine|Oleoyl Tyrosine|||conditioner|||1
 oryzanol|Oryzanol|||conditioner|||6
 oxothiazolidine|Oxothiazolidine|||conditioner|||1
 oxothiazolidinecarboxylic-acid|Oxothiazolidinecarboxylic Acid|||conditioner|||1
-palmitoyl-myristyl-serinate|Palmitoyl Myristyl Serinate|||conditioner|||28
-pca-ethyl-cocoyl-arginate|PCA Ethyl Cocoyl Arginate|||conditioner|||31
+palmitoyl-myristyl-serinate|Palmitoyl Myristyl Serinate|||conditioner|||31
+pca-ethyl-cocoyl-arginate|PCA Ethyl Cocoyl Arginate|||conditioner|||34
+pearl-extract|Pearl Extract|||conditioner|||3
+peat-extract|Peat Extract|||conditioner|||3
 pentyl-rhamnoside|Pentyl Rhamnoside|||conditioner|||1
 phytonadione|Phytonadione|||conditioner|||1
 phytosteryl-macadamiate|Phytosteryl Macadamiate|||conditioner|||1
@@ -302,31 +316,37 @@ poria-cocos-polysaccharide|Poria Cocos Polysaccharide|||conditioner|||1
 potassium-azeloyl-diglycinate|Potassium Azeloyl Diglycinate|||conditioner|||1
 potassium-jojobate|Potassium Jojobate|||conditioner|||1
 ppg-10-cetyl-ether|PPG-10 Cetyl Ether|||conditioner|||1
-ppg-14-butyl-ether|PPG-14 Butyl Ether|||conditioner|||1
+ppg-14-butyl-ether|PPG-14 Butyl Ether|||conditioner|||9
 ppg-15|PPG-15|||conditioner|||1
 ppg-20-methyl-glucose-ether|PPG-20 Methyl Glucose Ether|||conditioner|||1
 ppg-26|PPG-26|||conditioner|||3
-propanediol-caprylate|Propanediol Caprylate|||conditioner|||9
+propanediol-caprylate|Propanediol Caprylate|||conditioner|||8
+propolis-extract|Propolis Extract|||conditioner|||17
 pseudoalteromonas-exopolysaccharides|Pseudoalteromonas Exopolysaccharides|||conditioner|||1
-royal-jelly|Royal Jelly|||conditioner|||26
+roe-extract|Roe Extract|||conditioner|||1
+royal-jelly|Royal Jelly|||conditioner|||31
+royal-jelly-extract|Royal Jelly Extract|||conditioner|||11
+royal-jelly-powder|Royal Jelly Powder|||conditioner|||1
 ruby-powder|Ruby Powder|||conditioner|||1
 safflower-glucoside|Safflower Glucoside|||conditioner|||93
 sea-silt|Sea Silt|||conditioner|||6
+sepiolite-extract|Sepiolite Extract|||conditioner|||1
 sheep-milk|Sheep Milk|||conditioner|||1
 shikimic-acid|Shikimic Acid|||conditioner|||1
 silanediol-salicylate|Silanediol Salicylate|||conditioner|||1
-silanetriol|Silanetriol|||conditioner|||1
+silanetriol|Silanetriol|||conditioner|||6
 sine-adipe-lac|Sine Adipe Lac|||conditioner|||20
-snail-secretion-filtrate|Snail Secretion Filtrate|||conditioner|||1
-sodium-carboxymethyl-beta-glucan|Sodium Carboxymethyl Beta-Glucan|||conditioner|||1
+smithsonite-extract|Smithsonite Extract|||conditioner|||3
+snail-secretion-filtrate|Snail Secretion Filtrate|||conditioner|||2
+sodium-carboxymethyl-beta-glucan|Sodium Carboxymethyl Beta-Glucan|||conditioner|||4
 sodium-cholate|Sodium Cholate|||conditioner|||1
-sodium-chondroitin-sulfate|Sodium Chondroitin Sulfate|||conditioner|||1
+sodium-chondroitin-sulfate|Sodium Chondroitin Sulfate|||conditioner|||2
 sodium-dna|Sodium DNA|||conditioner|||1
 sodium-lactate-methylsilanol|Sodium Lactate Methylsilanol|||conditioner|||1
 sodium-methyltaurate|Sodium Methyltaurate|||conditioner|||6
 sodium-palmitoyl-proline|Sodium Palmitoyl Proline|||conditioner|||1
 sodium-pyruvate|Sodium Pyruvate|||conditioner|||1
-soy-isoflavones|Soy Isoflavones|||conditioner|||3
+soy-isoflavones|Soy Isoflavones|||conditioner|||6
 steapyrium-chloride|Steapyrium Chloride|||conditioner|||6
 stearoxypropyl-dimethylamine|Stearoxypropyl Dimethylamine|||conditioner|||14
 strontium-chloride-hexahydrate|Strontium Chloride Hexahydrate|||conditioner|||1
@@ -339,91 +359,93 @@ thiodipropionic-acid|Thiodipropionic Acid|||conditioner|||1
 tranexamic-acid|Tranexamic Acid|||conditioner|||1
 tridecyl-salicylate|Tridecyl Salicylate|||conditioner|||3
 triisotridecyl-trimellitate|Triisotridecyl Trimellitate|||conditioner|||1
-trimethylpentanediol-adipic-acid-glycerin-crosspolymer|Trimethylpentanediol/Adipic Acid/Glycerin Crosspolymer|||conditioner|||9
+trimethylpentanediol-adipic-acid-glycerin-crosspolymer|Trimethylpentanediol/Adipic Acid/Glycerin Crosspolymer|||conditioner|||8
 triticum-vulgare-germ|Triticum Vulgare Germ|||conditioner|||1
 undecyl-dimethyl-oxazoline|Undecyl Dimethyl Oxazoline|||conditioner|||1
 volcanic-sand|Volcanic Sand|||conditioner|||1
+wine-extract|Wine Extract|||conditioner|||8
 xanthophylls|Xanthophylls|||conditioner|||3
 yogurt|Yogurt|||conditioner|||1
-yogurt-powder|Yogurt Powder|||conditioner|||20
+yogurt-extract|Yogurt Extract|||conditioner|||20
+yogurt-powder|Yogurt Powder|||conditioner|||23
 2-o-ethyl-ascorbic-acid|2-o-Ethyl Ascorbic Acid|||vitamin|||1
 3-o-ethyl-ascorbic-acid|3-o-Ethyl Ascorbic Acid|||vitamin|||6
 aminopropyl-ascorbyl-phosphate|Aminopropyl Ascorbyl Phosphate|||vitamin|||1
-ascorbic-acid|Ascorbic Acid|Vitamin C|L-Ascorbic Acid|vitamin|||260
+ascorbic-acid|Ascorbic Acid|Vitamin C|L-Ascorbic Acid|vitamin|||280
 ascorbyl-glucoside|Ascorbyl Glucoside|||vitamin|||23
 ascorbyl-methylsilanol-pectinate|Ascorbyl Methylsilanol Pectinate|||vitamin|||6
-ascorbyl-palmitate|Ascorbyl Palmitate|||vitamin|||170
+ascorbyl-palmitate|Ascorbyl Palmitate|||vitamin|||190
 ascorbyl-tetraisopalmitate|Ascorbyl Tetraisopalmitate|||vitamin|||3
-biotin|Biotin||Vitamin B7;Vitamin H|vitamin|||380
+biotin|Biotin||Vitamin B7;Vitamin H|vitamin|||390
 calcium-ascorbate|Calcium Ascorbate|||vitamin|||1
-calcium-pantothenate|Calcium Pantothenate|||vitamin|||46
+calcium-pantothenate|Calcium Pantothenate|||vitamin|||45
 caprylyl-2-glyceryl-ascorbate|Caprylyl 2-Glyceryl Ascorbate|||vitamin|||6
 cholecalciferol|Cholecalciferol|Vitamin D3|Vitamin D|vitamin|||3
-cyanocobalamin|Cyanocobalamin|Vitamin B12||vitamin|||3
-folic-acid|Folic Acid|||vitamin|||1
+cyanocobalamin|Cyanocobalamin|Vitamin B12||vitamin|||11
+folic-acid|Folic Acid|||vitamin|||2
 hydroxypinacolone-retinoate|Hydroxypinacolone Retinoate|||vitamin|||1
 magnesium-ascorbate|Magnesium Ascorbate|||vitamin|||6
-magnesium-ascorbyl-phosphate|Magnesium Ascorbyl Phosphate|||vitamin|||12
+magnesium-ascorbyl-phosphate|Magnesium Ascorbyl Phosphate|||vitamin|||11
 menadione|Menadione|||vitamin|||1
-niacin|Niacin|||vitamin|||23
-niacinamide|Niacinamide||Vitamin B3;Nicotinamide;Niacinamine|vitamin|||520
+niacin|Niacin|||vitamin|||28
+niacinamide|Niacinamide||Vitamin B3;Nicotinamide;Niacinamine|vitamin|||580
 pantethine|Pantethine|||vitamin|||23
 panthenyl-triacetate|Panthenyl Triacetate|||vitamin|||1
-pantothenic-acid|Pantothenic Acid|||vitamin|||3
+pantothenic-acid|Pantothenic Acid|||vitamin|||6
 potassium-ascorbyl-tocopheryl-phosphate|Potassium Ascorbyl Tocopheryl Phosphate|||vitamin|||1
 pyridoxal-5-phosphate|Pyridoxal 5-Phosphate|||vitamin|||1
 pyridoxine|Pyridoxine|||vitamin|||6
-pyridoxine-hcl|Pyridoxine HCl|Vitamin B6|Pyridoxine Hydrochloride;Pyridoxine HCI|vitamin|||82
+pyridoxine-hcl|Pyridoxine HCl|Vitamin B6|Pyridoxine Hydrochloride;Pyridoxine HCI|vitamin|||150
 retinal|Retinal|||vitamin|||1
-retinol|Retinol||Vitamin A|vitamin|||6
+retinol|Retinol||Vitamin A|vitamin|||8
 retinyl-acetate|Retinyl Acetate|||vitamin|||1
 retinyl-linoleate|Retinyl Linoleate|||vitamin|||1
-retinyl-palmitate|Retinyl Palmitate||Vitamin A Palmitate|vitamin|||83
+retinyl-palmitate|Retinyl Palmitate||Vitamin A Palmitate|vitamin|||82
 retinyl-propionate|Retinyl Propionate|||vitamin|||1
 retinyl-retinoate|Retinyl Retinoate|||vitamin|||1
-riboflavin|Riboflavin|||vitamin|||6
+riboflavin|Riboflavin|||vitamin|||8
 sodium-ascorbate|Sodium Ascorbate|||vitamin|||1
-sodium-ascorbyl-phosphate|Sodium Ascorbyl Phosphate|||vitamin|||23
+sodium-ascorbyl-phosphate|Sodium Ascorbyl Phosphate|||vitamin|||28
 tetrahexyldecyl-ascorbate|Tetrahexyldecyl Ascorbate|||vitamin|||17
 thiamine-diphosphate|Thiamine Diphosphate|||vitamin|||1
 thiamine-hcl|Thiamine HCl|||vitamin|||1
-capryloyl-glycine|Capryloyl Glycine|||scalp_care|||52
-climbazole|Climbazole|||scalp_care|||34
+capryloyl-glycine|Capryloyl Glycine|||scalp_care|||54
+climbazole|Climbazole|||scalp_care|||37
 coal-tar|Coal Tar|||scalp_care|||1
-ketoconazole|Ketoconazole|||scalp_care|||1
-minoxidil|Minoxidil|||scalp_care|||1
+ketoconazole|Ketoconazole|||scalp_care|||3
+minoxidil|Minoxidil|||scalp_care|||3
 pinus-palustris-wood-tar|Pinus Palustris Wood Tar|||scalp_care|||3
-piroctone|Piroctone|||scalp_care|||3
-piroctone-olamine|Piroctone Olamine|||scalp_care|||230
-salicylic-acid|Salicylic Acid||Acide Salicylique;Ácido Salicílico|scalp_care|||900
-selenium-sulfide|Selenium Sulfide||Selenium Disulfide|scalp_care|||8
+piroctone|Piroctone|||scalp_care|||1
+piroctone-olamine|Piroctone Olamine|||scalp_care|||250
+salicylic-acid|Salicylic Acid||Acide Salicylique;Ácido Salicílico|scalp_care|||990
+selenium-sulfide|Selenium Sulfide||Selenium Disulfide|scalp_care|||14
 sulfur|Sulfur|||scalp_care|||1
-undecylenoyl-glycine|Undecylenoyl Glycine|||scalp_care|||1
-zinc-pca|Zinc PCA|||scalp_care|||72
-zinc-pyrithione|Zinc Pyrithione||Pyrithione Zinc|scalp_care|||160
-allantoin|Allantoin|||soothing|||90
+undecylenoyl-glycine|Undecylenoyl Glycine|||scalp_care|||3
+zinc-pca|Zinc PCA|||scalp_care|||76
+zinc-pyrithione|Zinc Pyrithione||Pyrithione Zinc|scalp_care|||240
+allantoin|Allantoin|||soothing|||93
 ammonium-glycyrrhizate|Ammonium Glycyrrhizate|||soothing|||3
 asiaticoside|Asiaticoside|||soothing|||14
 azulene|Azulene|||soothing|||1
 bioflavonoids|Bioflavonoids|||soothing|||3
-bisabolol|Bisabolol|||soothing|||120
-dipotassium-glycyrrhizate|Dipotassium Glycyrrhizate|||soothing|||15
-glycyrrhetinic-acid|Glycyrrhetinic Acid|||soothing|||1
+bisabolol|Bisabolol|||soothing|||130
+dipotassium-glycyrrhizate|Dipotassium Glycyrrhizate|||soothing|||14
+glycyrrhetinic-acid|Glycyrrhetinic Acid|||soothing|||5
 madecassic-acid|Madecassic Acid|||soothing|||1
 madecassoside|Madecassoside|||soothing|||14
 methyl-nicotinate|Methyl Nicotinate|||soothing|||3
 stearyl-glycyrrhetinate|Stearyl Glycyrrhetinate|||soothing|||1
 strontium-acetate|Strontium Acetate|||soothing|||1
 trisodium-glycyrrhizate|Trisodium Glycyrrhizate|||soothing|||6
-camphor|Camphor|||cooling|||18
+camphor|Camphor|||cooling|||17
 cyanomethylphenyl-menthane-carboxamide|Cyanomethylphenyl Menthane Carboxamide|||cooling|||1
 ethyl-menthane-carboxamide|Ethyl Menthane Carboxamide|||cooling|||1
-menthol|Menthol|||cooling|||350
+menthol|Menthol|||cooling|||370
 menthone-glycerin-acetal|Menthone Glycerin Acetal|||cooling|||1
-menthoxypropanediol|Menthoxypropanediol|||cooling|||31
+menthoxypropanediol|Menthoxypropanediol|||cooling|||39
 menthyl-acetate|Menthyl Acetate|||cooling|||1
 menthyl-ethylamido-oxalate|Menthyl Ethylamido Oxalate|||cooling|||1
-menthyl-lactate|Menthyl Lactate|||cooling|||46
+menthyl-lactate|Menthyl Lactate|||cooling|||51
 menthyl-nicotinate|Menthyl Nicotinate|||cooling|||3
 menthyl-pca|Menthyl PCA|||cooling|||1
 menthyl-salicylate|Menthyl Salicylate|||cooling|||1

@@ -30,7 +30,7 @@ Aspalathus Linearis|rooibos
 Astrocaryum Murumuru|murumuru
 Astrocaryum Tucuma|tucuma
 Astrocaryum Vulgare|tucuma
-Avena Sativa|oat
+Avena Sativa|oat;oats
 Azadirachta Indica|neem
 Bacopa Monnieri|brahmi
 Bambusa Arundinacea|bamboo
@@ -127,7 +127,7 @@ Elaeis Oleifera|batana
 Elettaria Cardamomum|cardamom
 Emblica Officinalis|amla
 Epilobium Angustifolium|willowherb
-Equisetum Arvense|horsetail
+Equisetum Arvense|horsetail;horsetail grass
 Equisetum Hyemale|horsetail;Equisetum Hiemale
 Eruca Sativa|arugula
 Eucalyptus Globulus|eucalyptus
@@ -209,7 +209,7 @@ Malva Sylvestris|mallow
 Mangifera Indica|mango
 Manihot Esculenta|cassava
 Maranta Arundinacea|arrowroot
-Mauritia Flexuosa|buriti
+Mauritia Flexuosa|buriti;morete
 Medicago Sativa|alfalfa
 Melaleuca Alternifolia|tea tree
 Melia Azadirachta|neem
@@ -249,7 +249,7 @@ Palmaria Palmata|dulse
 Panax Ginseng|ginseng
 Panicum Miliaceum|millet
 Passiflora Edulis|passion fruit;maracuja
-Passiflora Incarnata|passionflower;passion fruit
+Passiflora Incarnata|passionflower;passion fruit;maracuja
 Paullinia Cupana|guarana
 Pelargonium Graveolens|geranium;rose geranium
 Pentaclethra Macroloba|pracaxi
