@@ -9,7 +9,9 @@ const readers: { [K in Kind]: (picture: Picture) => Promise<Findings[K]> } = {
     return { text: await webReaders.readText(picture, { onProgress: () => undefined, signal }) };
   },
   async barcodes(picture) {
-    const [code] = validCodes(await webReaders.readBarcodes(picture));
+    const seen = await webReaders.readBarcodes(picture);
+    if (seen[0]?.format === 'upc-e') return { code: seen[0].text };
+    const [code] = validCodes(seen);
     return { code: code ? formatBarcode(code) : null };
   },
   async faces(picture) {

@@ -1,19 +1,22 @@
 import type { Box } from './geometry';
 
-/** Two boxes are one face when they share this much of the smaller. Cheek to cheek, two faces share far less. */
+/** A sighting adds nothing once this much of it lies in a surer one. Cheek to cheek, two faces share far less. */
 const SAME_FACE = 0.5;
 
-function sharedFraction(a: Box, b: Box): number {
-  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return (Math.max(0, width) * Math.max(0, height)) / Math.min(a.width * a.height, b.width * b.height);
+export function liesIn(box: Box, other: Box): boolean {
+  const width = Math.min(box.x + box.width, other.x + other.width) - Math.max(box.x, other.x);
+  const height = Math.min(box.y + box.height, other.y + other.height) - Math.max(box.y, other.y);
+  return Math.max(0, width) * Math.max(0, height) >= SAME_FACE * box.width * box.height;
 }
 
-/** A detector sights one face many times. Keeps the surest sighting of each, surest first. */
+/**
+ * A detector sights one face many times. Keeps the surest sighting of each, surest first.
+ * A small box never displaces a large one around it, which would leave most of that face uncovered.
+ */
 export function mergeFaces<T extends { box: Box; score: number }>(sightings: readonly T[]): T[] {
   const faces: T[] = [];
   for (const sighting of [...sightings].sort((a, b) => b.score - a.score)) {
-    if (faces.every((face) => sharedFraction(face.box, sighting.box) < SAME_FACE)) faces.push(sighting);
+    if (!faces.some((face) => liesIn(sighting.box, face.box))) faces.push(sighting);
   }
   return faces;
 }

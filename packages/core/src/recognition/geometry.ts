@@ -1,3 +1,5 @@
+import { linearRegression, linearRegressionLine } from 'simple-statistics';
+
 export interface Point {
   x: number;
   y: number;
@@ -41,3 +43,7 @@ export function yAt(path: readonly Point[], x: number): number {
   }
   return before?.y ?? 0;
 }
+
+/** The straight line that best fits the points, as y for a given x. */
+export const fitLine = (points: readonly Point[]): ((x: number) => number) =>
+  linearRegressionLine(linearRegression(points.map(({ x, y }) => [x, y])));

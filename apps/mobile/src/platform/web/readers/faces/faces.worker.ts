@@ -4,11 +4,11 @@ import { loadGraphModel } from '@tensorflow/tfjs-converter';
 import { env, setBackend } from '@tensorflow/tfjs-core';
 import { expose } from 'comlink';
 import { openPicture } from '../download';
-import { faceGraphUrl, faceWeightsUrl } from '../model-files';
-import { sightFaces } from './blazeface';
+import { faceGraphUrl, faceWeightsUrl, meshGraphUrl, meshWeightsUrl } from '../model-files';
+import { judgeFace, sightFaces } from './models';
 import { searchForFaces } from './search';
 
-// One build of the engine is enough: every browser with OffscreenCanvas has SIMD, and a model this small needs no threads.
+// One build of the engine is enough: every browser with OffscreenCanvas has SIMD, and small models need no threads.
 env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
 setWasmPaths({
   'tfjs-backend-wasm.wasm': engineUrl,
@@ -16,15 +16,21 @@ setWasmPaths({
   'tfjs-backend-wasm-threaded-simd.wasm': engineUrl,
 });
 
-async function loadModel() {
-  if (!(await setBackend('wasm'))) throw new Error('The face finder did not load.');
-  return loadGraphModel(faceGraphUrl, { weightUrlConverter: () => Promise.resolve(faceWeightsUrl) });
-}
+const loadModel = (graphUrl: string, weightsUrl: string) =>
+  loadGraphModel(graphUrl, { weightUrlConverter: () => Promise.resolve(weightsUrl) });
 
 const finder = {
   async find(uri: string) {
-    const [picture, model] = await Promise.all([openPicture(uri), loadModel()]);
-    return searchForFaces(picture, (view) => sightFaces(model, picture, view));
+    if (!(await setBackend('wasm'))) throw new Error('The face finder did not load.');
+    const [picture, blazeFace, faceMesh] = await Promise.all([
+      openPicture(uri),
+      loadModel(faceGraphUrl, faceWeightsUrl),
+      loadModel(meshGraphUrl, meshWeightsUrl),
+    ]);
+    return searchForFaces(picture, {
+      sight: (square) => sightFaces(blazeFace, picture, square),
+      judge: (square) => judgeFace(faceMesh, picture, square),
+    });
   },
 };
 export type FaceFinder = typeof finder;

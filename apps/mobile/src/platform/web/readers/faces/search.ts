@@ -1,64 +1,75 @@
-import { centerOf, mergeFaces, type Box, type Point, type Size } from '@hair/core/recognition';
-import { evenly, type View } from '../view';
+import { centerOf, liesIn, mergeFaces, type Box, type Point, type Size } from '@hair/core/recognition';
+
+/** A part of the picture, turned by `angle` radians. */
+export interface Square {
+  center: Point;
+  side: number;
+  angle: number;
+}
 
 export interface Sighting {
   box: Box;
   score: number;
-  /** Of the line through the eyes, in radians. */
+  /** Of the head, in radians. */
   tilt: number;
 }
 
-type Look = (view: View) => Sighting[];
-
-/** The model sees a square of this many pixels, and in it finds upright faces of a middling size. */
-export const VIEW_SIDE = 256;
+interface Models {
+  /** Finds roughly upright faces of a middling size, and also patterns that are none. */
+  sight: (square: Square) => Sighting[];
+  /** Seldom takes a pattern for a face, but doubts a face in profile. */
+  judge: (square: Square) => number;
+}
 
 const TILTS = [-1, 1];
-const TILE_OVERLAP = 0.25;
-const MOST_CANDIDATES = 40;
-const CONFIRMED_SCORE = 0.7;
+/** Three tiles span the longer side, and a small picture needs none. */
+const TILE = { share: 0.41, overlap: 0.25, smallest: 200 };
+const MOST_IN_A_SQUARE = 15;
+/** A face this wide, as a share of the picture's longer side, is its subject. */
+const PROMINENT = 0.2;
+/** The judge's least certainty, then the least score on a closer look with and without its backing. */
+const JUDGED_A_FACE = 0.85;
+const LEAST_SCORE = { backed: 0.55, alone: 0.6 };
 
-const square = (center: Point, side: number, angle = 0): View => ({
-  center,
-  angle,
-  zoom: evenly(VIEW_SIDE / side),
-  width: VIEW_SIDE,
-  height: VIEW_SIDE,
-});
-
-function tiles({ width, height }: Size, side: number): View[] {
+function tiles({ width, height }: Size): Square[] {
+  const side = Math.max(width, height) * TILE.share;
+  if (side < TILE.smallest) return [];
   const centers = (length: number) => {
-    const steps = Math.ceil((length - side) / (side * (1 - TILE_OVERLAP)));
+    const steps = Math.ceil((length - side) / (side * (1 - TILE.overlap)));
     if (steps <= 0) return [length / 2];
     return Array.from({ length: steps + 1 }, (_, step) => side / 2 + ((length - side) * step) / steps);
   };
-  return centers(height).flatMap((y) => centers(width).map((x) => square({ x, y }, side)));
+  return centers(height).flatMap((y) => centers(width).map((x) => ({ center: { x, y }, side, angle: 0 })));
 }
 
-/** The whole picture; from afar, for a close-up; turned, for a tilted head; and in tiles, for small faces. */
-function searchViews(picture: Size): View[] {
-  const center = { x: picture.width / 2, y: picture.height / 2 };
-  const side = Math.max(picture.width, picture.height);
-  return [
-    square(center, side),
-    square(center, side * 2),
-    ...TILTS.map((tilt) => square(center, side * 1.2, tilt)),
-    ...tiles(picture, side * 0.41),
+export function searchForFaces(picture: Size, { sight, judge }: Models): Box[] {
+  const middle = { x: picture.width / 2, y: picture.height / 2 };
+  const longer = Math.max(picture.width, picture.height);
+
+  /** Looks again with the candidate centered, upright and at the size that suits each model. */
+  function confirm({ box, tilt }: Sighting): Sighting[] {
+    const center = centerOf(box);
+    const backed = judge({ center, side: box.width * 1.5, angle: tilt }) >= JUDGED_A_FACE;
+    if (!backed && box.width < PROMINENT * longer) return [];
+    return sight({ center, side: box.width * 3, angle: tilt }).filter((again) => {
+      const { x, y } = centerOf(again.box);
+      const same = Math.hypot(x - center.x, y - center.y) < box.width / 2 && again.box.width > box.width / 2;
+      return same && again.score >= (backed ? LEAST_SCORE.backed : LEAST_SCORE.alone);
+    });
+  }
+
+  // From afar, for a close-up; the whole picture; in tiles, for small faces; and turned, for a tilted head.
+  // The turned squares come last because they also sight upright faces, at a wrong tilt.
+  const squares = [
+    { center: middle, side: longer * 2.2, angle: 0 },
+    { center: middle, side: longer, angle: 0 },
+    ...tiles(picture),
+    ...TILTS.map((angle) => ({ center: middle, side: longer * 1.2, angle })),
   ];
-}
-
-/** Looks again with the candidate centered, upright and at the model's best size. A face gets surer; a pattern fades. */
-function lookCloser({ box, tilt }: Sighting, look: Look): Sighting[] {
-  const center = centerOf(box);
-  return look(square(center, box.width * 3, tilt)).filter((sighting) => {
-    const { x, y } = centerOf(sighting.box);
-    return Math.hypot(x - center.x, y - center.y) < box.width / 2;
-  });
-}
-
-export function searchForFaces(picture: Size, look: Look): Box[] {
-  const candidates = mergeFaces(searchViews(picture).flatMap(look)).slice(0, MOST_CANDIDATES);
-  return mergeFaces(candidates.flatMap((candidate) => lookCloser(candidate, look)))
-    .filter(({ score }) => score >= CONFIRMED_SCORE)
-    .map(({ box }) => box);
+  let faces: Sighting[] = [];
+  for (const candidate of squares.flatMap((square) => sight(square).slice(0, MOST_IN_A_SQUARE))) {
+    if (!faces.some((face) => liesIn(candidate.box, face.box)))
+      faces = mergeFaces([...faces, ...confirm(candidate)]);
+  }
+  return faces.map(({ box }) => box);
 }

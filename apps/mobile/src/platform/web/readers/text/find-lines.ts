@@ -7,6 +7,8 @@ import { traceLines, type PrintMap } from './trace';
 /** The detector's time grows with the pixels that it is shown. */
 const SURVEY_PIXELS = 500_000;
 const MOST_PIXELS = 2_000_000;
+/** Print that covers less of the picture than this was not cropped to the list. */
+const SPARSE = 0.15;
 /** The height of line, in pixels, that the detector tells apart best. */
 const BEST_HEIGHT = 36;
 /** The detector takes sides that are multiples of this. */
@@ -75,8 +77,12 @@ export async function findLines(picture: ImageBitmap, detect: Model): Promise<Pr
     return found.filter((line) => lengthOf(line) > 2 * line.height);
   }
 
-  const rough = await survey(SURVEY_PIXELS);
-  if (rough.length === 0) return survey(MOST_PIXELS);
+  const area = picture.width * picture.height;
+  const quick = await survey(SURVEY_PIXELS);
+  const printed = quick.reduce((sum, line) => sum + lengthOf(line) * line.height, 0);
+  // In a photo of the whole bottle, the quick survey can see the brand and miss the small print.
+  const rough = printed < SPARSE * area && area > SURVEY_PIXELS ? await survey(MOST_PIXELS) : quick;
+  if (rough.length === 0) return [];
   const height = usualHeight(rough);
   const points = rough.flatMap(({ path }) => path);
   const view = detectorView(points, printDirection(rough), 3 * height, BEST_HEIGHT / height, MOST_PIXELS);

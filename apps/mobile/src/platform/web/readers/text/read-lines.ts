@@ -1,14 +1,16 @@
 import { inReadingOrder, type PrintedLine } from '@hair/core/recognition';
 import type { Reading } from './decode';
-import { lengthOf, usualHeight } from './measure';
-import { cutStrip, STRIP_HEIGHT } from './strip';
+import { usualHeight } from './measure';
+import { cutStrip, stripWidth } from './strip';
 
 type Read = (line: PrintedLine, stretch: number) => Promise<Reading>;
 
 /** The recognizer answers once in 8 pixels, and drops letters and spaces that are much narrower than this. */
-const BEST_LETTER_WIDTH = 24;
-const SAMPLE = { lines: 3, points: 8, stretch: 1.4 };
+const BEST_LETTER_WIDTH = 21;
+const SAMPLE = { lines: 3, points: 10, stretch: 1.4 };
+/** Confidence below the first is a logo or a pattern. Upside-down print stays below the second. */
 const LEGIBLE = 0.6;
+const SURE = 0.9;
 
 const reversed = (line: PrintedLine): PrintedLine => ({ ...line, path: [...line.path].reverse() });
 const sum = (values: readonly number[]) => values.reduce((a, b) => a + b, 0);
@@ -22,16 +24,16 @@ async function sample(lines: readonly PrintedLine[], read: Read) {
     .slice(0, SAMPLE.lines)
     .map(({ path, height }) => {
       const from = Math.max(0, Math.floor((path.length - SAMPLE.points) / 2));
-      return { path: path.slice(from, from + SAMPLE.points), height: height };
+      return { path: path.slice(from, from + SAMPLE.points), height };
     });
   const readings: Reading[] = [];
   for (const part of parts) readings.push(await read(part, SAMPLE.stretch));
-  const width = STRIP_HEIGHT * sum(parts.map((part) => lengthOf(part) / part.height + 1));
+  const width = sum(parts.map(stripWidth));
   const letters = sum(readings.map(({ text }) => text.length));
   return {
     lines,
     merit: sum(readings.map(merit)),
-    sure: readings.every(({ confidence }) => confidence > 0.93),
+    sure: readings.every(({ confidence }) => confidence > SURE),
     stretch: Math.max(1, (BEST_LETTER_WIDTH * letters) / width),
   };
 }

@@ -8,6 +8,7 @@ import { createDecoder } from './decode';
 import { findLines } from './find-lines';
 import { toPlanes, type Model } from './model';
 import { readLines } from './read-lines';
+import { recognizeSteps } from './recognize';
 
 env.wasm.wasmPaths = { wasm: engineUrl, mjs: engineScriptUrl };
 env.logLevel = 'error';
@@ -40,7 +41,7 @@ const reader = {
     return readLines(
       picture,
       lines,
-      async (strip) => decode(await recognize(strip)),
+      async (strip) => decode(await recognizeSteps(strip, recognize)),
       (fraction) => onProgress(LINES_FOUND + (1 - LINES_FOUND) * fraction),
     );
   },

@@ -1,4 +1,4 @@
-import type { Point, PrintedLine, Size } from '@hair/core/recognition';
+import { fitLine, type Point, type PrintedLine, type Size } from '@hair/core/recognition';
 
 /** The detector's answer: for each pixel, how likely it is to lie in the band along the middle of a line. */
 export interface PrintMap extends Size {
@@ -14,7 +14,7 @@ interface Crossing {
 
 const LIKELY = 0.3;
 const SHORTEST_BAND = 6;
-/** A line of print, with a little air, is this many times as tall as its band. */
+/** A line of print is this many times as tall as its band. */
 const LINE_PER_BAND = 2.5;
 
 const middle = ({ top, bottom }: Crossing) => (top + bottom) / 2;
@@ -68,18 +68,18 @@ function followBands(map: PrintMap): Crossing[][] {
   return bands;
 }
 
-/** Points along the band's middle, each averaged with its surroundings so that single letters don't bend the line. */
-function smoothPath(band: readonly Crossing[], reach: number): Point[] {
+/** Points along the band, each fitted to its surroundings so that single letters don't bend the line. */
+function smoothPath(band: readonly Crossing[], height: number): Point[] {
   const last = band.length - 1;
-  const steps = Math.ceil(last / reach);
+  const steps = Math.ceil(last / height);
   return Array.from({ length: steps + 1 }, (_, step) => {
     const at = Math.round((last * step) / steps);
-    const span = at === 0 || at === last ? Math.ceil(reach / 2) : reach;
-    const near = band.slice(Math.max(0, at - span), at + span + 1);
-    return {
-      x: (band[at]?.x ?? 0) + 0.5,
-      y: near.reduce((sum, each) => sum + middle(each), 0) / near.length,
-    };
+    const from = Math.max(0, Math.min(at - height, last - 2 * height));
+    const near = band
+      .slice(from, from + 2 * height + 1)
+      .map((crossing) => ({ x: crossing.x, y: middle(crossing) }));
+    const x = band[at]?.x ?? 0;
+    return { x: x + 0.5, y: fitLine(near)(x) };
   });
 }
 
@@ -89,6 +89,6 @@ export function traceLines(map: PrintMap): PrintedLine[] {
     const thick = usualThickness(band);
     if (band.length < Math.max(SHORTEST_BAND, thick)) return [];
     const height = thick * LINE_PER_BAND;
-    return [{ path: smoothPath(band, Math.ceil(height)), height }];
+    return [{ path: smoothPath(band, height), height }];
   });
 }
