@@ -5,7 +5,7 @@ import ImagePicker, { type PickerErrorCode } from 'react-native-image-crop-picke
 import { CameraDeniedError, type PhotoSource } from '../../../ports/photos';
 import { readBytes, removePath } from './files';
 
-// Skia cannot read HEIC, so the picker hands over a JPEG, and scales down only what is past 16 megapixels.
+// Skia cannot read HEIC, so the picker hands over a JPEG. It leaves a 12-megapixel photo at its full size.
 const OPTIONS = {
   mediaType: 'photo',
   forceJpg: true,

@@ -112,7 +112,7 @@ export function BlurStep({ print, asked = false, onBack, onDone, onCancel }: Pro
       }
       actions={
         <>
-          {onBack && <Button label="Back" variant="soft" onPress={onBack} />}
+          {onBack && <Button grow label="Back" variant="soft" onPress={onBack} />}
           <Button grow label="Use photo" busy={searching} disabled={searching} onPress={done} />
         </>
       }

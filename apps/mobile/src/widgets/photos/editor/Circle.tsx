@@ -2,7 +2,7 @@ import { clamp, confineCover, type Cover } from '@hair/core/photos';
 import type { Size } from '@hair/core/recognition';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Press } from '../../../ui';
+import { Press, TARGET } from '../../../ui';
 import { Draggable, Knob } from './Draggable';
 
 interface Props {
@@ -23,6 +23,9 @@ export function Circle({ label, cover, photo, scale, selected, pending, onSelect
   const [dragged, setDragged] = useState<Cover>();
   const shown = dragged ?? cover;
   const [x, y, radius] = [shown.x * scale, shown.y * scale, shown.radius * scale];
+  // However small the circle, a thumb can take hold of it without catching the knob.
+  const reach = Math.max(radius, TARGET / 2);
+  const knobOffset = Math.max(radius * Math.SQRT1_2, TARGET * 0.85);
   // The knob sits on the side that faces the photo's middle, so it stays in reach.
   const [across, down] = [cover.x > photo.width * 0.6 ? -1 : 1, cover.y > photo.height * 0.6 ? -1 : 1];
 
@@ -39,13 +42,7 @@ export function Circle({ label, cover, photo, scale, selected, pending, onSelect
         onGrab={onSelect}
         onDrag={(from, by) => drag({ ...from, x: from.x + by.x / scale, y: from.y + by.y / scale })}
         onDrop={drop}
-        style={{
-          position: 'absolute',
-          left: x - radius,
-          top: y - radius,
-          width: 2 * radius,
-          height: 2 * radius,
-        }}
+        style={[styles.grip, { left: x - reach, top: y - reach, width: 2 * reach, height: 2 * reach }]}
       >
         <Press
           role="radio"
@@ -54,7 +51,7 @@ export function Circle({ label, cover, photo, scale, selected, pending, onSelect
           onPress={onSelect}
           style={[
             styles.ring,
-            { borderRadius: radius },
+            { width: 2 * radius, height: 2 * radius, borderRadius: radius },
             selected && styles.selected,
             (pending || dragged) && styles.filled,
           ]}
@@ -64,8 +61,8 @@ export function Circle({ label, cover, photo, scale, selected, pending, onSelect
         <Knob
           testID="circle-grip"
           at={{
-            x: clamp(x + across * radius * Math.SQRT1_2, 0, photo.width * scale),
-            y: clamp(y + down * radius * Math.SQRT1_2, 0, photo.height * scale),
+            x: clamp(x + across * knobOffset, 0, photo.width * scale),
+            y: clamp(y + down * knobOffset, 0, photo.height * scale),
           }}
           value={cover}
           onDrag={(from, by) =>
@@ -79,7 +76,8 @@ export function Circle({ label, cover, photo, scale, selected, pending, onSelect
 }
 
 const styles = StyleSheet.create({
-  ring: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: 'white' },
+  grip: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  ring: { borderWidth: 1, borderStyle: 'dashed', borderColor: 'white' },
   selected: { borderWidth: 2, borderStyle: 'solid', boxShadow: '0 0 3px #000000B3' },
   filled: { backgroundColor: '#FFFFFF40' },
 });
