@@ -6,7 +6,7 @@ import { cornersOf, draw, viewAround } from '../view';
 interface Pass {
   degrees: number;
   span: number;
-  /** The reach of the sharpening in pixels, or 0 for none. */
+  /** The reach of the sharpening in pixels, or 0 to leave the pixels as they are. */
   sharpen: number;
 }
 
@@ -20,9 +20,10 @@ const FORMATS: Partial<Record<ReadResult['format'], BarcodeFormat>> = {
 const SQUEEZE = 3;
 /** How fast the paper's brightness is taken to fall away, over a row's whole width. */
 const SHADOW_STEEPNESS = 4;
-const LONGEST_SPAN = 4000;
-/** A misread that passes the check digit shows on a few rows, and a true code on many. */
-const ROWS = { believable: 4, certain: 12 };
+/** Keeps the wait short when a large photo has no code, and every pass is made. */
+const LONGEST_SPAN = { level: 3000, slanted: 1600 };
+/** Rows that confirm a pass's first sighting. A misread that passes the check digit has a few, a true code many. */
+const ROWS = { believable: 5, certain: 12 };
 const DIRECTIONS = [0, 90, 7, -7, 15, -15, 30, -30, 45, -45, 60, -60, 75, -75];
 
 /** Evens out shadow and glare along each row, and steepens the edges of bars that are out of focus. */
@@ -50,7 +51,7 @@ async function scan(picture: ImageBitmap, { degrees, span, sharpen }: Pass) {
   const zoom = span / Math.max(picture.width, picture.height);
   const view = viewAround(cornersOf(picture), (degrees * Math.PI) / 180, { x: zoom, y: zoom / SQUEEZE });
   const pixels = draw(picture, view, 'black');
-  enhance(pixels, sharpen);
+  if (sharpen > 0) enhance(pixels, sharpen);
   const results = await readBarcodes(pixels, {
     formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE'],
     tryRotate: false,
@@ -59,7 +60,7 @@ async function scan(picture: ImageBitmap, { degrees, span, sharpen }: Pass) {
     const format = FORMATS[result.format];
     // ZXing expands a UPC-E, and keeps the eight printed digits on the side.
     const text = format === 'upc-e' ? (JSON.parse(result.extra) as { UPCE: string }).UPCE : result.text;
-    return format ? [{ code: { text, format }, rows: result.lineCount }] : [];
+    return format ? [{ code: { text, format }, rows: result.lineCount - 1 }] : [];
   });
 }
 
@@ -80,19 +81,20 @@ async function tally(picture: ImageBitmap, passes: readonly Pass[]): Promise<See
 
 /** A still picture is her one try, so it is looked at in every way: enlarged, sharpened, reduced and turned. */
 export function scanPicture(picture: ImageBitmap): Promise<SeenCode[]> {
-  const span = Math.min(2 * Math.max(picture.width, picture.height), LONGEST_SPAN);
-  const passes = DIRECTIONS.flatMap((degrees) => [
-    { degrees, span: span / 2, sharpen: 0 },
-    { degrees, span, sharpen: 2 },
-    ...(degrees % 90 === 0
-      ? [
-          { degrees, span, sharpen: 0 },
-          { degrees, span, sharpen: 1 },
-          { degrees, span, sharpen: 3 },
-          { degrees, span: span / 3, sharpen: 2 },
-        ]
-      : []),
-  ]);
+  const doubled = 2 * Math.max(picture.width, picture.height);
+  const passes = DIRECTIONS.flatMap((degrees) => {
+    const level = degrees % 90 === 0;
+    const span = Math.min(doubled, level ? LONGEST_SPAN.level : LONGEST_SPAN.slanted);
+    const looks = [
+      { degrees, span: span / 2, sharpen: 0 },
+      { degrees, span, sharpen: 2 },
+      { degrees, span, sharpen: 0 },
+      { degrees, span, sharpen: 1 },
+      { degrees, span, sharpen: 3 },
+      { degrees, span: span / 3, sharpen: 2 },
+    ];
+    return level ? looks : looks.slice(0, 2);
+  });
   return tally(picture, passes);
 }
 

@@ -25,8 +25,8 @@ const TILTS = [-1, 1];
 /** Three tiles span the longer side, and a small picture needs none. */
 const TILE = { share: 0.41, overlap: 0.25, smallest: 200 };
 const MOST_IN_A_SQUARE = 15;
-/** A face this wide, as a share of the picture's longer side, is its subject. */
-const PROMINENT = 0.2;
+/** A face that spans this share of the picture, and tilts no further, is believed without the judge's backing. */
+const SUBJECT = { width: 0.2, tilt: 1.2 };
 /** The judge's least certainty, then the least score on a closer look with and without its backing. */
 const JUDGED_A_FACE = 0.85;
 const LEAST_SCORE = { backed: 0.55, alone: 0.6 };
@@ -50,7 +50,8 @@ export function searchForFaces(picture: Size, { sight, judge }: Models): Box[] {
   function confirm({ box, tilt }: Sighting): Sighting[] {
     const center = centerOf(box);
     const backed = judge({ center, side: box.width * 1.5, angle: tilt }) >= JUDGED_A_FACE;
-    if (!backed && box.width < PROMINENT * longer) return [];
+    const isSubject = box.width >= SUBJECT.width * longer && Math.abs(tilt) <= SUBJECT.tilt;
+    if (!backed && !isSubject) return [];
     return sight({ center, side: box.width * 3, angle: tilt }).filter((again) => {
       const { x, y } = centerOf(again.box);
       const same = Math.hypot(x - center.x, y - center.y) < box.width / 2 && again.box.width > box.width / 2;
