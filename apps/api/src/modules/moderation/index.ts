@@ -1,3 +1,8 @@
 import type { Module } from '../../module';
+import { eraseReports } from './reports';
+import { routes } from './routes';
 
-export const moderationModule: Module = {};
+export const moderationModule: Module = {
+  routes,
+  erase: (_context, tx, erasure) => eraseReports(tx, erasure),
+};

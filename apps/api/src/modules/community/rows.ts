@@ -1,0 +1,78 @@
+import type { Page, Post, PostImage, ReviewStatus, Target, Writing } from '@hair/core/community';
+import type { CurlPattern } from '@hair/core/profile';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../database';
+import type { Caller } from '../auth/authenticate';
+import { postAlbum, signPhoto } from '../media';
+import type { StoredImage } from './tables';
+
+export const PAGE_SIZE = 20;
+const EXCERPT_LENGTH = 240;
+
+/** A timestamp column as milliseconds, which spares the driver from parsing a date. */
+export const milliseconds = (column: string) => `round(date_part('epoch', ${column}) * 1000)`;
+
+/** Selects a `WritingRow`. */
+export const writingColumns = (table: Target['kind'], body = `${table}.body`) => `
+  ${table}.id, ${body} as body, ${table}.status, ${table}.author_id as "authorId",
+  (select display_name from users where id = ${table}.author_id) as "displayName",
+  ${table}.curl_pattern as "curlPattern",
+  ${milliseconds(`${table}.created_at`)} as "createdAt", ${milliseconds(`${table}.edited_at`)} as "editedAt"`;
+
+const postColumns = (body?: string) =>
+  sql.raw(
+    `${writingColumns('posts', body)}, seq, topic, title, images, reply_count as "replyCount", answered`,
+  );
+
+/** Each selects a `PostRow`. */
+export const WHOLE_POST = postColumns();
+export const LISTED_POST = postColumns(`left(posts.body, ${EXCERPT_LENGTH})`);
+
+export interface WritingRow extends Pick<Writing, 'id' | 'body' | 'createdAt' | 'editedAt'> {
+  status: ReviewStatus;
+  authorId: string | null;
+  displayName: string | null;
+  curlPattern: CurlPattern | null;
+}
+
+export interface PostRow extends WritingRow, Pick<Post, 'topic' | 'title' | 'replyCount' | 'answered'> {
+  seq: number;
+  images: StoredImage[];
+}
+
+export function toWriting({ member }: Caller, row: WritingRow): Writing {
+  const { id, body, createdAt, editedAt, displayName, curlPattern, status } = row;
+  return {
+    id,
+    body,
+    createdAt,
+    editedAt,
+    author: displayName === null || curlPattern === null ? null : { displayName, curlPattern },
+    mine: row.authorId === member.id,
+    status: status === 'reported' ? 'visible' : status,
+  };
+}
+
+/** The links name her sign-in rather than her, so they end with it and a copied one identifies nobody. */
+export const signImages = (
+  context: Context,
+  { signInId }: Caller,
+  post: Pick<PostRow, 'id' | 'images'>,
+): PostImage[] =>
+  post.images.map((image) => ({
+    ...image,
+    ...signPhoto(context, { ...postAlbum(post.id), id: image.id }, signInId),
+  }));
+
+export function toPost(context: Context, caller: Caller, row: PostRow): Post {
+  const { topic, title, replyCount, answered } = row;
+  const images = signImages(context, caller, row);
+  return Object.assign(toWriting(caller, row), { topic, title, replyCount, answered, images });
+}
+
+/** Pages an ordered query by offset, for lists that stay short. */
+export async function readPage<Row>(db: Db, query: RawBuilder<Row>, offset = 0): Promise<Page<Row>> {
+  const { rows } = await sql<Row>`${query} limit ${PAGE_SIZE + 1} offset ${offset}`.execute(db);
+  return { items: rows.slice(0, PAGE_SIZE), next: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null };
+}

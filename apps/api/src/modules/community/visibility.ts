@@ -1,0 +1,32 @@
+import type { Member } from '@hair/core/accounts';
+import type { Target } from '@hair/core/community';
+import { sql } from 'kysely';
+import { notFound } from '../../http';
+
+export type Viewer = Pick<Member, 'id' | 'role'>;
+
+export const isPublished = (table: Target['kind']) =>
+  sql<boolean>`${sql.raw(table)}.status in ('visible', 'reported')`;
+
+/**
+ * The one visibility rule, as a condition on a row of `posts` or `replies`. A reply is only ever read
+ * together with its post, which must pass the rule too.
+ */
+export function maySee({ id, role }: Viewer, table: Target['kind']) {
+  const row = sql.raw(table);
+  if (role === 'moderator') return sql<boolean>`not ${row}.deleted`;
+
+  // Or else someone could reply to her post and then block her, to keep her from reading it.
+  const unlessOnHerPost = table === 'replies' ? sql`and posts.author_id is distinct from ${id}` : sql``;
+  const estranged = sql`array(
+    select blocked_id from blocks where blocker_id = ${id}
+    union all
+    select blocker_id from blocks where blocked_id = ${id} ${unlessOnHerPost})`;
+  return sql<boolean>`(
+    ${row}.author_id is not distinct from ${id}
+    or ${isPublished(table)} and (${row}.author_id = any(${estranged})) is not true)`;
+}
+
+/** The same answer whether it never existed, was deleted, or is being kept from her. */
+export const notShown = (kind: Target['kind']) =>
+  notFound(`This ${kind === 'posts' ? 'post' : 'reply'} isn’t available anymore.`);

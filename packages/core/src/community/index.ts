@@ -1,0 +1,5 @@
+export * from './live';
+export * from './moderation';
+export * from './routes';
+export * from './schema';
+export * from './words';
