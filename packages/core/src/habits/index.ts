@@ -1,1 +1,4 @@
+export * from './checks';
 export * from './schema';
+export * from './streak';
+export * from './suggested';

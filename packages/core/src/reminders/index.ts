@@ -1,2 +1,4 @@
 export * from './photoDay';
+export * from './plan';
+export * from './recurrence';
 export * from './schema';

@@ -13,13 +13,25 @@ export const STEP_KINDS = [
 ] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
+export const STEP_NAMES: Record<StepKind, string> = {
+  pre_poo: 'Pre-poo',
+  cowash: 'Co-wash',
+  shampoo: 'Shampoo',
+  deep_condition: 'Deep condition',
+  leave_in: 'Leave-in',
+  style: 'Style',
+  custom: 'Something else',
+};
+
 export const MAX_STEPS = 60;
 export const MAX_STEP_PRODUCTS = 20;
 export const MAX_WASH_MINUTES = 600;
+export const MAX_INTERVAL_DAYS = 30;
+export const USUAL_INTERVAL_DAYS = 7;
 
-const INTERVAL = 'Choose 1 to 30 days.';
+const INTERVAL = `Choose 1 to ${MAX_INTERVAL_DAYS} days.`;
 const MINUTES = `Enter 0 to ${MAX_WASH_MINUTES} minutes, or leave it empty.`;
-const intervalDays = z.int(INTERVAL).min(1, INTERVAL).max(30, INTERVAL);
+const intervalDays = z.int(INTERVAL).min(1, INTERVAL).max(MAX_INTERVAL_DAYS, INTERVAL);
 
 const step = {
   title: requiredText(80, 'Name this step.'),
@@ -58,7 +70,10 @@ export const washSchema = z.object({
   logged: z.enum(['live', 'past']),
   /** How it turned out. */
   result: ratingSchema,
+  /** She has answered, or waved away, the question that Today asks once her hair is dry. */
+  askedWhenDry: z.boolean().optional(),
   note: text(2000),
   createdAt: instantSchema,
 });
 export type Wash = z.infer<typeof washSchema>;
+export type WashStep = Wash['stepsDone'][number];

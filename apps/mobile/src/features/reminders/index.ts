@@ -1,4 +1,6 @@
 import type { Feature } from '../../services/feature';
+import { alertService } from '../../services/reminders';
+import { AlertListener } from './AlertListener';
 
 declare module '../../services/navigation' {
   interface Routes {
@@ -6,4 +8,8 @@ declare module '../../services/navigation' {
   }
 }
 
-export const reminders: Feature = { screens: {} };
+export const reminders: Feature = {
+  screens: { Reminders: { path: 'me/reminders', title: 'Reminders', load: () => import('./RemindersScreen') } },
+  services: [alertService],
+  Background: AlertListener,
+};

@@ -20,14 +20,18 @@ const TIMERS = { id: 'timers', name: 'Wash day timers', importance: AndroidImpor
 
 const BUZZES = [0, 500, 250, 500, 250, 500];
 
+/** On Android the library reads a title or body as HTML. */
+const literal = (words: string) =>
+  Platform.OS === 'android' ? words.replace(/&/g, '&amp;').replace(/</g, '&lt;') : words;
+
 async function add(id: string, { at, title, body, subject }: PlannedAlert) {
   const channel = subject.topic === 'step_timer' ? TIMERS : REMINDERS;
   const channelId = await notifee.createChannel({ ...channel, sound: 'default' });
   await notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: literal(title),
+      body: literal(body),
       data: subject,
       ios: { sound: 'default' },
       android: {

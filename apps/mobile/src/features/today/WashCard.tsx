@@ -1,0 +1,41 @@
+import type { Day } from '@hair/core/calendar';
+import { useWindowDimensions } from 'react-native';
+import { useNav } from '../../services/navigation';
+import { useNextWash, useRun } from '../../services/wash';
+import { Button, Card, Coil, Row, Stack, Text, TextButton, useTheme } from '../../ui';
+import { describeCountdown, describeRun } from './countdown';
+
+export function WashCard({ today }: { today: Day }) {
+  const nav = useNav();
+  const run = useRun();
+  const next = useNextWash(today);
+  const { label, headline, detail } = run ? describeRun(run) : describeCountdown(next, today);
+  const largeText = useTheme().textScale * useWindowDimensions().fontScale > 1.3;
+  return (
+    <Card hero>
+      <Row top>
+        <Stack grow gap={0}>
+          <Text variant="label" color="gold" level={2}>
+            {label}
+          </Text>
+          <Text variant={headline.length > 12 ? 'title' : 'display'} color="onHero">
+            {headline}
+          </Text>
+          <Text variant="small" color="onHero">
+            {detail}
+          </Text>
+        </Stack>
+        {!largeText && <Coil height={92} color="gold" />}
+      </Row>
+      <Row wrap>
+        <Button
+          grow
+          variant="onHero"
+          label={run ? 'Resume wash day' : 'Start wash day'}
+          onPress={() => (run ? nav.navigate('WashRun') : nav.navigate('StartWash'))}
+        />
+        {!run && <TextButton label="Log past" aria-label="Log past wash day" color="onHero" onPress={() => nav.navigate('LogWash')} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,148 @@
+import { newId } from '@hair/client';
+import { runOf } from '@hair/client/reminders';
+import { applyMove, currentStep, EXTRA_MINUTES, isDoubleTap, MAX_STEPS, stepTimer, washName, type Move, type Run, type Undoable } from '@hair/core/wash';
+import { useFocusEffect } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../../services/account';
+import { usePlatform } from '../../../services/app';
+import { useNav } from '../../../services/navigation';
+import { useRun } from '../../../services/wash';
+import { useClock } from '../../../services/time';
+import { Button, EmptyState, ProgressBar, Row, Screen, Segments, Stack, Text, TextButton, useFeedback, useGoBack } from '../../../ui';
+import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
+import { ProductsSheet } from '../steps/ProductsSheet';
+import { StepSheet } from '../steps/StepSheet';
+import { Settling } from './Settling';
+import { StepProducts } from './StepProducts';
+import { StepTimer, TimeSoFar } from './StepTimer';
+import { useAbandon } from './useAbandon';
+import { useFinish } from './useFinish';
+
+const UNDO: Record<Undoable, string> = {
+  next: 'Undo next',
+  skip: 'Undo skip',
+  remove: 'Undo remove',
+  add: 'Undo add',
+  products: 'Undo change',
+  restart: 'Undo restart',
+  extend: 'Undo extra time',
+};
+
+/** More than this and the dashes are too small to see. */
+const MAX_SEGMENTS = 16;
+
+export default function RunScreen() {
+  const nav = useNav();
+  const run = useRun();
+  if (run) return <Running run={run} />;
+  return (
+    <Screen title="Wash day" footer={<Button label="Start wash day" onPress={() => nav.replace('StartWash')} />}>
+      <EmptyState title="No wash in progress" message="Start one and we’ll take it a step at a time." />
+    </Screen>
+  );
+}
+
+function Running({ run }: { run: Run }) {
+  const stored = runOf(useAccount());
+  const clock = useClock();
+  const goBack = useGoBack();
+  const abandon = useAbandon();
+  const { device } = usePlatform();
+  const { fail, toast } = useFeedback();
+  const { finish, lengthSheet } = useFinish();
+  const [sheet, setSheet] = useState<'step' | 'products'>();
+  const [sheetsClosed, setSheetsClosed] = useState(0);
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+
+  const { stepsDone: steps, position } = run;
+  const [step, upNext, last] = [currentStep(run), steps[position + 1], run.past.at(-1)];
+  const timed = stepTimer(run) !== undefined;
+
+  // Reads the stored run, because a second tap can land before the first is drawn.
+  function move(made: Move) {
+    const latest = stored.get();
+    if (latest) stored.set(applyMove(latest, made, clock.now())).catch(fail);
+  }
+
+  function onward() {
+    if (upNext) return move({ type: 'next' });
+    const now = clock.now();
+    return isDoubleTap(run, 'next', now) ? undefined : finish(applyMove(run, { type: 'next' }, now));
+  }
+
+  function closeSheet() {
+    setSheet(undefined);
+    setSheetsClosed(sheetsClosed + 1);
+  }
+
+  const addStep = () => (steps.length < MAX_STEPS ? setSheet('step') : toast(`A wash can have up to ${MAX_STEPS} steps.`));
+  const lesser = { grow: true, variant: 'soft', style: styles.lesser } as const;
+
+  return (
+    <Screen
+      action={<TimeSoFar run={run} />}
+      footer={
+        <>
+          <Row wrap gap={8}>
+            <Button {...lesser} label="Skip" disabled={!step} onPress={() => move({ type: 'skip' })} />
+            <Button {...lesser} label="Remove" disabled={!step} onPress={() => move({ type: 'remove' })} />
+            <Button {...lesser} label="Add step" onPress={addStep} />
+          </Row>
+          <Settling after={`${position} ${sheetsClosed}`}>
+            <Button size="large" label={upNext ? `Next: ${upNext.title}` : 'Finish wash day'} onPress={onward} />
+          </Settling>
+        </>
+      }
+    >
+      {steps.length > MAX_SEGMENTS ? (
+        <ProgressBar label="Steps" fraction={(position + 1) / steps.length} />
+      ) : (
+        <Segments filled={steps.map((_step, index) => index <= position)} />
+      )}
+      <Stack gap={0} aria-live="polite" style={styles.heading}>
+        <Text variant="small" color="quiet" center>
+          {washName(run)}
+          {step && ` · Step ${position + 1} of ${steps.length}`}
+        </Text>
+        <Text variant={step && step.title.length <= 16 ? 'display' : 'title'} level={1} center>
+          {step?.title ?? 'No steps left'}
+        </Text>
+      </Stack>
+      {step ? (
+        <>
+          <Stack gap={0}>
+            <StepTimer run={run} />
+            <Row wrap gap={0} style={styles.links}>
+              <TextButton label="Restart timer" icon={RotateCcw} color="quiet" onPress={() => move({ type: 'restart' })} />
+              {timed && <TextButton label={`${EXTRA_MINUTES} more minutes`} icon={Plus} color="quiet" onPress={() => move({ type: 'extend' })} />}
+            </Row>
+          </Stack>
+          <StepProducts products={step.products} onPress={() => setSheet('products')} />
+        </>
+      ) : (
+        <EmptyState title="Ready when you are" message="Finish to save this wash day, or add another step." />
+      )}
+      <Row wrap gap={0} style={[styles.links, styles.end]}>
+        <TextButton label={last ? UNDO[last.left] : 'Undo'} icon={Undo2} disabled={!last} onPress={() => move({ type: 'undo' })} style={styles.tall} />
+        {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run)} style={styles.tall} />}
+        <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack)} style={styles.tall} />
+      </Row>
+      {timed && <PermissionNotice of="timers" inUse />}
+      {sheet === 'step' && <StepSheet onSave={(draft) => move({ type: 'add', step: { ...draft, stepId: newId() } })} onClose={closeSheet} />}
+      {sheet === 'products' && step && <ProductsSheet step={step} onChange={(products) => move({ type: 'products', products })} onClose={closeSheet} />}
+      {lengthSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lesser: { minHeight: 56, minWidth: '30%', paddingHorizontal: 8 },
+  heading: { paddingVertical: 8 },
+  links: { justifyContent: 'center', columnGap: 24 },
+  end: { marginTop: 'auto' },
+  tall: { minHeight: 52 },
+});

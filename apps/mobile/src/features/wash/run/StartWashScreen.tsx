@@ -1,0 +1,67 @@
+import { newId } from '@hair/client';
+import { runOf } from '@hair/client/reminders';
+import { startRun, washName } from '@hair/core/wash';
+import { useState } from 'react';
+import { useAccount, useService } from '../../../services/account';
+import { useNav } from '../../../services/navigation';
+import { alertService } from '../../../services/reminders';
+import { useRun } from '../../../services/wash';
+import { useClock } from '../../../services/time';
+import { Button, ChipChoice, EmptyState, Screen, Section, Text, TextButton } from '../../../ui';
+import { StepList } from '../steps/StepList';
+import { describeStep } from '../words';
+import { useAbandon } from './useAbandon';
+import { useStartingPoints, type StartingPoint } from './useStartingPoints';
+
+export default function StartWashScreen({ washId }: { washId?: string }) {
+  const nav = useNav();
+  const account = useAccount();
+  const alerts = useService(alertService);
+  const clock = useClock();
+  const run = useRun();
+  const abandon = useAbandon();
+  const points = useStartingPoints(washId);
+  const [picked, pick] = useState<string>();
+  const [starting, setStarting] = useState(false);
+  const chosen = points.find(({ value }) => value === picked) ?? points[0];
+
+  async function start({ plan, template }: StartingPoint) {
+    // Asked now, while her hands are dry, and not awaited: the wash starts whatever she answers.
+    if (plan.stepsDone.some(({ targetMinutes }) => targetMinutes !== null)) alerts.ask().catch(console.error);
+    setStarting(true);
+    try {
+      const routineId = template ? await account.records.create('routine', template) : plan.routineId;
+      await runOf(account).set(startRun({ ...plan, routineId }, newId(), clock.now()));
+      nav.replace('WashRun');
+    } catch (error) {
+      setStarting(false);
+      throw error;
+    }
+  }
+
+  if (run && !starting) {
+    return (
+      <Screen title="Start wash day" footer={<Button size="large" label="Resume wash day" onPress={() => nav.replace('WashRun')} />}>
+        <EmptyState title={`${washName(run)} is in progress`} message="Pick up where you left off, or abandon it to start a new one.">
+          <TextButton label="Abandon that wash" color="avoid" onPress={() => abandon()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Start wash day"
+      action={<TextButton label="Edit routines" onPress={() => nav.navigate('Routines')} />}
+      footer={chosen && <Button size="large" label="Start" onPress={() => start(chosen)} />}
+    >
+      {points.length > 1 && <ChipChoice hideLabel label="Routine" options={points} value={chosen?.value} onChange={pick} />}
+      {chosen && (
+        <Section title={washName(chosen.plan)}>
+          <Text color="quiet">{chosen.about}</Text>
+          <StepList steps={chosen.plan.stepsDone} describe={describeStep} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
