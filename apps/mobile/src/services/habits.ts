@@ -38,7 +38,8 @@ export const habitService = accountService(({ records }, { client: { clock } }) 
 });
 
 /** Oldest first, so a row never moves under her thumb. */
-export const useHabits = () => [...useRecords('habit')].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+export const useHabits = () =>
+  [...useRecords('habit')].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
 
 export function useDoneDays(habitId: string): DoneDays {
   const { index } = useService(habitService);

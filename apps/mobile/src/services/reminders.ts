@@ -3,7 +3,9 @@ import { DEFAULT_REMINDERS, type ReminderType } from '@hair/core/reminders';
 import { accountService, useAccount, useService } from './account';
 import { useRecord } from './records';
 
-export const alertService = accountService((account, { notifier, client }) => startAlerts(account, notifier, client));
+export const alertService = accountService((account, { notifier, client }) =>
+  startAlerts(account, notifier, client),
+);
 
 /** One reminder's setting. Turning it on asks for permission; it stays on if she refuses, for her other devices. */
 export function useReminderSwitch(type: ReminderType) {

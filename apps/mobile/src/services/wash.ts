@@ -9,4 +9,7 @@ import { useRecords } from './records';
 export const useRun = () => useObserved(runOf(useAccount()));
 
 export const useNextWash = (today: Day) =>
-  nextWashDay({ washes: useRecords('wash'), routines: useRecords('routine'), styles: useRecords('style') }, today);
+  nextWashDay(
+    { washes: useRecords('wash'), routines: useRecords('routine'), styles: useRecords('style') },
+    today,
+  );

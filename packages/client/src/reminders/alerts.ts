@@ -14,10 +14,15 @@ const LOOK_EVERY_MS = 60_000;
 const STILL_NEWS_MS = 90_000;
 
 /** Whatever changes in an alert changes its id, so comparing ids compares plans. */
-const idOf = ({ subject, at, title, body }: PlannedAlert) => [subject.topic, subject.recordId, at, title, body].join('|');
+const idOf = ({ subject, at, title, body }: PlannedAlert) =>
+  [subject.topic, subject.recordId, at, title, body].join('|');
 
 /** Keeps the system's notifications equal to the plan, and announces each alert that falls due while the app runs. */
-export function startAlerts(account: Account, notifier: Notifier, { clock, timer, onWake }: Pick<ClientPorts, 'clock' | 'timer' | 'onWake'>) {
+export function startAlerts(
+  account: Account,
+  notifier: Notifier,
+  { clock, timer, onWake }: Pick<ClientPorts, 'clock' | 'timer' | 'onWake'>,
+) {
   const permission = createObservable<Permission | undefined>(undefined);
   const due = createObservable<PlannedAlert | undefined>(undefined);
   const upcoming = createObservable<readonly PlannedAlert[]>([]);

@@ -22,10 +22,14 @@ export function readFacts(account: Account, today: Day): ReminderFacts {
     styles: all('style'),
     entries: all('growthEntry'),
     habits,
-    doneToday: habits.map(({ id }) => id).filter((id) => records.get('habitCheck', habitCheckId(id, today))?.done),
+    doneToday: habits
+      .map(({ id }) => id)
+      .filter((id) => records.get('habitCheck', habitCheckId(id, today))?.done),
     run: runOf(account).get(),
   };
 }
 
 export const watchFacts = (account: Account, listener: () => void): Unsubscribe[] =>
-  [runOf(account), ...KINDS.map((kind) => account.records.observe(kind))].map(({ subscribe }) => subscribe(listener));
+  [runOf(account), ...KINDS.map((kind) => account.records.observe(kind))].map(({ subscribe }) =>
+    subscribe(listener),
+  );

@@ -17,7 +17,8 @@ export interface CheckIndex {
 export const NO_CHECKS: CheckIndex = { checks: [], byHabit: new Map() };
 const NEVER: DoneDays = new Set();
 
-export const doneDaysOf = (index: CheckIndex, habitId: string): DoneDays => index.byHabit.get(habitId) ?? NEVER;
+export const doneDaysOf = (index: CheckIndex, habitId: string): DoneDays =>
+  index.byHabit.get(habitId) ?? NEVER;
 
 export const isDone = (done: DoneDays, day: Day): boolean => done.has(dayNumber(day));
 

@@ -31,23 +31,37 @@ const OCCASIONS: Record<ReminderType, (facts: ReminderFacts, today: Day) => Occa
   wash_day(facts, today) {
     const next = nextWashDay(facts, today);
     if (!next || facts.run?.date === next.date) return [];
-    return [{ day: next.date, title: 'It’s wash day', body: `${next.routineName || 'Your routine'} is ready when you are.` }];
+    return [
+      {
+        day: next.date,
+        title: 'It’s wash day',
+        body: `${next.routineName || 'Your routine'} is ready when you are.`,
+      },
+    ];
   },
 
   progress_photo({ entries }, today) {
     let day = addDays(today, -1);
     return Array.from({ length: PHOTO_MONTHS }, () => {
       day = nextPhotoDay(entries, addDays(day, 1));
-      return { day, title: 'Time for a progress photo', body: 'Same spot, same light. See what a month has done.' };
+      return {
+        day,
+        title: 'Time for a progress photo',
+        body: 'Same spot, same light. See what a month has done.',
+      };
     });
   },
 
   habit: ({ habits, doneToday }, today) =>
     Array.from({ length: HABIT_DAYS }, (_day, offset) => addDays(today, offset)).flatMap((day) => {
       const left = habits
-        .filter((habit) => habit.active && isDue(habit, day) && !(day === today && doneToday.includes(habit.id)))
+        .filter(
+          (habit) => habit.active && isDue(habit, day) && !(day === today && doneToday.includes(habit.id)),
+        )
         .sort((a, b) => a.createdAt - b.createdAt);
-      return left.length === 0 ? [] : { day, title: 'Today’s habits', body: listOf(left.map(({ title }) => title)) };
+      return left.length === 0
+        ? []
+        : { day, title: 'Today’s habits', body: listOf(left.map(({ title }) => title)) };
     }),
 
   takedown: ({ styles }) =>

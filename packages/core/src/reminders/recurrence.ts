@@ -5,9 +5,15 @@ import type { ReminderType } from './schema';
 const SHORTEST_MONTH = 28;
 
 /** How a reminder repeats, as an iCalendar rule. Wash day and takedown move, so each goes in a calendar once. */
-export function recurrenceOf(type: ReminderType, { habits }: ReminderFacts, occasions: readonly Occasion[]): string | undefined {
+export function recurrenceOf(
+  type: ReminderType,
+  { habits }: ReminderFacts,
+  occasions: readonly Occasion[],
+): string | undefined {
   if (type === 'habit') {
-    const due = WEEKDAYS.filter((_name, weekday) => habits.some(({ active, weekdays }) => active && weekdays.includes(weekday)));
+    const due = WEEKDAYS.filter((_name, weekday) =>
+      habits.some(({ active, weekdays }) => active && weekdays.includes(weekday)),
+    );
     return `FREQ=WEEKLY;BYDAY=${due.map((name) => name.slice(0, 2).toUpperCase()).join()}`;
   }
   if (type !== 'progress_photo') return undefined;

@@ -8,7 +8,10 @@ export const newestWashFirst = (a: Wash, b: Wash): number =>
   Number(a.date < b.date) - Number(a.date > b.date) || b.createdAt - a.createdAt;
 
 export const latestWash = <W extends Wash>(washes: readonly W[]): W | undefined =>
-  washes.reduce<W | undefined>((latest, wash) => (latest && newestWashFirst(latest, wash) <= 0 ? latest : wash), undefined);
+  washes.reduce<W | undefined>(
+    (latest, wash) => (latest && newestWashFirst(latest, wash) <= 0 ? latest : wash),
+    undefined,
+  );
 
 export const washName = ({ routineName }: Pick<Wash, 'routineName'>): string => routineName || 'Wash day';
 
@@ -37,7 +40,8 @@ export function nextWashDay({ washes, routines, styles }: WashFacts, today: Day)
     styles
       .filter(pauses)
       .reduce(
-        (day, { takedownDate }) => (takedownDate !== null && takedownDate > day && takedownDate <= today ? takedownDate : day),
+        (day, { takedownDate }) =>
+          takedownDate !== null && takedownDate > day && takedownDate <= today ? takedownDate : day,
         addDays(last.date, (routine ?? last).intervalDays),
       );
 

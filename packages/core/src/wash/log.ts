@@ -19,4 +19,6 @@ export function planToLog(routine: Saved<Routine> | undefined, shelf: readonly S
 
 /** With no routine, a step that she left unticked was never planned, so it was not skipped. */
 export const withoutUnusedSteps = <Plan extends WashPlan>(plan: Plan): Plan =>
-  plan.routineName === NO_ROUTINE.name ? { ...plan, stepsDone: plan.stepsDone.filter(({ status }) => status === 'done') } : plan;
+  plan.routineName === NO_ROUTINE.name
+    ? { ...plan, stepsDone: plan.stepsDone.filter(({ status }) => status === 'done') }
+    : plan;

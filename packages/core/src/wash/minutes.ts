@@ -6,14 +6,18 @@ export const MINUTE_MS = 60_000;
 /** "45 min", "2 hr", "1 hr 15 min". */
 export function formatMinutes(total: number): string {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  return [hours > 0 && `${hours} hr`, (minutes > 0 || hours === 0) && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours > 0 && `${hours} hr`, (minutes > 0 || hours === 0) && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** "0:07", "12:30", "1:02:03". */
 export function formatSeconds(total: number): string {
   const two = (part: number) => String(part % 60).padStart(2, '0');
   const minutes = Math.floor(total / 60);
-  return minutes < 60 ? `${minutes}:${two(total)}` : `${Math.floor(minutes / 60)}:${two(minutes)}:${two(total)}`;
+  return minutes < 60
+    ? `${minutes}:${two(total)}`
+    : `${Math.floor(minutes / 60)}:${two(minutes)}:${two(total)}`;
 }
 
 const NUMBER = String.raw`(\d+(?:\.\d{1,2})?)`;

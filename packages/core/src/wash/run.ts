@@ -32,7 +32,7 @@ export type Undoable = Exclude<Move['type'], 'undo'>;
 export const EXTRA_MINUTES = 5;
 const UNDO_DEPTH = 20;
 /** The two halves of a double tap fall within this. */
-export const BLINK_MS = 300;
+export const BLINK_MS = 250;
 const LONG_RUN_MINUTES = 240;
 
 export const startRun = (plan: WashPlan, washId: string, now: number): Run => ({
@@ -56,7 +56,8 @@ export const isDoubleTap = ({ lastMove }: Run, type: Move['type'], now: number):
 function changeOf(run: Run, move: Exclude<Move, { type: 'undo' }>, now: number): Partial<Place> {
   const { stepsDone, position, extraMinutes } = run;
   const freshTimer = { stepStartedAt: now, extraMinutes: 0 };
-  const edited = (change: Partial<WashStep>) => stepsDone.map((step, at) => (at === position ? { ...step, ...change } : step));
+  const edited = (change: Partial<WashStep>) =>
+    stepsDone.map((step, at) => (at === position ? { ...step, ...change } : step));
   const onward = Math.min(position + 1, stepsDone.length);
   switch (move.type) {
     case 'next':
@@ -77,7 +78,11 @@ function changeOf(run: Run, move: Exclude<Move, { type: 'undo' }>, now: number):
     case 'add':
       return {
         ...(onward === position && freshTimer),
-        stepsDone: [...stepsDone.slice(0, onward), { ...move.step, status: 'skipped' }, ...stepsDone.slice(onward)],
+        stepsDone: [
+          ...stepsDone.slice(0, onward),
+          { ...move.step, status: 'skipped' },
+          ...stepsDone.slice(onward),
+        ],
       };
   }
 }
@@ -85,12 +90,18 @@ function changeOf(run: Run, move: Exclude<Move, { type: 'undo' }>, now: number):
 export function applyMove(run: Run, move: Move, now: number): Run {
   if (isDoubleTap(run, move.type, now)) return run;
   const lastMove = { type: move.type, at: now };
-  if (move.type === 'undo') return { ...run, ...placeOf(run.past.at(-1) ?? run), lastMove, past: run.past.slice(0, -1) };
+  if (move.type === 'undo')
+    return { ...run, ...placeOf(run.past.at(-1) ?? run), lastMove, past: run.past.slice(0, -1) };
   const past = [...run.past, { ...placeOf(run), left: move.type }].slice(-UNDO_DEPTH);
   return { ...run, ...changeOf(run, move, now), lastMove, past };
 }
 
-const placeOf = ({ stepsDone, position, stepStartedAt, extraMinutes }: Place): Place => ({ stepsDone, position, stepStartedAt, extraMinutes });
+const placeOf = ({ stepsDone, position, stepStartedAt, extraMinutes }: Place): Place => ({
+  stepsDone,
+  position,
+  stepStartedAt,
+  extraMinutes,
+});
 
 /** The current step's countdown, if it has a target. */
 export function stepTimer(run: Run): { minutes: number; endsAt: number } | undefined {
@@ -101,7 +112,8 @@ export function stepTimer(run: Run): { minutes: number; endsAt: number } | undef
 }
 
 /** Rounded up, and never 0, even if the clock was set back. */
-export const runMinutes = ({ startedAt }: Run, now: number): number => Math.max(1, Math.ceil((now - startedAt) / MINUTE_MS));
+export const runMinutes = ({ startedAt }: Run, now: number): number =>
+  Math.max(1, Math.ceil((now - startedAt) / MINUTE_MS));
 
 /** She may have walked away and left it running. */
 export const isLongRun = (run: Run, now: number): boolean => runMinutes(run, now) > LONG_RUN_MINUTES;
@@ -109,7 +121,10 @@ export const isLongRun = (run: Run, now: number): boolean => runMinutes(run, now
 /** For a run left open: the time up to her last tap before the first long silence, if there was such a tap. */
 export function likelyMinutes(run: Run): number | null {
   const taps = [...run.past, run].map(({ stepStartedAt }) => stepStartedAt);
-  const last = taps.reduce((busy, at) => (at - busy > LONG_RUN_MINUTES * MINUTE_MS ? busy : at), run.startedAt);
+  const last = taps.reduce(
+    (busy, at) => (at - busy > LONG_RUN_MINUTES * MINUTE_MS ? busy : at),
+    run.startedAt,
+  );
   const minutes = runMinutes(run, last);
   return last > run.startedAt && minutes <= MAX_WASH_MINUTES ? minutes : null;
 }

@@ -35,10 +35,19 @@ export function planOfRoutine(routine: Routine & { id: string | null }, shelf: S
 /** To do a wash again: the steps that she did, with the same products. */
 export function planOfWash({ routineId, routineName, intervalDays, stepsDone }: Wash): WashPlan {
   const done = stepsDone.filter(({ status }) => status === 'done');
-  return { routineId, routineName, intervalDays, stepsDone: withStatus(done.length > 0 ? done : stepsDone, 'skipped') };
+  return {
+    routineId,
+    routineName,
+    intervalDays,
+    stepsDone: withStatus(done.length > 0 ? done : stepsDone, 'skipped'),
+  };
 }
 
-const productsKey = ({ products }: WashStep) => products.map(({ id }) => id).sort().join();
+const productsKey = ({ products }: WashStep) =>
+  products
+    .map(({ id }) => id)
+    .sort()
+    .join();
 
 /** How a wash strayed from its routine, in words. Skipping a step is no change. */
 export function changesFromRoutine(wash: Wash, routine: Saved<Routine>, shelf: Shelf): string[] {
@@ -57,7 +66,12 @@ export function changesFromRoutine(wash: Wash, routine: Saved<Routine>, shelf: S
 /** The routine's steps with those changes made. A step that stays keeps the routine's own name and target. */
 export const stepsWithChanges = (wash: Wash, routine: Routine, newId: () => string): Routine['steps'] =>
   wash.stepsDone.map(({ stepId, title, kind, targetMinutes, products }) => ({
-    ...(routine.steps.find(({ id }) => id === stepId) ?? { id: stepId ?? newId(), title, kind, targetMinutes }),
+    ...(routine.steps.find(({ id }) => id === stepId) ?? {
+      id: stepId ?? newId(),
+      title,
+      kind,
+      targetMinutes,
+    }),
     productIds: products.map(({ id }) => id),
   }));
 
@@ -72,8 +86,14 @@ const USUAL_CATEGORIES: Record<StepKind, Category[]> = {
 };
 
 /** Her shelf for one step: what she has chosen, then what is in use, with the usual sorts of product first. */
-export function productsForStep(shelf: Shelf, kind: StepKind, chosenIds: readonly string[]): Saved<Product>[] {
+export function productsForStep(
+  shelf: Shelf,
+  kind: StepKind,
+  chosenIds: readonly string[],
+): Saved<Product>[] {
   const rank = ({ id, status, category }: Saved<Product>) =>
-    4 * Number(chosenIds.includes(id)) + 2 * Number(status === 'in_use') + Number(USUAL_CATEGORIES[kind].includes(category));
+    4 * Number(chosenIds.includes(id)) +
+    2 * Number(status === 'in_use') +
+    Number(USUAL_CATEGORIES[kind].includes(category));
   return [...shelf].sort((a, b) => rank(b) - rank(a) || b.addedAt - a.addedAt);
 }

@@ -27,7 +27,10 @@ function Editor({ habit: { id, title, goal, weekdays } }: { habit: Saved<Habit> 
   });
 
   return (
-    <Screen title="Edit habit" footer={<FormButton control={form.control} label="Save habit" onPress={save} />}>
+    <Screen
+      title="Edit habit"
+      footer={<FormButton control={form.control} label="Save habit" onPress={save} />}
+    >
       <HabitFields control={form.control} />
     </Screen>
   );

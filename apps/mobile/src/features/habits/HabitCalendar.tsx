@@ -14,7 +14,8 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
   const [month, setMonth] = useState(startOfMonth(today));
   const weeks = weeksOfMonth(month);
   const checked = weeks.flat().flatMap((day) => (day !== null && isDone(done, day) ? day : []));
-  const inWords = checked.length > 0 ? `Done on the ${listOf(checked.map((day) => ordinal(dateOf(day))))}` : 'No days done';
+  const inWords =
+    checked.length > 0 ? `Done on the ${listOf(checked.map((day) => ordinal(dateOf(day))))}` : 'No days done';
 
   return (
     <Card style={styles.card}>
@@ -28,7 +29,12 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
             {count(checked.length, 'day')} done
           </Text>
         </Stack>
-        <IconButton label="Later month" icon={ChevronRight} disabled={month >= startOfMonth(today)} onPress={() => setMonth(addMonths(month, 1))} />
+        <IconButton
+          label="Later month"
+          icon={ChevronRight}
+          disabled={month >= startOfMonth(today)}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
       </Row>
       <Stack accessible role="img" aria-label={inWords} gap={4}>
         <View style={styles.week}>

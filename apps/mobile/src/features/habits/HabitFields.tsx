@@ -21,7 +21,14 @@ export function HabitFields({ control }: Props) {
       <Controller
         control={control}
         name="goal"
-        render={({ field }) => <ChipChoice label="Goal it helps" options={GOAL_OPTIONS} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <ChipChoice
+            label="Goal it helps"
+            options={GOAL_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}

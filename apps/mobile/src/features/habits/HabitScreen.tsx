@@ -8,7 +8,19 @@ import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';
 import { useRecord } from '../../services/records';
 import { useToday } from '../../services/time';
-import { Card, CheckRow, ListRow, Row, RowGroup, Screen, SwitchRow, Text, TextButton, useFeedback, useGoBack } from '../../ui';
+import {
+  Card,
+  CheckRow,
+  ListRow,
+  Row,
+  RowGroup,
+  Screen,
+  SwitchRow,
+  Text,
+  TextButton,
+  useFeedback,
+  useGoBack,
+} from '../../ui';
 import { Missing } from '../../widgets/Missing';
 import { HabitCalendar } from './HabitCalendar';
 
@@ -49,7 +61,9 @@ export default function HabitScreen({ id }: { id: string }) {
   return (
     <Screen
       title={habit.title}
-      subtitle={[describeSchedule(habit), habit.goal && `${GOAL_NAMES[habit.goal]} goal`].filter(Boolean).join(' · ')}
+      subtitle={[describeSchedule(habit), habit.goal && `${GOAL_NAMES[habit.goal]} goal`]
+        .filter(Boolean)
+        .join(' · ')}
       action={<TextButton label="Edit" onPress={() => nav.navigate('EditHabit', { id })} />}
     >
       <Row wrap>

@@ -15,7 +15,8 @@ export default function NewHabitScreen() {
   const goBack = useGoBack();
   const { goals } = useProfile();
   const habits = useRecords('habit');
-  const has = ({ title }: { title: string }) => habits.some((habit) => searchable(habit.title) === searchable(title));
+  const has = ({ title }: { title: string }) =>
+    habits.some((habit) => searchable(habit.title) === searchable(title));
   // Fixed on opening, so that a row stays where it is once she has added it.
   const [suggestions] = useState(() => suggestedHabits(goals).filter((habit) => !has(habit)));
   const form = useZodForm(habitFormSchema, { title: '', goal: null, weekdays: EVERY_DAY });
@@ -46,9 +47,20 @@ export default function NewHabitScreen() {
         <RowGroup>
           {suggestions.map(({ title, why, goal }) =>
             has({ title }) ? (
-              <ListRow key={title} title={title} detail={why} trailing={<Badge label="Added" tone="good" />} />
+              <ListRow
+                key={title}
+                title={title}
+                detail={why}
+                trailing={<Badge label="Added" tone="good" />}
+              />
             ) : (
-              <ListRow key={title} title={title} detail={why} trailing={<Icon shape={Plus} color="accent" />} onPress={() => add({ title, goal, weekdays: EVERY_DAY })} />
+              <ListRow
+                key={title}
+                title={title}
+                detail={why}
+                trailing={<Icon shape={Plus} color="accent" />}
+                onPress={() => add({ title, goal, weekdays: EVERY_DAY })}
+              />
             ),
           )}
         </RowGroup>

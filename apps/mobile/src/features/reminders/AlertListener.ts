@@ -45,12 +45,20 @@ export function AlertListener() {
     const show = () => {
       const alert = due.get();
       // The run screen says so itself.
-      if (!alert || (alert.subject.topic === 'step_timer' && navigation.getCurrentRoute()?.name === 'WashRun')) return;
+      if (
+        !alert ||
+        (alert.subject.topic === 'step_timer' && navigation.getCurrentRoute()?.name === 'WashRun')
+      )
+        return;
       toast(alert.title, { label: 'Open', onPress: () => open(alert.subject) });
     };
 
     followTap();
-    const subscriptions = [tapped.subscribe(followTap), navigation.addListener('ready', followTap), due.subscribe(show)];
+    const subscriptions = [
+      tapped.subscribe(followTap),
+      navigation.addListener('ready', followTap),
+      due.subscribe(show),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [navigation, tapped, due, toast]);
 

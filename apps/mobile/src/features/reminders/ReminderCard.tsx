@@ -10,10 +10,22 @@ import { Card, PickerField, Row, SwitchRow, TARGET, Text, TextButton, useFeedbac
 
 /** `idle` is for when the reminder is on and has nothing to wait for. */
 const WORDS: Record<ReminderType, { title: string; detail: string; idle: string }> = {
-  wash_day: { title: 'Wash day', detail: 'On the day your next wash is due', idle: 'Starts once you finish or log a wash.' },
+  wash_day: {
+    title: 'Wash day',
+    detail: 'On the day your next wash is due',
+    idle: 'Starts once you finish or log a wash.',
+  },
   progress_photo: { title: 'Progress photo', detail: 'Monthly, counted from your last entry', idle: '' },
-  habit: { title: 'Habits', detail: 'On days with a habit still to check off', idle: 'Starts once you have a habit going.' },
-  takedown: { title: 'Takedown', detail: 'On the day you plan to take a style down', idle: 'Starts once you plan a takedown in your lookbook.' },
+  habit: {
+    title: 'Habits',
+    detail: 'On days with a habit still to check off',
+    idle: 'Starts once you have a habit going.',
+  },
+  takedown: {
+    title: 'Takedown',
+    detail: 'On the day you plan to take a style down',
+    idle: 'Starts once you plan a takedown in your lookbook.',
+  },
 };
 
 export function ReminderCard({ type, offerCalendar }: { type: ReminderType; offerCalendar: boolean }) {
@@ -35,12 +47,20 @@ export function ReminderCard({ type, offerCalendar }: { type: ReminderType; offe
       <SwitchRow title={title} detail={detail} value={enabled} onChange={setEnabled} />
       {enabled && (
         <>
-          <PickerField hideLabel mode="time" label={`${title} time`} value={time} onChange={(picked) => void setTime(picked).catch(fail)} />
+          <PickerField
+            hideLabel
+            mode="time"
+            label={`${title} time`}
+            value={time}
+            onChange={(picked) => void setTime(picked).catch(fail)}
+          />
           <Row spread wrap gap={0} style={{ minHeight: TARGET }}>
             <Text variant="small" color="quiet">
               {next ? `Next: ${formatNearDay(dayOf(next.at), today)}, ${formatTimeOfDay(time)}` : idle}
             </Text>
-            {next && offerCalendar && <TextButton label="Add to calendar" icon={CalendarPlus} onPress={addToCalendar} />}
+            {next && offerCalendar && (
+              <TextButton label="Add to calendar" icon={CalendarPlus} onPress={addToCalendar} />
+            )}
           </Row>
         </>
       )}

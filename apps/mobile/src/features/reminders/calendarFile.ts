@@ -21,5 +21,9 @@ export function calendarFile(type: ReminderType, time: string, facts: ReminderFa
   );
   const { value, error } = createEvents(events, { productId: 'Natural Hair Care Tracker' });
   if (!value) throw new Error('The calendar file could not be written.', { cause: error });
-  return { name: `${type.replace('_', '-')}.ics`, type: 'text/calendar', bytes: new TextEncoder().encode(value) };
+  return {
+    name: `${type.replace('_', '-')}.ics`,
+    type: 'text/calendar',
+    bytes: new TextEncoder().encode(value),
+  };
 }

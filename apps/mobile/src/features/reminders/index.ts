@@ -9,7 +9,9 @@ declare module '../../services/navigation' {
 }
 
 export const reminders: Feature = {
-  screens: { Reminders: { path: 'me/reminders', title: 'Reminders', load: () => import('./RemindersScreen') } },
+  screens: {
+    Reminders: { path: 'me/reminders', title: 'Reminders', load: () => import('./RemindersScreen') },
+  },
   services: [alertService],
   Background: AlertListener,
 };

@@ -17,7 +17,10 @@ export function DryHairQuestion({ today }: { today: Day }) {
 
   async function rate(result: number | null) {
     await records.update('wash', id, { result, askedWhenDry: true });
-    toast('Saved to your wash day.', { label: 'Add a note', onPress: () => nav.navigate('EditWash', { id }) });
+    toast('Saved to your wash day.', {
+      label: 'Add a note',
+      onPress: () => nav.navigate('EditWash', { id }),
+    });
   }
 
   return (
@@ -30,8 +33,16 @@ export function DryHairQuestion({ today }: { today: Day }) {
       </Stack>
       <Row spread wrap gap={0}>
         {/* Here, tapping the stars that she gave before confirms them. */}
-        <RatingInput hideLabel label={QUESTION} value={wash.result} onChange={(result) => rate(result ?? wash.result)} />
-        <TextButton label={wash.result === null ? 'Skip' : 'No change'} onPress={() => records.update('wash', id, { askedWhenDry: true })} />
+        <RatingInput
+          hideLabel
+          label={QUESTION}
+          value={wash.result}
+          onChange={(result) => rate(result ?? wash.result)}
+        />
+        <TextButton
+          label={wash.result === null ? 'Skip' : 'No change'}
+          onPress={() => records.update('wash', id, { askedWhenDry: true })}
+        />
       </Row>
     </Card>
   );

@@ -9,8 +9,18 @@ import { ListRow, RowGroup, Section, TextButton } from '../../ui';
 
 const STEPS = [
   { screen: 'Scan', icon: ScanBarcode, title: 'Check a product', detail: 'See how it fits your hair' },
-  { screen: 'Routines', icon: ListOrdered, title: 'Build your routine', detail: 'Start from one that suits you' },
-  { screen: 'NewGrowthEntry', icon: Camera, title: 'Take a starting photo', detail: 'You’ll be glad to have it' },
+  {
+    screen: 'Routines',
+    icon: ListOrdered,
+    title: 'Build your routine',
+    detail: 'Start from one that suits you',
+  },
+  {
+    screen: 'NewGrowthEntry',
+    icon: Camera,
+    title: 'Take a starting photo',
+    detail: 'You’ll be glad to have it',
+  },
   { screen: 'Reminders', icon: Bell, title: 'Choose your reminders', detail: 'We’ll keep track of the days' },
 ] as const;
 
@@ -30,7 +40,10 @@ export function FirstSteps() {
   const left = STEPS.filter(({ screen }) => made[screen] === 0);
   if (hidden || left.length === 0 || washes.length >= SETTLED_IN) return null;
   return (
-    <Section title="First steps" action={<TextButton label="Hide" aria-label="Hide first steps" onPress={() => setHidden(true)} />}>
+    <Section
+      title="First steps"
+      action={<TextButton label="Hide" aria-label="Hide first steps" onPress={() => setHidden(true)} />}
+    >
       <RowGroup>
         {left.map(({ screen, ...row }) => (
           <ListRow key={screen} {...row} onPress={() => nav.navigate(screen)} />

@@ -15,8 +15,15 @@ export function Goals() {
   })).filter(({ goal, linked }) => chosen.includes(goal) || linked.length > 0);
 
   return (
-    <Section title="Goals" action={<TextButton label="Edit goals" onPress={() => nav.navigate('EditProfile', { part: 'goals' })} />}>
-      {goals.length === 0 && <Text color="quiet">Pick a goal or two, then link the habits that get you there.</Text>}
+    <Section
+      title="Goals"
+      action={
+        <TextButton label="Edit goals" onPress={() => nav.navigate('EditProfile', { part: 'goals' })} />
+      }
+    >
+      {goals.length === 0 && (
+        <Text color="quiet">Pick a goal or two, then link the habits that get you there.</Text>
+      )}
       {goals.map(({ goal, linked }) => (
         <Row key={goal} role="group" aria-label={GOAL_NAMES[goal]} wrap gap={8}>
           <Badge label={GOAL_NAMES[goal]} />

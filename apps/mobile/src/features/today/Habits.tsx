@@ -20,7 +20,12 @@ export function Habits({ today }: { today: Day }) {
     <Section title="Habits" action={<TextButton label="Add habit" icon={Plus} onPress={add} />}>
       {habits.length === 0 && (
         <RowGroup>
-          <ListRow icon={Droplets} title="Start a streak" detail="Moisturize, silk bonnet, scalp care, water, or your own" onPress={add} />
+          <ListRow
+            icon={Droplets}
+            title="Start a streak"
+            detail="Moisturize, silk bonnet, scalp care, water, or your own"
+            onPress={add}
+          />
         </RowGroup>
       )}
       {habits.map((habit) => habit.active && <HabitCard key={habit.id} habit={habit} today={today} />)}

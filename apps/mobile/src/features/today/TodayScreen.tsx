@@ -40,7 +40,11 @@ export default function TodayScreen() {
       <Habits today={today} />
       {style && (
         <RowGroup>
-          <ListRow title={describeWorn(style, today)} detail="Open lookbook" onPress={() => nav.navigate('Lookbook')} />
+          <ListRow
+            title={describeWorn(style, today)}
+            detail="Open lookbook"
+            onPress={() => nav.navigate('Lookbook')}
+          />
         </RowGroup>
       )}
       <Goals />

@@ -34,7 +34,14 @@ export function WashCard({ today }: { today: Day }) {
           label={run ? 'Resume wash day' : 'Start wash day'}
           onPress={() => (run ? nav.navigate('WashRun') : nav.navigate('StartWash'))}
         />
-        {!run && <TextButton label="Log past" aria-label="Log past wash day" color="onHero" onPress={() => nav.navigate('LogWash')} />}
+        {!run && (
+          <TextButton
+            label="Log past"
+            aria-label="Log past wash day"
+            color="onHero"
+            onPress={() => nav.navigate('LogWash')}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -19,14 +19,20 @@ export function describeRun(run: Run): Words {
 
 export function describeCountdown(next: NextWash | undefined, today: Day): Words {
   if (!next) {
-    return { label: 'Wash day', headline: 'No wash yet', detail: 'Start one, or log your last to begin the countdown.' };
+    return {
+      label: 'Wash day',
+      headline: 'No wash yet',
+      detail: 'Start one, or log your last to begin the countdown.',
+    };
   }
   const { date, routineName, awaitsTakedown } = next;
   const label = 'Next wash day';
   const days = daysBetween(today, date);
   const when = Math.abs(days) < 7 ? formatWeekday(date) : formatShortDay(date, today);
-  const and = (first: string) => [first, awaitsTakedown ? 'After takedown' : routineName].filter(Boolean).join(' · ');
-  if (days >= 0) return { label, headline: ['Today', 'Tomorrow'][days] ?? `In ${days} days`, detail: and(when) };
+  const and = (first: string) =>
+    [first, awaitsTakedown ? 'After takedown' : routineName].filter(Boolean).join(' · ');
+  if (days >= 0)
+    return { label, headline: ['Today', 'Tomorrow'][days] ?? `In ${days} days`, detail: and(when) };
   if (awaitsTakedown) return { label, headline: 'After takedown', detail: `You planned it for ${when}` };
   return { label, headline: `${count(-days, 'day')} overdue`, detail: and(`Was due ${when}`) };
 }

@@ -20,13 +20,29 @@ export const wash: Feature = {
   screens: {
     StartWash: { path: 'wash/start', title: 'Start wash day', load: () => import('./run/StartWashScreen') },
     WashRun: { path: 'wash/run', title: 'Wash day', load: () => import('./run/RunScreen') },
-    WashFinished: { path: 'washes/:id/finished', title: 'Wash day done', load: () => import('./run/FinishedScreen') },
-    LogWash: { path: 'wash/log', title: 'Log a past wash day', load: () => import('./history/LogWashScreen') },
+    WashFinished: {
+      path: 'washes/:id/finished',
+      title: 'Wash day done',
+      load: () => import('./run/FinishedScreen'),
+    },
+    LogWash: {
+      path: 'wash/log',
+      title: 'Log a past wash day',
+      load: () => import('./history/LogWashScreen'),
+    },
     WashHistory: { path: 'washes', title: 'Wash history', load: () => import('./history/HistoryScreen') },
     Wash: { path: 'washes/:id', title: 'Wash day', load: () => import('./history/WashScreen') },
-    EditWash: { path: 'washes/:id/edit', title: 'Edit wash day', load: () => import('./history/EditWashScreen') },
+    EditWash: {
+      path: 'washes/:id/edit',
+      title: 'Edit wash day',
+      load: () => import('./history/EditWashScreen'),
+    },
     Routines: { path: 'routines', title: 'Routines', load: () => import('./routines/RoutinesScreen') },
-    NewRoutine: { path: 'routines/new', title: 'New routine', load: () => import('./routines/NewRoutineScreen') },
+    NewRoutine: {
+      path: 'routines/new',
+      title: 'New routine',
+      load: () => import('./routines/NewRoutineScreen'),
+    },
     Routine: { path: 'routines/:id', title: 'Edit routine', load: () => import('./routines/RoutineScreen') },
   },
 };

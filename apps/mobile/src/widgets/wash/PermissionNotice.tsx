@@ -30,7 +30,9 @@ export function PermissionNotice({ of, inUse }: Props) {
     denied: {
       title: 'Notifications are off',
       message: `For now, ${of} show only inside the app. ${
-        settings ? 'Allow notifications in Settings.' : 'Open this site’s settings, beside the address bar, and allow notifications.'
+        settings
+          ? 'Allow notifications in Settings.'
+          : 'Open this site’s settings, beside the address bar, and allow notifications.'
       }`,
       fix: settings ?? ask('Check again'),
     },

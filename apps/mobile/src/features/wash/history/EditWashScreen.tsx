@@ -15,5 +15,11 @@ export default function EditWashScreen({ id }: { id: string }) {
 function Editor({ wash }: { wash: Saved<Wash> }) {
   const { records } = useAccount();
   const [opened] = useState(() => washFieldsSchema.parse(wash));
-  return <WashForm title="Edit wash day" opened={opened} onSave={(saved) => records.update('wash', wash.id, changedFields(opened, saved))} />;
+  return (
+    <WashForm
+      title="Edit wash day"
+      opened={opened}
+      onSave={(saved) => records.update('wash', wash.id, changedFields(opened, saved))}
+    />
+  );
 }

@@ -22,7 +22,10 @@ export default function HistoryScreen() {
         const card = (
           <Card onPress={() => nav.navigate('Wash', { id })}>
             <Row>
-              <RowText title={`${formatWeekday(date)}, ${formatDay(date, date)}`} detail={[washName(wash), describeWash(wash)].filter(Boolean).join(' · ')} />
+              <RowText
+                title={`${formatWeekday(date)}, ${formatDay(date, date)}`}
+                detail={[washName(wash), describeWash(wash)].filter(Boolean).join(' · ')}
+              />
               <Icon shape={ChevronRight} color="quiet" />
             </Row>
             {result !== null && <Stars value={result} />}
@@ -31,7 +34,12 @@ export default function HistoryScreen() {
         const [month, newer] = [formatMonth(date), washes[index - 1]];
         return newer && formatMonth(newer.date) === month ? card : <Section title={month}>{card}</Section>;
       }}
-      empty={<EmptyState title="No wash days yet" message="Each wash you finish lands here. Log your last one to start the countdown." />}
+      empty={
+        <EmptyState
+          title="No wash days yet"
+          message="Each wash you finish lands here. Log your last one to start the countdown."
+        />
+      }
       footer={<Button label="Log past wash day" onPress={() => nav.navigate('LogWash')} />}
     />
   );

@@ -15,7 +15,13 @@ export default function LogWashScreen() {
   const today = useToday();
   const shelf = useRecords('product');
   const { usual } = useRoutines();
-  const [opened] = useState(() => ({ ...planToLog(usual, shelf), date: addDays(today, -1), durationMin: null, result: null, note: '' }));
+  const [opened] = useState(() => ({
+    ...planToLog(usual, shelf),
+    date: addDays(today, -1),
+    durationMin: null,
+    result: null,
+    note: '',
+  }));
   return (
     <WashForm
       title="Log a past wash day"

@@ -6,12 +6,19 @@ import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';
 import { productNames } from '../words';
 
-export function StepsDoneField({ value, onChange }: { value: WashStep[]; onChange: (steps: WashStep[]) => void }) {
+export function StepsDoneField({
+  value,
+  onChange,
+}: {
+  value: WashStep[];
+  onChange: (steps: WashStep[]) => void;
+}) {
   const { textScale } = useTheme();
   const [adding, setAdding] = useState(false);
   const [choosingAt, chooseAt] = useState(-1);
   const choosing = value[choosingAt];
-  const change = (index: number, changes: Partial<WashStep>) => onChange(value.map((step, at) => (at === index ? { ...step, ...changes } : step)));
+  const change = (index: number, changes: Partial<WashStep>) =>
+    onChange(value.map((step, at) => (at === index ? { ...step, ...changes } : step)));
 
   return (
     <Field label="Steps you did">
@@ -26,13 +33,32 @@ export function StepsDoneField({ value, onChange }: { value: WashStep[]; onChang
                 onChange={(done) => change(index, { status: done ? 'done' : 'skipped' })}
               />
             </Stack>
-            {status === 'done' && <TextButton label="Products" aria-label={`Products for ${title}`} onPress={() => chooseAt(index)} />}
+            {status === 'done' && (
+              <TextButton
+                label="Products"
+                aria-label={`Products for ${title}`}
+                onPress={() => chooseAt(index)}
+              />
+            )}
           </Row>
         ))}
-        {value.length < MAX_STEPS && <TextButton label="Add step" icon={Plus} onPress={() => setAdding(true)} />}
+        {value.length < MAX_STEPS && (
+          <TextButton label="Add step" icon={Plus} onPress={() => setAdding(true)} />
+        )}
       </RowGroup>
-      {adding && <StepSheet onSave={(draft) => onChange([...value, { ...draft, stepId: null, status: 'done' }])} onClose={() => setAdding(false)} />}
-      {choosing && <ProductsSheet step={choosing} onChange={(products) => change(choosingAt, { products })} onClose={() => chooseAt(-1)} />}
+      {adding && (
+        <StepSheet
+          onSave={(draft) => onChange([...value, { ...draft, stepId: null, status: 'done' }])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {choosing && (
+        <ProductsSheet
+          step={choosing}
+          onChange={(products) => change(choosingAt, { products })}
+          onClose={() => chooseAt(-1)}
+        />
+      )}
     </Field>
   );
 }

@@ -1,5 +1,12 @@
 import { addDays } from '@hair/core/calendar';
-import { planToLog, typedMinutes, washDateSchema, washSchema, withoutUnusedSteps, type WashPlan } from '@hair/core/wash';
+import {
+  planToLog,
+  typedMinutes,
+  washDateSchema,
+  washSchema,
+  withoutUnusedSteps,
+  type WashPlan,
+} from '@hair/core/wash';
 import { Controller, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
@@ -26,10 +33,10 @@ export function WashForm({ title, opened, onSave }: Props) {
   const today = useToday();
   const shelf = useRecords('product');
   const { routines } = useRoutines();
-  const form = useZodForm(washFieldsSchema.extend({ date: washDateSchema(today, opened.date), durationMin: typedMinutes(0) }), {
-    ...opened,
-    durationMin: String(opened.durationMin ?? ''),
-  });
+  const form = useZodForm(
+    washFieldsSchema.extend({ date: washDateSchema(today, opened.date), durationMin: typedMinutes(0) }),
+    { ...opened, durationMin: String(opened.durationMin ?? '') },
+  );
   const { control } = form;
   const release = useLeaveGuard(form.formState.isDirty);
   const routineId = useWatch({ control, name: 'routineId' });
@@ -65,18 +72,47 @@ export function WashForm({ title, opened, onSave }: Props) {
         name="date"
         render={({ field: { value, onChange }, fieldState }) => (
           <>
-            <PickerField mode="date" label="Date" max={today} value={value} onChange={onChange} error={fieldState.error?.message} />
+            <PickerField
+              mode="date"
+              label="Date"
+              max={today}
+              value={value}
+              onChange={onChange}
+              error={fieldState.error?.message}
+            />
             <ChipChoice hideLabel label="Recent days" options={nearDays} value={value} onChange={onChange} />
           </>
         )}
       />
-      {routineOptions.length > 1 && <ChipChoice label="Routine" options={routineOptions} value={routineId} onChange={follow} />}
-      <Controller control={control} name="stepsDone" render={({ field }) => <StepsDoneField value={field.value} onChange={field.onChange} />} />
-      {!routineOf(routineId) && (
-        <Controller control={control} name="intervalDays" render={({ field }) => <IntervalField value={field.value} onChange={field.onChange} />} />
+      {routineOptions.length > 1 && (
+        <ChipChoice label="Routine" options={routineOptions} value={routineId} onChange={follow} />
       )}
-      <FormText control={control} name="durationMin" label="Minutes" hint="Optional. How long it took, start to finish." inputMode="numeric" />
-      <Controller control={control} name="result" render={({ field }) => <RatingInput label="How it turned out" value={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="stepsDone"
+        render={({ field }) => <StepsDoneField value={field.value} onChange={field.onChange} />}
+      />
+      {!routineOf(routineId) && (
+        <Controller
+          control={control}
+          name="intervalDays"
+          render={({ field }) => <IntervalField value={field.value} onChange={field.onChange} />}
+        />
+      )}
+      <FormText
+        control={control}
+        name="durationMin"
+        label="Minutes"
+        hint="Optional. How long it took, start to finish."
+        inputMode="numeric"
+      />
+      <Controller
+        control={control}
+        name="result"
+        render={({ field }) => (
+          <RatingInput label="How it turned out" value={field.value} onChange={field.onChange} />
+        )}
+      />
       <FormText control={control} name="note" label="Note" lines={3} />
     </Screen>
   );

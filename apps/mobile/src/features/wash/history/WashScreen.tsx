@@ -4,7 +4,17 @@ import { useAccount } from '../../../services/account';
 import { useNav } from '../../../services/navigation';
 import { useRecord } from '../../../services/records';
 import { useToday } from '../../../services/time';
-import { Button, Card, RatingInput, Screen, Section, Text, TextButton, useFeedback, useGoBack } from '../../../ui';
+import {
+  Button,
+  Card,
+  RatingInput,
+  Screen,
+  Section,
+  Text,
+  TextButton,
+  useFeedback,
+  useGoBack,
+} from '../../../ui';
 import { Missing } from '../../../widgets/Missing';
 import { StepList } from '../steps/StepList';
 import { describeWash, productNames } from '../words';
@@ -36,15 +46,26 @@ export default function WashScreen({ id }: { id: string }) {
       title={washName(wash)}
       subtitle={`${formatWeekday(wash.date)}, ${formatDay(wash.date, today)}`}
       action={<TextButton label="Edit" onPress={() => nav.navigate('EditWash', { id })} />}
-      footer={wash.stepsDone.length > 0 && <Button label="Do this wash again" onPress={() => nav.navigate('StartWash', { washId: id })} />}
+      footer={
+        wash.stepsDone.length > 0 && (
+          <Button label="Do this wash again" onPress={() => nav.navigate('StartWash', { washId: id })} />
+        )
+      }
     >
       <Card>
-        <RatingInput label="How it turned out" value={wash.result} onChange={(result) => records.update('wash', id, { result })} />
+        <RatingInput
+          label="How it turned out"
+          value={wash.result}
+          onChange={(result) => records.update('wash', id, { result })}
+        />
         {wash.note !== '' && <Text>{wash.note}</Text>}
       </Card>
       {summary !== '' && (
         <Section title={summary}>
-          <StepList steps={wash.stepsDone} describe={({ status, products }) => (status === 'done' ? productNames(products) : 'Skipped')} />
+          <StepList
+            steps={wash.stepsDone}
+            describe={({ status, products }) => (status === 'done' ? productNames(products) : 'Skipped')}
+          />
         </Section>
       )}
       <TextButton label="Delete wash day" color="avoid" onPress={remove} />

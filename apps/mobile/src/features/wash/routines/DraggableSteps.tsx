@@ -58,7 +58,13 @@ const GRABBABLE = { touchAction: 'none', cursor: 'grab' } as unknown as ViewStyl
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: COLUMN.normal, alignSelf: 'center', paddingHorizontal: 16, paddingVertical: 12 },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN.normal,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
   cell: { paddingVertical: 4 },
   lifted: { borderRadius: radius.card, boxShadow: '0 4px 16px #00000040' },
   handle: { width: TARGET, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },

@@ -6,7 +6,19 @@ import { Controller, useController } from 'react-hook-form';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
 import { useLazy } from '../../../services/lazy';
 import { useRecords } from '../../../services/records';
-import { Button, FieldError, FormButton, FormText, Loading, Section, Stack, Text, TextButton, useFeedback, useGoBack } from '../../../ui';
+import {
+  Button,
+  FieldError,
+  FormButton,
+  FormText,
+  Loading,
+  Section,
+  Stack,
+  Text,
+  TextButton,
+  useFeedback,
+  useGoBack,
+} from '../../../ui';
 import { IntervalField } from '../IntervalField';
 import { StepSheet, type StepDraft } from '../steps/StepSheet';
 import { dragging } from './dragging';
@@ -38,7 +50,11 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
   const close = () => setEditing(undefined);
 
   const draftOf = (step: Step): StepDraft => ({ ...step, products: namedProducts(step.productIds, shelf) });
-  const stepOf = ({ products, ...draft }: StepDraft, id: string): Step => ({ ...draft, id, productIds: products.map((product) => product.id) });
+  const stepOf = ({ products, ...draft }: StepDraft, id: string): Step => ({
+    ...draft,
+    id,
+    productIds: products.map((product) => product.id),
+  });
   const indexOf = (step: Step) => steps.findIndex(({ id }) => id === step.id);
   const others = (step: Step) => form.getValues('steps').filter(({ id }) => id !== step.id);
 
@@ -98,10 +114,16 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
                 {title}
               </Text>
               <FormText control={control} name="name" label="Routine name" placeholder="Sunday wash" />
-              <Controller control={control} name="intervalDays" render={({ field }) => <IntervalField value={field.value} onChange={field.onChange} />} />
+              <Controller
+                control={control}
+                name="intervalDays"
+                render={({ field }) => <IntervalField value={field.value} onChange={field.onChange} />}
+              />
               <Section title="Steps">
                 <Text variant="small" color="quiet">
-                  {steps.length > 0 ? 'Drag to reorder. Tap a step for its name, timer and products.' : 'What do you do first on wash day?'}
+                  {steps.length > 0
+                    ? 'Drag to reorder. Tap a step for its name, timer and products.'
+                    : 'What do you do first on wash day?'}
                 </Text>
               </Section>
             </Stack>
@@ -121,7 +143,9 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
       ) : (
         <Loading />
       )}
-      {editing === 'new' && <StepSheet onSave={(draft) => place(stepOf(draft, newId()), steps.length)} onClose={close} />}
+      {editing === 'new' && (
+        <StepSheet onSave={(draft) => place(stepOf(draft, newId()), steps.length)} onClose={close} />
+      )}
       {typeof editing === 'object' && (
         <StepSheet
           step={draftOf(editing)}

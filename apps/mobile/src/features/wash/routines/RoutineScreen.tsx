@@ -25,6 +25,11 @@ function Editor({ routine }: { routine: Saved<Routine> }) {
   }
 
   return (
-    <RoutineEditor title="Edit routine" opened={opened} onSave={(saved) => records.update('routine', id, changedFields(opened, saved))} onDelete={remove} />
+    <RoutineEditor
+      title="Edit routine"
+      opened={opened}
+      onSave={(saved) => records.update('routine', id, changedFields(opened, saved))}
+      onDelete={remove}
+    />
   );
 }

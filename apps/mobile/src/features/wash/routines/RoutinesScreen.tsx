@@ -52,16 +52,30 @@ export default function RoutinesScreen() {
   return (
     <ListScreen
       title="Your routines"
-      subtitle={routines.length === 0 ? 'A routine is your wash day, step by step. Make one of these your own, or start from nothing.' : undefined}
+      subtitle={
+        routines.length === 0
+          ? 'A routine is your wash day, step by step. Make one of these your own, or start from nothing.'
+          : undefined
+      }
       items={routines}
       renderItem={(routine) => (
-        <RoutineCard routine={routine} about={routine.steps.map(({ title }) => title).join(', ')} onPress={() => nav.navigate('Routine', { id: routine.id })} />
+        <RoutineCard
+          routine={routine}
+          about={routine.steps.map(({ title }) => title).join(', ')}
+          onPress={() => nav.navigate('Routine', { id: routine.id })}
+        />
       )}
       end={
         unused.length > 0 ? (
           <Section title="Start from a template">
             {unused.map(({ id, routine, why }) => (
-              <RoutineCard key={id} routine={routine} about={why} best={id === templates[0]?.id} onPress={() => nav.navigate('NewRoutine', { template: id })} />
+              <RoutineCard
+                key={id}
+                routine={routine}
+                about={why}
+                best={id === templates[0]?.id}
+                onPress={() => nav.navigate('NewRoutine', { template: id })}
+              />
             ))}
           </Section>
         ) : undefined

@@ -25,8 +25,20 @@ export function StepCard({ step, handle, first, last, onEdit, onMove }: Props) {
           <RowText title={step.title} detail={describeStep(step)} />
         </Press>
         <Row gap={0}>
-          <IconButton label={`Move ${step.title} up`} icon={ChevronUp} color="quiet" disabled={first} onPress={() => onMove(-1)} />
-          <IconButton label={`Move ${step.title} down`} icon={ChevronDown} color="quiet" disabled={last} onPress={() => onMove(1)} />
+          <IconButton
+            label={`Move ${step.title} up`}
+            icon={ChevronUp}
+            color="quiet"
+            disabled={first}
+            onPress={() => onMove(-1)}
+          />
+          <IconButton
+            label={`Move ${step.title} down`}
+            icon={ChevronDown}
+            color="quiet"
+            disabled={last}
+            onPress={() => onMove(1)}
+          />
         </Row>
       </Row>
     </Card>
@@ -35,5 +47,12 @@ export function StepCard({ step, handle, first, last, onEdit, onMove }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
-  words: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, minHeight: 60, paddingVertical: 8 },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 60,
+    paddingVertical: 8,
+  },
 });

@@ -9,11 +9,23 @@ import { useRecord } from '../../../services/records';
 import { useReminderSwitch } from '../../../services/reminders';
 import { useToday } from '../../../services/time';
 import { useNextWash } from '../../../services/wash';
-import { Card, Coil, FormButton, FormText, RatingInput, Row, RowGroup, Screen, Stack, SwitchRow, Text } from '../../../ui';
+import {
+  Card,
+  Coil,
+  FormButton,
+  FormText,
+  RatingInput,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  SwitchRow,
+  Text,
+} from '../../../ui';
 import { Missing } from '../../../widgets/Missing';
 import { describeWash } from '../words';
 import { KeepChanges } from './KeepChanges';
-import { Settling } from './Settling';
+import { TapCover } from './TapCover';
 
 const noteSchema = washSchema.pick({ note: true });
 
@@ -40,7 +52,13 @@ function Finished({ wash }: { wash: Saved<Wash> }) {
   });
 
   return (
-    <Screen footer={<Settling><FormButton control={form.control} label="Done" onPress={done} /></Settling>}>
+    <Screen
+      footer={
+        <TapCover>
+          <FormButton control={form.control} label="Done" onPress={done} />
+        </TapCover>
+      }
+    >
       <Card hero>
         <Row>
           <Stack grow gap={4}>
@@ -58,12 +76,22 @@ function Finished({ wash }: { wash: Saved<Wash> }) {
         </Row>
       </Card>
       <Card>
-        <RatingInput label="How did it turn out?" value={wash.result} onChange={(result) => records.update('wash', wash.id, { result })} />
+        <RatingInput
+          label="How did it turn out?"
+          value={wash.result}
+          onChange={(result) => records.update('wash', wash.id, { result })}
+        />
         <Text variant="small" color="quiet">
           Too soon to tell? We’ll ask again when it’s dry.
         </Text>
       </Card>
-      <FormText control={form.control} name="note" label="Note" placeholder="Anything to remember for next time" lines={3} />
+      <FormText
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Anything to remember for next time"
+        lines={3}
+      />
       <KeepChanges wash={wash} />
       {next && next.date > today && (
         <RowGroup>

@@ -1,10 +1,17 @@
-import { likelyMinutes, runMinutes, typedMinutes, washDateSchema, type Run, type Wash } from '@hair/core/wash';
+import {
+  likelyMinutes,
+  runMinutes,
+  typedMinutes,
+  washDateSchema,
+  type Run,
+  type Wash,
+} from '@hair/core/wash';
 import { Controller } from 'react-hook-form';
 import * as z from 'zod';
 import { submitter, useZodForm } from '../../../services/forms';
 import { useTime, useToday } from '../../../services/time';
 import { FormButton, FormText, PickerField, Sheet, Text } from '../../../ui';
-import { Settling } from './Settling';
+import { TapCover } from './TapCover';
 
 interface Props {
   run: Run;
@@ -21,15 +28,40 @@ export function LengthSheet({ run, onConfirm, onClose }: Props) {
   });
   const save = submitter(form, onConfirm);
   return (
-    <Sheet title="How long did it take?" onClose={onClose} footer={<Settling><FormButton control={form.control} label="Save wash day" onPress={save} /></Settling>}>
-      <Text color="quiet">This wash has been open for {hours} hours, so the timer may have run on without you.</Text>
-      <FormText control={form.control} name="durationMin" label="Minutes" hint="Leave it empty if you’re not sure." inputMode="numeric" onDone={save} />
+    <Sheet
+      title="How long did it take?"
+      onClose={onClose}
+      footer={
+        <TapCover>
+          <FormButton control={form.control} label="Save wash day" onPress={save} />
+        </TapCover>
+      }
+    >
+      <Text color="quiet">
+        This wash has been open for {hours} hours, so the timer may have run on without you.
+      </Text>
+      <FormText
+        control={form.control}
+        name="durationMin"
+        label="Minutes"
+        hint="Leave it empty if you’re not sure."
+        inputMode="numeric"
+        onDone={save}
+      />
       {run.date < today && (
         <Controller
           control={form.control}
           name="date"
           render={({ field, fieldState }) => (
-            <PickerField mode="date" label="Date" min={run.date} max={today} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+            <PickerField
+              mode="date"
+              label="Date"
+              min={run.date}
+              max={today}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
           )}
         />
       )}

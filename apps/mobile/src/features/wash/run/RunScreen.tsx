@@ -1,10 +1,19 @@
 import { newId } from '@hair/client';
 import { runOf } from '@hair/client/reminders';
-import { applyMove, currentStep, EXTRA_MINUTES, isDoubleTap, MAX_STEPS, stepTimer, washName, type Move, type Run, type Undoable } from '@hair/core/wash';
+import {
+  applyMove,
+  currentStep,
+  EXTRA_MINUTES,
+  isDoubleTap,
+  MAX_STEPS,
+  stepTimer,
+  washName,
+  type Move,
+  type Run,
+} from '@hair/core/wash';
 import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../services/account';
@@ -12,25 +21,28 @@ import { usePlatform } from '../../../services/app';
 import { useNav } from '../../../services/navigation';
 import { useRun } from '../../../services/wash';
 import { useClock } from '../../../services/time';
-import { Button, EmptyState, ProgressBar, Row, Screen, Segments, Stack, Text, TextButton, useFeedback, useGoBack } from '../../../ui';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  Row,
+  Screen,
+  Segments,
+  Stack,
+  Text,
+  TextButton,
+  useFeedback,
+  useGoBack,
+} from '../../../ui';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';
-import { Settling } from './Settling';
+import { StepButtons, tappedAt, UndoButton } from './RunButtons';
 import { StepProducts } from './StepProducts';
 import { StepTimer, TimeSoFar } from './StepTimer';
+import { TapCover } from './TapCover';
 import { useAbandon } from './useAbandon';
 import { useFinish } from './useFinish';
-
-const UNDO: Record<Undoable, string> = {
-  next: 'Undo next',
-  skip: 'Undo skip',
-  remove: 'Undo remove',
-  add: 'Undo add',
-  products: 'Undo change',
-  restart: 'Undo restart',
-  extend: 'Undo extra time',
-};
 
 /** More than this and the dashes are too small to see. */
 const MAX_SEGMENTS = 16;
@@ -40,7 +52,10 @@ export default function RunScreen() {
   const run = useRun();
   if (run) return <Running run={run} />;
   return (
-    <Screen title="Wash day" footer={<Button label="Start wash day" onPress={() => nav.replace('StartWash')} />}>
+    <Screen
+      title="Wash day"
+      footer={<Button label="Start wash day" onPress={() => nav.replace('StartWash')} />}
+    >
       <EmptyState title="No wash in progress" message="Start one and we’ll take it a step at a time." />
     </Screen>
   );
@@ -55,11 +70,11 @@ function Running({ run }: { run: Run }) {
   const { fail, toast } = useFeedback();
   const { finish, lengthSheet } = useFinish();
   const [sheet, setSheet] = useState<'step' | 'products'>();
-  const [sheetsClosed, setSheetsClosed] = useState(0);
+  const [sheetClosedAt, setSheetClosedAt] = useState(0);
   useFocusEffect(useCallback(() => device.keepAwake(), [device]));
 
   const { stepsDone: steps, position } = run;
-  const [step, upNext, last] = [currentStep(run), steps[position + 1], run.past.at(-1)];
+  const [step, upNext] = [currentStep(run), steps[position + 1]];
   const timed = stepTimer(run) !== undefined;
 
   // Reads the stored run, because a second tap can land before the first is drawn.
@@ -76,25 +91,26 @@ function Running({ run }: { run: Run }) {
 
   function closeSheet() {
     setSheet(undefined);
-    setSheetsClosed(sheetsClosed + 1);
+    // A sheet's button lies right over Next.
+    setSheetClosedAt(clock.now());
   }
 
-  const addStep = () => (steps.length < MAX_STEPS ? setSheet('step') : toast(`A wash can have up to ${MAX_STEPS} steps.`));
-  const lesser = { grow: true, variant: 'soft', style: styles.lesser } as const;
+  const addStep = () =>
+    steps.length < MAX_STEPS ? setSheet('step') : toast(`A wash can have up to ${MAX_STEPS} steps.`);
 
   return (
     <Screen
       action={<TimeSoFar run={run} />}
       footer={
         <>
-          <Row wrap gap={8}>
-            <Button {...lesser} label="Skip" disabled={!step} onPress={() => move({ type: 'skip' })} />
-            <Button {...lesser} label="Remove" disabled={!step} onPress={() => move({ type: 'remove' })} />
-            <Button {...lesser} label="Add step" onPress={addStep} />
-          </Row>
-          <Settling after={`${position} ${sheetsClosed}`}>
-            <Button size="large" label={upNext ? `Next: ${upNext.title}` : 'Finish wash day'} onPress={onward} />
-          </Settling>
+          <StepButtons run={run} onMove={move} onAdd={addStep} />
+          <TapCover tappedAt={Math.max(tappedAt(run, 'next'), sheetClosedAt)}>
+            <Button
+              size="large"
+              label={upNext ? `Next: ${upNext.title}` : 'Finish wash day'}
+              onPress={onward}
+            />
+          </TapCover>
         </>
       }
     >
@@ -117,8 +133,20 @@ function Running({ run }: { run: Run }) {
           <Stack gap={0}>
             <StepTimer run={run} />
             <Row wrap gap={0} style={styles.links}>
-              <TextButton label="Restart timer" icon={RotateCcw} color="quiet" onPress={() => move({ type: 'restart' })} />
-              {timed && <TextButton label={`${EXTRA_MINUTES} more minutes`} icon={Plus} color="quiet" onPress={() => move({ type: 'extend' })} />}
+              <TextButton
+                label="Restart timer"
+                icon={RotateCcw}
+                color="quiet"
+                onPress={() => move({ type: 'restart' })}
+              />
+              {timed && (
+                <TextButton
+                  label={`${EXTRA_MINUTES} more minutes`}
+                  icon={Plus}
+                  color="quiet"
+                  onPress={() => move({ type: 'extend' })}
+                />
+              )}
             </Row>
           </Stack>
           <StepProducts products={step.products} onPress={() => setSheet('products')} />
@@ -127,22 +155,31 @@ function Running({ run }: { run: Run }) {
         <EmptyState title="Ready when you are" message="Finish to save this wash day, or add another step." />
       )}
       <Row wrap gap={0} style={[styles.links, styles.end]}>
-        <TextButton label={last ? UNDO[last.left] : 'Undo'} icon={Undo2} disabled={!last} onPress={() => move({ type: 'undo' })} style={styles.tall} />
-        {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run)} style={styles.tall} />}
-        <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack)} style={styles.tall} />
+        <UndoButton run={run} onMove={move} />
+        {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run)} />}
+        <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack)} />
       </Row>
       {timed && <PermissionNotice of="timers" inUse />}
-      {sheet === 'step' && <StepSheet onSave={(draft) => move({ type: 'add', step: { ...draft, stepId: newId() } })} onClose={closeSheet} />}
-      {sheet === 'products' && step && <ProductsSheet step={step} onChange={(products) => move({ type: 'products', products })} onClose={closeSheet} />}
+      {sheet === 'step' && (
+        <StepSheet
+          onSave={(draft) => move({ type: 'add', step: { ...draft, stepId: newId() } })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'products' && step && (
+        <ProductsSheet
+          step={step}
+          onChange={(products) => move({ type: 'products', products })}
+          onClose={closeSheet}
+        />
+      )}
       {lengthSheet}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  lesser: { minHeight: 56, minWidth: '30%', paddingHorizontal: 8 },
   heading: { paddingVertical: 8 },
   links: { justifyContent: 'center', columnGap: 24 },
   end: { marginTop: 'auto' },
-  tall: { minHeight: 52 },
 });

@@ -41,8 +41,14 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
 
   if (run && !starting) {
     return (
-      <Screen title="Start wash day" footer={<Button size="large" label="Resume wash day" onPress={() => nav.replace('WashRun')} />}>
-        <EmptyState title={`${washName(run)} is in progress`} message="Pick up where you left off, or abandon it to start a new one.">
+      <Screen
+        title="Start wash day"
+        footer={<Button size="large" label="Resume wash day" onPress={() => nav.replace('WashRun')} />}
+      >
+        <EmptyState
+          title={`${washName(run)} is in progress`}
+          message="Pick up where you left off, or abandon it to start a new one."
+        >
           <TextButton label="Abandon that wash" color="avoid" onPress={() => abandon()} />
         </EmptyState>
       </Screen>
@@ -55,7 +61,9 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
       action={<TextButton label="Edit routines" onPress={() => nav.navigate('Routines')} />}
       footer={chosen && <Button size="large" label="Start" onPress={() => start(chosen)} />}
     >
-      {points.length > 1 && <ChipChoice hideLabel label="Routine" options={points} value={chosen?.value} onChange={pick} />}
+      {points.length > 1 && (
+        <ChipChoice hideLabel label="Routine" options={points} value={chosen?.value} onChange={pick} />
+      )}
       {chosen && (
         <Section title={washName(chosen.plan)}>
           <Text color="quiet">{chosen.about}</Text>

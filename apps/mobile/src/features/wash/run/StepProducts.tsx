@@ -13,7 +13,10 @@ export function StepProducts({ products, onPress }: Pick<WashStep, 'products'> &
       <Row wrap>
         <CategoryTile category={first?.category ?? 'other'} />
         <Row grow style={{ minWidth: 96 * textScale }}>
-          <RowText title={any ? productNames(products) : 'No products'} detail={any ? 'Using today' : 'Pick from your shelf'} />
+          <RowText
+            title={any ? productNames(products) : 'No products'}
+            detail={any ? 'Using today' : 'Pick from your shelf'}
+          />
         </Row>
         <Text variant="label" color="accent">
           {any ? 'Change' : 'Choose'}

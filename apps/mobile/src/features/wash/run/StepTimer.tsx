@@ -40,10 +40,21 @@ export function StepTimer({ run }: { run: Run }) {
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...ring} stroke={colors.soft} fill={over ? colors.goodFill : 'none'} />
-          <Circle {...ring} fill="none" stroke={over ? colors.good : colors.accent} strokeLinecap="round" strokeDasharray={[AROUND * swept, AROUND]} />
+          <Circle
+            {...ring}
+            fill="none"
+            stroke={over ? colors.good : colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[AROUND * swept, AROUND]}
+          />
         </Svg>
       </View>
-      <Text role="timer" variant="display" allowFontScaling={false} style={[styles.digits, { fontSize, lineHeight: fontSize * 1.15 }]}>
+      <Text
+        role="timer"
+        variant="display"
+        allowFontScaling={false}
+        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.15 }]}
+      >
         {digits}
       </Text>
       {over ? (

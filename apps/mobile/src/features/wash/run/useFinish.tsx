@@ -13,7 +13,12 @@ function doubtAbout({ stepsDone, position }: Run) {
     return { title: 'Finish with no steps done?', message: 'It will still count as a wash day.' };
   }
   const left = stepsDone.length - position;
-  return left > 0 ? { title: 'Finish early?', message: `${count(left, 'step')} will be recorded as skipped, starting with this one.` } : undefined;
+  return left > 0
+    ? {
+        title: 'Finish early?',
+        message: `${count(left, 'step')} will be recorded as skipped, starting with this one.`,
+      }
+    : undefined;
 }
 
 /** Saves a run as a wash, first asking whatever is in doubt. Render `lengthSheet` anywhere in the screen. */
@@ -37,6 +42,12 @@ export function useFinish() {
     else await save(run);
   }
 
-  const lengthSheet = long && <LengthSheet run={long} onConfirm={(confirmed) => save(long, confirmed)} onClose={() => setLong(undefined)} />;
+  const lengthSheet = long && (
+    <LengthSheet
+      run={long}
+      onConfirm={(confirmed) => save(long, confirmed)}
+      onClose={() => setLong(undefined)}
+    />
+  );
   return { finish, lengthSheet };
 }

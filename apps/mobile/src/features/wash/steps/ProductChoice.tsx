@@ -24,8 +24,14 @@ export function ProductChoice({ kind, value, onChange }: Props) {
   const [limit, setLimit] = useState(Math.max(AT_A_TIME, opened.length));
 
   const rows = [
-    ...opened.filter(({ id }) => !shelf.some((product) => product.id === id)).map((gone) => ({ ...gone, detail: 'No longer on your shelf' })),
-    ...productsForStep(searchBottles(shelf, query), kind, opened.map(({ id }) => id)).map((product) => ({
+    ...opened
+      .filter(({ id }) => !shelf.some((product) => product.id === id))
+      .map((gone) => ({ ...gone, detail: 'No longer on your shelf' })),
+    ...productsForStep(
+      searchBottles(shelf, query),
+      kind,
+      opened.map(({ id }) => id),
+    ).map((product) => ({
       id: product.id,
       name: product.name,
       detail: product.status === 'in_use' ? brandAndCategory(product) : STATUS_NAMES[product.status],
@@ -40,19 +46,31 @@ export function ProductChoice({ kind, value, onChange }: Props) {
 
   return (
     <Field label="Products">
-      {shelf.length > AT_A_TIME && <SearchField label="Search your shelf" value={query} onChangeText={setQuery} />}
+      {shelf.length > AT_A_TIME && (
+        <SearchField label="Search your shelf" value={query} onChangeText={setQuery} />
+      )}
       {rows.length === 0 ? (
         <Text variant="small" color="quiet">
-          {shelf.length === 0 ? 'Products you add to your shelf will show up here.' : 'Nothing on your shelf matches that.'}
+          {shelf.length === 0
+            ? 'Products you add to your shelf will show up here.'
+            : 'Nothing on your shelf matches that.'}
         </Text>
       ) : (
         <RowGroup>
           {rows.slice(0, limit).map(({ id, name, detail }) => (
-            <CheckRow key={id} title={name} detail={detail} value={value.some((product) => product.id === id)} onChange={(chosen) => choose({ id, name }, chosen)} />
+            <CheckRow
+              key={id}
+              title={name}
+              detail={detail}
+              value={value.some((product) => product.id === id)}
+              onChange={(chosen) => choose({ id, name }, chosen)}
+            />
           ))}
         </RowGroup>
       )}
-      {rows.length > limit && <TextButton label="Show more" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />}
+      {rows.length > limit && (
+        <TextButton label="Show more" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />
+      )}
     </Field>
   );
 }

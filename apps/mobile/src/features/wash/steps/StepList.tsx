@@ -2,8 +2,8 @@ import type { WashStep } from '@hair/core/wash';
 import { Row, RowGroup, RowText, Text } from '../../../ui';
 
 interface Props {
- steps: readonly WashStep[];
- describe: (step: WashStep) => string;
+  steps: readonly WashStep[];
+  describe: (step: WashStep) => string;
 }
 
 export function StepList({ steps, describe }: Props) {

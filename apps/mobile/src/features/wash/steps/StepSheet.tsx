@@ -43,7 +43,12 @@ export function StepSheet({ step, onSave, onDelete, onClose }: Props) {
   });
 
   async function leave() {
-    const question = { title: 'Leave this step without saving?', confirm: 'Leave', cancel: 'Keep editing', destructive: true };
+    const question = {
+      title: 'Leave this step without saving?',
+      confirm: 'Leave',
+      cancel: 'Keep editing',
+      destructive: true,
+    };
     if (!isDirty || (await confirm(question))) onClose();
   }
 
@@ -60,8 +65,19 @@ export function StepSheet({ step, onSave, onDelete, onClose }: Props) {
     >
       <ChipChoice hideLabel label="Kind of step" options={KINDS} value={kind} onChange={chooseKind} />
       <FormText control={control} name="title" label="Step name" placeholder="Detangle" onDone={save} />
-      <FormText control={control} name="targetMinutes" label="Target minutes" hint="Optional. We’ll tell you when time’s up." inputMode="numeric" onDone={save} />
-      <Controller control={control} name="products" render={({ field }) => <ProductChoice kind={kind} value={field.value} onChange={field.onChange} />} />
+      <FormText
+        control={control}
+        name="targetMinutes"
+        label="Target minutes"
+        hint="Optional. We’ll tell you when time’s up."
+        inputMode="numeric"
+        onDone={save}
+      />
+      <Controller
+        control={control}
+        name="products"
+        render={({ field }) => <ProductChoice kind={kind} value={field.value} onChange={field.onChange} />}
+      />
     </Sheet>
   );
 }

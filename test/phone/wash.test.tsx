@@ -1,0 +1,34 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { sample } from '../support/samples';
+import { standInDevice } from './standIns/device';
+import { standInNotifier } from './standIns/reminders';
+import { openApp } from './support/openApp';
+
+const records = [sample('profile'), sample('routine')];
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+test('the reminder that launched the app opens its screen, and a run keeps the screen on and sets its timer', async () => {
+  const notifier = standInNotifier();
+  const letSleep = jest.fn();
+  const device = { ...standInDevice(), keepAwake: jest.fn(() => letSleep) };
+  const pending = () => [...notifier.system.pending.values()].map(({ title }) => title);
+  notifier.tapped.set({ topic: 'wash_day' });
+  await openApp({ member: {}, records, notifier, device });
+
+  await press('button', 'Start');
+  await waitFor(() => expect(pending()).toEqual(['Time’s up: Deep condition']));
+  await waitFor(() => expect(device.keepAwake).toHaveBeenCalledTimes(1));
+
+  await press('button', 'Finish wash day');
+  await screen.findByText('Wash day done');
+  await waitFor(() => expect(pending()).toEqual([]));
+  expect(letSleep).toHaveBeenCalledTimes(1);
+});
+
+test('a refusal shows a banner that leads to Settings', async () => {
+  const notifier = standInNotifier('denied');
+  await openApp({ path: 'me/reminders', member: {}, records, notifier });
+  await press('switch', /^Wash day/);
+  await press('button', 'Open settings');
+  expect(notifier.system.permission).toBe('granted');
+});
