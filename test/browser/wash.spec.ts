@@ -104,6 +104,7 @@ test('a reload in the middle of a run loses nothing, and a run left open asks fo
   await page.clock.fastForward('10:00');
   await button(page, 'Remove').click();
   await expect(heading(page)).toHaveText('Style');
+  // Waits until she could tap again.
   await button(page, 'Remove').click({ trial: true });
 
   await page.reload();

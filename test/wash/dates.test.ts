@@ -10,12 +10,22 @@ import { routine, runFrom, saved, ZONES } from './helpers';
 afterEach(() => vi.unstubAllEnvs());
 
 const TODAY = '2027-01-08';
-const NOTHING = { reminders: [], washes: [], routines: [], styles: [], entries: [], habits: [], doneToday: [] };
+const NOTHING = {
+  reminders: [],
+  washes: [],
+  routines: [],
+  styles: [],
+  entries: [],
+  habits: [],
+  doneToday: [],
+};
 const on = (id, time = '09:00') => ({ id, time, enabled: true });
 const washed = (date, more = {}) => saved('wash', { date, ...more });
 const plan = (facts, today = TODAY) => planAlerts({ ...NOTHING, ...facts }, today);
-const headline = (facts, today = TODAY) => describeCountdown(nextWashDay({ ...NOTHING, ...facts }, today), today).headline;
-const calendar = (type, facts, today) => new TextDecoder().decode(calendarFile(type, '09:00', { ...NOTHING, ...facts }, today).bytes);
+const headline = (facts, today = TODAY) =>
+  describeCountdown(nextWashDay({ ...NOTHING, ...facts }, today), today).headline;
+const calendar = (type, facts, today) =>
+  new TextDecoder().decode(calendarFile(type, '09:00', { ...NOTHING, ...facts }, today).bytes);
 
 describe.each(ZONES)('in %s', (timeZone) => {
   beforeEach(() => void vi.stubEnv('TZ', timeZone));
@@ -42,7 +52,11 @@ describe.each(ZONES)('in %s', (timeZone) => {
 
   test('a photo on the 31st is due at the end of each month', () => {
     const facts = { entries: [{ date: '2028-01-31' }], reminders: [on('progress_photo')] };
-    expect(onTheWall(plan(facts, '2028-01-31')).slice(0, 3)).toEqual(['2028-02-29 09:00', '2028-03-31 09:00', '2028-04-30 09:00']);
+    expect(onTheWall(plan(facts, '2028-01-31')).slice(0, 3)).toEqual([
+      '2028-02-29 09:00',
+      '2028-03-31 09:00',
+      '2028-04-30 09:00',
+    ]);
     const file = calendar('progress_photo', facts, '2028-01-31');
     expect(file).toContain('DTSTART:20280229T090000\r\n');
     expect(file).toContain('RRULE:FREQ=MONTHLY;BYMONTHDAY=28,29,30,31;BYSETPOS=-1');
@@ -50,7 +64,8 @@ describe.each(ZONES)('in %s', (timeZone) => {
 
   test('Today asks about a wash the day after, once', () => {
     const wash = washed('2028-02-29', { logged: 'live', createdAt: instantOf('2028-02-29', '23:55') });
-    const asked = (one) => ['2028-02-29', '2028-03-01', '2028-03-03'].map((day) => Boolean(washToReview([one], day)));
+    const asked = (one) =>
+      ['2028-02-29', '2028-03-01', '2028-03-03'].map((day) => Boolean(washToReview([one], day)));
     expect(asked(wash)).toEqual([false, true, false]);
     expect(asked({ ...wash, askedWhenDry: true })).toEqual([false, false, false]);
     const ratedLater = { ...wash, logged: 'past', createdAt: instantOf('2028-03-01', '00:05') };
@@ -60,18 +75,31 @@ describe.each(ZONES)('in %s', (timeZone) => {
 
 test('the countdown follows the latest wash by date, whenever it was logged', () => {
   const washes = [washed('2027-01-07', { createdAt: 1 }), washed('2026-12-01', { createdAt: 2 })];
-  expect(['08', '13', '14', '15'].map((date) => headline({ washes }, `2027-01-${date}`))).toEqual(['In 6 days', 'Tomorrow', 'Today', '1 day overdue']);
+  expect(['08', '13', '14', '15'].map((date) => headline({ washes }, `2027-01-${date}`))).toEqual([
+    'In 6 days',
+    'Tomorrow',
+    'Today',
+    '1 day overdue',
+  ]);
   expect(headline({})).toBe('No wash yet');
 });
 
 test('it takes the routine’s interval while there is one, and the wash’s own after', () => {
   const washes = [washed(TODAY, { routineId: routine.id, intervalDays: 5 })];
-  expect([headline({ washes, routines: [routine] }), headline({ washes })]).toEqual(['In 7 days', 'In 5 days']);
+  expect([headline({ washes, routines: [routine] }), headline({ washes })]).toEqual([
+    'In 7 days',
+    'In 5 days',
+  ]);
 });
 
 describe('in braids', () => {
   const washes = [washed('2026-12-10')];
-  const braids = saved('style', { id: 'braids', installDate: '2026-12-11', plannedTakedownDate: '2027-01-20', pausesWashDay: true });
+  const braids = saved('style', {
+    id: 'braids',
+    installDate: '2026-12-11',
+    plannedTakedownDate: '2027-01-20',
+    pausesWashDay: true,
+  });
 
   test('wash day and its reminder wait for the takedown', () => {
     const facts = { washes, styles: [braids], reminders: [on('wash_day'), on('takedown', '08:00')] };
@@ -89,9 +117,17 @@ describe('in braids', () => {
   });
 
   test('the style that is in is the latest installed and not taken down', () => {
-    const styles = [{ ...braids, installDate: '2026-01-01' }, braids, { ...braids, installDate: '2027-01-09' }];
+    const styles = [
+      { ...braids, installDate: '2026-01-01' },
+      braids,
+      { ...braids, installDate: '2027-01-09' },
+    ];
     expect(wornStyle(styles, TODAY)).toBe(braids);
-    expect(['Box braids', 'Bantu knots', 'TWA'].map((styleName) => describeWorn({ ...braids, styleName }, '2026-12-15'))).toEqual(['Day 5 in box braids', 'Day 5 in Bantu knots', 'Day 5 in TWA']);
+    expect(
+      ['Box braids', 'Bantu knots', 'TWA'].map((styleName) =>
+        describeWorn({ ...braids, styleName }, '2026-12-15'),
+      ),
+    ).toEqual(['Day 5 in box braids', 'Day 5 in Bantu knots', 'Day 5 in TWA']);
   });
 });
 
@@ -124,5 +160,7 @@ test('the plan keeps the soonest alerts that iOS has room for', () => {
     run: runFrom(instantOf(TODAY, '12:00')),
   });
   expect(alerts).toHaveLength(MAX_ALERTS);
-  expect(new Set(alerts.map(({ subject }) => subject.topic))).toEqual(new Set([...REMINDER_TYPES, 'step_timer']));
+  expect(new Set(alerts.map(({ subject }) => subject.topic))).toEqual(
+    new Set([...REMINDER_TYPES, 'step_timer']),
+  );
 });

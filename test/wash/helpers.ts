@@ -10,7 +10,10 @@ export function saved(kind, changes = {}) {
   return { ...data, id };
 }
 
-export const shelf = [saved('product', { id: 'mask', name: 'Mask' }), saved('product', { id: 'empty', status: 'finished' })];
+export const shelf = [
+  saved('product', { id: 'mask', name: 'Mask' }),
+  saved('product', { id: 'empty', status: 'finished' }),
+];
 
 export const routine = saved('routine', {
   id: 'reset',

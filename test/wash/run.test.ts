@@ -1,17 +1,47 @@
 import { CURL_PATTERNS, JOURNEYS, POROSITIES } from '@hair/core/profile';
-import { applyMove, changesFromRoutine, formatSeconds, isLongRun, likelyMinutes, planOfWash, planToLog, routineSchema, stepsWithChanges, stepTimer, templatesFor, typedMinutes, washOfRun, washSchema, withoutUnusedSteps } from '@hair/core/wash';
+import {
+  applyMove,
+  changesFromRoutine,
+  formatSeconds,
+  isLongRun,
+  likelyMinutes,
+  planOfWash,
+  planToLog,
+  routineSchema,
+  stepsWithChanges,
+  stepTimer,
+  templatesFor,
+  typedMinutes,
+  washOfRun,
+  washSchema,
+  withoutUnusedSteps,
+} from '@hair/core/wash';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE, routine, runFrom, shelf } from './helpers';
 
 const START = Date.parse('2027-01-08T12:00Z');
 const at = (minutes) => START + minutes * MINUTE;
-const [next, skip, remove, undo, extend, restart] = ['next', 'skip', 'remove', 'undo', 'extend', 'restart'].map((type) => ({ type }));
-const add = { type: 'add', step: { stepId: 'X', title: 'X', kind: 'custom', targetMinutes: 5, products: [] } };
+const [next, skip, remove, undo, extend, restart] = [
+  'next',
+  'skip',
+  'remove',
+  'undo',
+  'extend',
+  'restart',
+].map((type) => ({ type }));
+const add = {
+  type: 'add',
+  step: { stepId: 'X', title: 'X', kind: 'custom', targetMinutes: 5, products: [] },
+};
 const noProducts = { type: 'products', products: [] };
 
 /** A move a minute, with the run stored and read back after each. */
-const play = (...moves) => moves.reduce((run, move, index) => JSON.parse(JSON.stringify(applyMove(run, move, at(index + 1)))), runFrom(START));
+const play = (...moves) =>
+  moves.reduce(
+    (run, move, index) => JSON.parse(JSON.stringify(applyMove(run, move, at(index + 1)))),
+    runFrom(START),
+  );
 
 const record = (run) => washOfRun(run, at(60)).stepsDone.map(({ title, status }) => `${title} ${status}`);
 
@@ -28,7 +58,10 @@ test('undo takes back any move, timer included, and any run saves as a valid was
   const move = fc.constantFrom(next, skip, remove, add, extend, restart, noProducts);
   fc.assert(
     fc.property(fc.array(move), move, (moves, last) => {
-      expect({ ...play(...moves, last, undo), lastMove: null }).toEqual({ ...play(...moves), lastMove: null });
+      expect({ ...play(...moves, last, undo), lastMove: null }).toEqual({
+        ...play(...moves),
+        lastMove: null,
+      });
       washSchema.parse(washOfRun(play(...moves), at(5000)));
     }),
     { seed: 6 },
@@ -49,7 +82,12 @@ test('extra minutes follow the target, or start now once time is up', () => {
   expect(stepTimer(play(extend, restart)).endsAt).toBe(at(32));
 });
 
-test.each([[0, 1], [-60, 1], [45, 45], [45.01, 46]])('%d minutes on the clock are saved as %i', (elapsed, saved) => {
+test.each([
+  [0, 1],
+  [-60, 1],
+  [45, 45],
+  [45.01, 46],
+])('%d minutes on the clock are saved as %i', (elapsed, saved) => {
   expect(washOfRun(play(), at(elapsed)).durationMin).toBe(saved);
 });
 
@@ -70,7 +108,11 @@ test('a run starts with the products still in use, and a repeat with what she di
 test('only real changes are offered to the routine, and keeping them leaves none', () => {
   expect(changesFromRoutine(washOfRun(play(extend, next, skip), at(9)), routine, shelf)).toEqual([]);
   const wash = washOfRun(play(noProducts, next, remove, add), at(9));
-  expect(changesFromRoutine(wash, routine, shelf)).toEqual(['Removed B', 'Changed the products for A', 'Added X']);
+  expect(changesFromRoutine(wash, routine, shelf)).toEqual([
+    'Removed B',
+    'Changed the products for A',
+    'Added X',
+  ]);
   const steps = stepsWithChanges(wash, routine, () => 'new');
   expect(changesFromRoutine(wash, { ...routine, steps }, shelf)).toEqual([]);
 });
@@ -82,7 +124,9 @@ test('a wash logged without a routine keeps only the steps that she ticked', () 
 });
 
 test('every profile has valid templates, the most particular first', () => {
-  const profiles = CURL_PATTERNS.flatMap((curlPattern) => POROSITIES.flatMap((porosity) => JOURNEYS.map((journey) => ({ curlPattern, porosity, journey }))));
+  const profiles = CURL_PATTERNS.flatMap((curlPattern) =>
+    POROSITIES.flatMap((porosity) => JOURNEYS.map((journey) => ({ curlPattern, porosity, journey }))),
+  );
   for (const templates of profiles.map(templatesFor)) {
     expect(templates.length).toBeGreaterThan(1);
     for (const template of templates) routineSchema.parse(template.routine);
@@ -91,7 +135,9 @@ test('every profile has valid templates, the most particular first', () => {
 });
 
 test.each([
-  ...['90', ' 90 ', '090', '90 min', '90 Minutes', '1h30', '1 hr 30 min', '1.5 hours', '1,5 h', '89.2'].map((typed) => [typed, 90]),
+  ...['90', ' 90 ', '090', '90 min', '90 Minutes', '1h30', '1 hr 30 min', '1.5 hours', '1,5 h', '89.2'].map(
+    (typed) => [typed, 90],
+  ),
   ['0', 0],
   ['600', 600],
   ['  ', null],

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { bestStreak, checkableDays, currentStreak, dayNumber, doneDaysOf, EVERY_DAY, indexChecks, recentDays, suggestedHabits } from '.';
+import {
+  bestStreak,
+  checkableDays,
+  currentStreak,
+  dayNumber,
+  doneDaysOf,
+  EVERY_DAY,
+  indexChecks,
+  recentDays,
+  suggestedHabits,
+} from '.';
 import { addDays, dayOf, instantOf } from '../calendar';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -54,11 +64,14 @@ describe('the index of checks', () => {
   );
 
   it('is the same whether brought up to date or built afresh', () => {
-    const list = fc.uniqueArray(fc.constantFrom(...pool), { selector: ({ habitId, date }) => habitId + date });
+    const list = fc.uniqueArray(fc.constantFrom(...pool), {
+      selector: ({ habitId, date }) => habitId + date,
+    });
     fc.assert(
       fc.property(list, list, (before, after) => {
         const updated = indexChecks(after, indexChecks(before));
-        for (const id of ['a', 'b']) expect(doneDaysOf(updated, id)).toEqual(doneDaysOf(indexChecks(after), id));
+        for (const id of ['a', 'b'])
+          expect(doneDaysOf(updated, id)).toEqual(doneDaysOf(indexChecks(after), id));
       }),
       { seed: 6 },
     );
@@ -72,5 +85,10 @@ describe('the index of checks', () => {
 });
 
 it('links a suggested habit only to a goal that she has', () => {
-  expect(suggestedHabits(['retention']).map(({ goal }) => goal)).toEqual(['retention', 'retention', null, null]);
+  expect(suggestedHabits(['retention']).map(({ goal }) => goal)).toEqual([
+    'retention',
+    'retention',
+    null,
+    null,
+  ]);
 });
