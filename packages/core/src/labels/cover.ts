@@ -24,16 +24,17 @@ const HUMP = /[a-z\d](?=[A-Z][a-z])|\d(?=[A-Za-z]{4})/g;
 
 function lettersOf(text: string): Letters {
   const result: Letters = { letters: '', offsets: [], wordAt: [] };
-  const folded = fold(text);
-  for (let found = WORD.exec(folded); found; found = WORD.exec(folded)) {
-    let at = found.index;
-    for (const { length } of text.slice(at, WORD.lastIndex).replace(HUMP, '$& ').split(' ')) {
-      for (let letter = 0; letter < length; letter++) {
-        result.wordAt.push(letter === 0 ? folded.slice(at, at + length) : undefined);
-        result.offsets.push(at++);
-      }
+  // A NUL marks each hump. It is no part of a word, and offsets leave it out.
+  const marked = fold(text.replace(/\0/g, ' ').replace(HUMP, '$&\0'));
+  let humps = 0;
+  for (let found = WORD.exec(marked); found; found = WORD.exec(marked)) {
+    const word = found[0];
+    if (marked.charAt(found.index - 1) === '\0') humps++;
+    for (let letter = 0; letter < word.length; letter++) {
+      result.wordAt.push(letter === 0 ? word : undefined);
+      result.offsets.push(found.index - humps + letter);
     }
-    result.letters += found[0];
+    result.letters += word;
   }
   result.wordAt.push('');
   return result;
@@ -60,6 +61,7 @@ function bestSteps(text: string, { letters, offsets, wordAt }: Letters, referenc
   const best = wordAt.map((_, at): Step => ({ score: 0, from: at - 1, name: undefined }));
   let cleanUntil = 0;
   let gluedUntil = 0;
+  let followsProse = false;
 
   best.forEach(({ score: before, name: previous }, from) => {
     const next = best[from + 1];
@@ -70,7 +72,11 @@ function bestSteps(text: string, { letters, offsets, wordAt }: Letters, referenc
     if (word && word.length >= GLUED && !isSound) gluedUntil = from + word.length;
     if (!word && !previous && (from < cleanUntil || from >= gluedUntil)) return;
 
-    let exactUpTo = from >= cleanUntil && (previous || (word && !isProseWord(word))) ? 0 : CLEAN_START;
+    const isLikelyStart =
+      previous !== undefined ||
+      (word !== undefined && /^\D\D/.test(word) && !isProseWord(word) && !followsProse);
+    if (word) followsProse = isProseWord(word);
+    let exactUpTo = from >= cleanUntil && isLikelyStart ? 0 : CLEAN_START;
     if (isSound) exactUpTo = Math.max(exactUpTo, word.length);
     spell(tree, letters, from, exactUpTo).forEach(({ key, end, cost }) => {
       const endsWord = wordAt[end] !== undefined;

@@ -1,6 +1,6 @@
 import { maskBrackets } from './brackets';
 import { fold, wordsOf } from './key';
-import type { Names } from './names';
+import type { Named, Names } from './names';
 import { DENIAL } from './words';
 
 /**
@@ -24,6 +24,8 @@ export type Opener = (typeof OPENERS)[number];
 export interface Entry {
   text: string;
   opener: Opener;
+  /** What it is, if it is one correctly spelled name. */
+  exact?: Named;
 }
 
 const HEADING =
@@ -92,7 +94,7 @@ function split(text: string, names: Names): (Entry & { start: number; end: numbe
     if (isWrapped && separator.opener === 'line') continue;
     const between = text.slice(start, separator.start);
     if (HAS_WORDS.test(between)) {
-      entries.push({ text: between, opener, start, end: separator.start });
+      entries.push({ text: between, opener, exact: names.exact(between), start, end: separator.start });
       opener = separator.opener;
     } else if (separator.opener === 'no' && opener === 'comma') opener = 'aside';
     else if (separator.opener === 'comma' && opener === 'sentence') opener = 'comma';
@@ -102,16 +104,17 @@ function split(text: string, names: Names): (Entry & { start: number; end: numbe
   return entries;
 }
 
-const MOST_WORDS_ASTRIDE = 4;
+const LONGEST_NAME = 150;
+const MOST_WORDS_ASTRIDE = 3;
 const ALCOHOL = /^(?:a[li1][cek]|.{0,3}[o0]h[o0]|propan)/;
 
 /** Whether a separator fell inside a name, as in "Cetearyl⏎Alcohol" or "Gluta - mate". */
-function isOneName(before: string, { text, opener }: Entry, names: Names): boolean {
-  if (OPENERS.indexOf(opener) > OPENERS.indexOf('colon')) return false;
-  const first = names.exact(before);
-  const second = names.exact(text);
+function isOneName(last: Entry, { text, opener, exact: second }: Entry, names: Names): boolean {
+  const first = last.exact;
   // Two names that make a third are two names, but for the common wrap in "PEG-40⏎Hydrogenated Castor Oil".
   if (first && second && (opener !== 'line' || second.ingredient.role !== 'oil')) return false;
+  if (OPENERS.indexOf(opener) > OPENERS.indexOf('colon')) return false;
+  const before = last.text.slice(-LONGEST_NAME);
   const head = wordsOf(before);
   const tail = wordsOf(text);
   if (names.isListed([...head, ...tail])) return true;
@@ -132,16 +135,15 @@ function isOneName(before: string, { text, opener }: Entry, names: Names): boole
   return false;
 }
 
-const LONGEST_NAME = 150;
-
 /** Cuts cleaned text at its separators, headings and full stops. */
 export function entriesOf(text: string, names: Names): Entry[] {
   const entries: ReturnType<typeof split> = [];
   for (const entry of split(text, names)) {
     const last = entries[entries.length - 1];
-    if (last && isOneName(last.text.slice(-LONGEST_NAME), entry, names))
+    if (last && isOneName(last, entry, names)) {
       last.text = text.slice(last.start, entry.end);
-    else entries.push(entry);
+      last.exact = names.exact(last.text);
+    } else entries.push(entry);
   }
   return entries;
 }

@@ -124,12 +124,9 @@ export function createGuesser(reference: Reference): Guesser {
     near(printed) {
       const letters = printed.join('');
       if (letters.length < 4 || letters.length > LONGEST_NAME) return undefined;
-      const sound = printed
-        .slice(
-          0,
-          printed.findIndex((word) => !isKnown(word)),
-        )
-        .join('').length;
+      // If every word is known, the last may still be a plural.
+      const firstSuspect = printed.findIndex((word) => !isKnown(word));
+      const sound = printed.slice(0, firstSuspect).join('').length;
       const most = Math.max(SLIP, mostCost(suspectLetters(printed) + 3));
       const candidates = spell(tree, letters, 0, sound).flatMap(({ key, end, cost }) => {
         const extra = letters.length - end;

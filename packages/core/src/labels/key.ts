@@ -12,12 +12,13 @@ const USUAL: Record<string, string> = {
   leaves: 'leaf',
 };
 const VARIANT = new RegExp(Object.keys(USUAL).join('|'), 'g');
-const NEEDS_CARE = new RegExp(`[À-ɏ]|${VARIANT.source}`, 'i');
+const NEEDS_CARE = new RegExp(`[À-\u036f]|${VARIANT.source}`);
 
 export function wordsOf(text: string): string[] {
-  const plain = NEEDS_CARE.test(text)
+  const lower = text.toLowerCase();
+  const plain = NEEDS_CARE.test(lower)
     ? fold(text).replace(VARIANT, (variant) => USUAL[variant] ?? variant)
-    : text.toLowerCase();
+    : lower;
   return plain.match(WORD) ?? [];
 }
 

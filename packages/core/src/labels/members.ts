@@ -1,6 +1,7 @@
 import { bracketPairs, maskBrackets, splitOutsideBrackets } from './brackets';
 import { classify, hasClass } from './classes';
 import { cover } from './cover';
+import type { Entry } from './entries';
 import { fold, wordsOf } from './key';
 import { COMPOUND, type Named, type Names } from './names';
 import type { Reference } from './reference';
@@ -19,13 +20,14 @@ const AND = /[([]\s?(?:and|et|und|y|&)\s?[)\]]/gi;
 const BETWEEN_MEMBERS = /\s(?:and\/or|and|&|\+|et|und)\s/gi;
 const BETWEEN_ASIDES =
   /,(?!\d-)|[;:•·]|\s(?:and|&|\+|-)\s|^\s?(?:with|contains|containing|may contain|\+\/-)/gi;
+const ENDS_IN_ASIDE = /[)\]}]\W{0,4}$/;
 const DEEPEST = 3;
 
 /** Returns a function that reads an entry as one name, or as the members of a blend. */
 export function createMemberReader(
   reference: Reference,
   names: Names,
-): (text: string) => Member[] | undefined {
+): (entry: Entry) => Member[] | undefined {
   /** The names in an entry's brackets, if those hold a blend or the real name behind a trade name. */
   function inBrackets(text: string, outer: Named | undefined, depth: number): Member[] | undefined {
     const pairs = bracketPairs(text);
@@ -85,12 +87,15 @@ export function createMemberReader(
 
   function membersOf(text: string, depth = 0, mayGuess = true): Member[] | undefined {
     const exact = names.exact(text);
-    if (depth >= DEEPEST || (exact && !/[)\]}]\W{0,4}$/.test(text))) return exact && [{ text, named: exact }];
+    if (depth >= DEEPEST || (exact && !ENDS_IN_ASIDE.test(text))) return exact && [{ text, named: exact }];
     const blend = exact ? undefined : (inBlend(text, depth) ?? inAlternatives(text));
     if (blend) return blend;
-    const named = exact ?? (mayGuess ? names.guess(text, 'near') : undefined);
+    const named =
+      exact ?? (mayGuess && !isProse(wordsOf(maskBrackets(text))) ? names.guess(text, 'near') : undefined);
     return inBrackets(text, named, depth) ?? (named && [{ text, named }]);
   }
 
-  return remembering(membersOf);
+  const remembered = remembering(membersOf);
+  return ({ text, exact }) =>
+    exact && !ENDS_IN_ASIDE.test(text) ? [{ text, named: exact }] : remembered(text);
 }

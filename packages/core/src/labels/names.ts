@@ -37,7 +37,8 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
 
   const listed: LookUp = (words) => {
     const plain = withoutQualifiers(words);
-    const found = byName(words.join('')) ?? byName(plain.join(''));
+    const found =
+      byName(words.join('')) ?? (plain.length < words.length ? byName(plain.join('')) : undefined);
     if (found || !/^(?:oil|butter)$/.test(plain[plain.length - 1] ?? '')) return found;
     const fat = byKey.get(keyOf(withoutPlantParts(plain.join(' '))));
     return fat?.tags.includes('emollient') && /seed|fruit|nut|kernel/.test(plain.join())
@@ -109,15 +110,17 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
   }
 
   function read(decorated: string, lookUp: LookUp): Named | undefined {
-    if (decorated.length > LONGEST_ENTRY) return undefined;
     const text = decorated.replace(DECORATION, ' ');
     return oneName(text, lookUp) ?? byTranslations(text, lookUp);
   }
 
   return {
     isListed: (words) => byKey.has(words.join('')),
-    exact: remembering((text) => byName(keyOf(text)) ?? read(text, listed)),
+    exact: remembering((text) =>
+      text.length > LONGEST_ENTRY ? undefined : (byName(keyOf(text)) ?? read(text, listed)),
+    ),
     guess(text, reach) {
+      if (text.length > LONGEST_ENTRY) return undefined;
       const found = read(text, (words) => listed(words) ?? guessed(words, reach)) ?? byCommonName(text);
       // What is plainly a protein or a silicone is never guessed to be something else.
       const agrees =

@@ -74,17 +74,13 @@ export function createPartReader(reference: Reference): (text: string) => Part[]
     return parts;
   }
 
-  function readCarefully({ text, opener }: Entry): Reading {
-    const members = membersOf(text);
-    if (members) return { text, opener, parts: [{ text, opener, members }], covered: undefined };
+  function readCarefully(entry: Entry): Reading {
+    const { text, opener, exact } = entry;
+    const members = membersOf(entry);
+    if (members) return { text, opener, exact, parts: [{ text, opener, members }], covered: undefined };
     const covered = cover(text, reference);
     // One name alone has had its chance, under stricter rules.
-    return {
-      text,
-      opener,
-      parts: inRunOn({ text, opener }, covered.length > 1 ? covered : [], false),
-      covered,
-    };
+    return { text, opener, exact, parts: inRunOn(entry, covered.length > 1 ? covered : [], false), covered };
   }
 
   function readBoldly({ text, opener, covered }: Reading): Part[] {
@@ -96,9 +92,7 @@ export function createPartReader(reference: Reference): (text: string) => Part[]
   return (text) => {
     const readings = entriesOf(clean(text), names).map(readCarefully);
     // Where several entries needed mending the text came from a photo, and the rest deserve a bolder try.
-    const mended = readings
-      .filter((reading) => !names.exact(reading.text))
-      .flatMap(({ parts }) => parts.filter(isMended));
+    const mended = readings.filter(({ exact }) => !exact).flatMap(({ parts }) => parts.filter(isMended));
     const parts: Part[] = [];
     for (const reading of mended.length < 2 ? readings : joinBrokenLines(readings)) {
       parts.push(...(mended.length < 2 || isWhole(reading) ? reading.parts : readBoldly(reading)));

@@ -45,6 +45,8 @@ function walk(search: Search, from: Branch | undefined, first: number, cost: num
     const { key, depth } = here;
     if (key && cost <= mostCost(depth)) search.found.push({ key, end: at, cost });
     if (depth < search.exactUpTo || cost >= mostCostSoFar(depth)) continue;
+    const twigs = twigsOf(here);
+    if (twigs.length === 1 && twigs[0]?.code === codeAt(search, at)) continue;
     tryLookalikes(search, here, at, cost + 1);
     if (cost + SLIP <= mostCostSoFar(depth)) trySlips(search, here, at, cost + SLIP);
   }
