@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { barcodeRoute, catalogChangesRoute, submitProductRoute } from '@hair/core/catalogue';
 import { editorRoutes } from '@hair/core/catalogue/editing';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { deleteAccount } from '../../apps/api/src/modules/account/deletion';
 import { readSubmissions } from '../../apps/api/src/modules/catalogue';
 import { currentReader } from '../../apps/api/src/modules/catalogue/ingredients';
@@ -29,6 +29,20 @@ describe('lookup', () => {
     for (const code of ['858380002141', '0858380002141', '00858380002141', '8 58380 00214 1']) {
       expect(await lookUp(member, code)).toMatchObject({ brand: 'As I Am', name: 'Coconut Co-Wash' });
     }
+  });
+
+  test('it costs one indexed query beyond reading the sign-in', async () => {
+    const { pool } = api.context;
+    const spy = vi.spyOn(pool, 'query');
+    await lookUp(member, newBarcode());
+    const queries = spy.mock.calls.map(([query]) => query);
+    spy.mockRestore();
+    expect(queries).toHaveLength(2);
+
+    // The planner would rightly scan a table this small.
+    const text = queries[1].text.replace('$1', `'${newBarcode()}'`);
+    const [, plan] = await pool.query(`set local enable_seqscan = off; explain ${text}`);
+    expect(JSON.stringify(plan.rows)).toContain('Index Cond: (barcode =');
   });
 
   test('a miss is an ordinary answer, and a wrong check digit says so', async () => {
