@@ -1,0 +1,74 @@
+import { communityIdSchema, TOPIC_NAMES, type Reply } from '@hair/core/community';
+import { count } from '@hair/core/text';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useCallback, useState } from 'react';
+import { Badge, IconButton, ListScreen, Section, Text, useGoBack } from '../../../ui';
+import { Byline } from '../../../widgets/community/Byline';
+import { OutOfTouch } from '../../../widgets/community/OutOfTouch';
+import { PostImages } from '../../../widgets/community/PostImages';
+import { Erased, StatusNotice } from '../marks';
+import { NoPost, PostPending } from '../NoPost';
+import { OptionsSheet, type Outcome, type Subject } from './OptionsSheet';
+import { ReplyBox } from './ReplyBox';
+import { ReplyCard } from './ReplyCard';
+import { useThread } from './useThread';
+
+export default function PostScreen({ id }: { id: string }) {
+  return communityIdSchema.safeParse(id).success ? <OpenPost key={id} id={id} /> : <NoPost />;
+}
+
+function OpenPost({ id }: { id: string }) {
+  const goBack = useGoBack();
+  const { thread, error, refresh, reload } = useThread(id);
+  const [subject, setSubject] = useState<Subject>();
+  const openOptions = useCallback((writing: Reply) => setSubject({ kind: 'replies', writing }), []);
+  if (!thread) return <PostPending error={error} onRetry={refresh} />;
+  const { post, replies } = thread;
+
+  function closeOptions(outcome?: Outcome) {
+    setSubject(undefined);
+    if (!outcome) return;
+    if (outcome !== 'changed' && subject?.kind === 'posts') goBack();
+    else if (outcome === 'blocked') reload();
+    else void refresh();
+  }
+
+  return (
+    <>
+      <ListScreen
+        action={
+          <IconButton
+            label="Post options"
+            icon={Ellipsis}
+            onPress={() => setSubject({ kind: 'posts', writing: post })}
+          />
+        }
+        items={replies}
+        renderItem={(reply) => (
+          <ReplyCard reply={reply} onHerPost={post.mine} onOptions={openOptions} onChanged={refresh} />
+        )}
+        empty={
+          <Text color="quiet">
+            {post.mine ? 'Replies show up here as they arrive.' : 'Been there? Tell her what worked for you.'}
+          </Text>
+        }
+        footer={<ReplyBox thread={thread} onSent={refresh} />}
+      >
+        {error !== undefined && <OutOfTouch error={error} onRetry={refresh} />}
+        <StatusNotice status={post.status} />
+        <Byline writing={post}>
+          <Badge label={TOPIC_NAMES[post.topic]} />
+        </Byline>
+        <Text variant="title" level={1}>
+          {post.title || 'Erased post'}
+        </Text>
+        {post.body === '' ? <Erased /> : <Text selectable>{post.body}</Text>}
+        <PostImages images={post.images} renew={refresh} />
+        <Section
+          title={replies.length === 0 ? 'No replies yet' : count(replies.length, 'reply', 'replies')}
+        />
+      </ListScreen>
+      {subject && <OptionsSheet {...subject} postId={post.id} onClose={closeOptions} />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { createPostDraft } from './draft';
+export { createPostSender } from './sendPost';
+export { createThread, type Thread } from './thread';
