@@ -1,6 +1,7 @@
 import { startSignIn, toMember, type Context } from '@hair/api';
 import type { SignedIn } from '@hair/core/accounts';
 import { createCaller, type Caller } from '../caller';
+import { loadCommunity } from './community';
 import { DEMO_MEMBERS, loadMembers } from './members';
 
 export interface Demo {
@@ -12,7 +13,10 @@ export interface Demo {
 }
 
 /** Each is loaded once, in order. One that was interrupted runs again, so it must be repeatable. */
-const STEPS: Record<string, (demo: Demo) => Promise<void>> = { members: loadMembers };
+const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
+  members: loadMembers,
+  community: loadCommunity,
+};
 
 /** Loads the steps that this database lacks, and says whether it is a demo database. */
 export async function loadDemoData(context: Context, apiUrl: string): Promise<boolean> {
