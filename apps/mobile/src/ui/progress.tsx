@@ -1,5 +1,8 @@
 import { View } from 'react-native';
-import { themed } from './theme';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { themed, useTheme } from './theme';
+import type { Color } from './tokens';
 
 /** A row of dashes, some filled: steps taken, days checked, a place on a label. Say the same in words nearby. */
 export function Segments({ filled }: { filled: readonly boolean[] }) {
@@ -28,6 +31,34 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
     >
       <View style={[styles.track, styles.filled, { width: `${percent}%` }]} />
     </View>
+  );
+}
+
+interface MeasureProps {
+  label: string;
+  value: string;
+  fraction: number;
+  color?: Color;
+}
+
+/** One bar of a bar chart, under its name and value. */
+export function Measure({ label, value, fraction, color = 'accent' }: MeasureProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Stack gap={4}>
+      <Row spread wrap gap={4}>
+        <Text variant="small" color="quiet">
+          {label}
+        </Text>
+        <Text variant="label" color={color}>
+          {value}
+        </Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.track, { width: `${fraction * 100}%`, backgroundColor: colors[color] }]} />
+      </View>
+    </Stack>
   );
 }
 

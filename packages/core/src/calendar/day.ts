@@ -54,3 +54,7 @@ export function weeksOfMonth(day: Day): (Day | null)[][] {
     }),
   );
 }
+
+/** A day that has already come. For forms only: sync never asks again, since two devices' days can differ. */
+export const dayUpTo = (today: Day) =>
+  daySchema.refine((day) => day <= today, 'Pick today or an earlier date.');

@@ -1,1 +1,5 @@
+export * from './compare';
+export * from './length';
+export * from './names';
 export * from './schema';
+export * from './trend';

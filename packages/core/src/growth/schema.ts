@@ -12,6 +12,8 @@ export const lengthCmSchema = z
   .gt(0, 'Length must be more than 0.')
   .max(150, 'Length can be at most 150 cm (59 in).');
 
+export const PHOTO_OR_LENGTH = { path: ['lengthCm'], error: 'Add a photo, a length, or both.' };
+
 export const growthEntrySchema = z
   .object({
     date: daySchema,
@@ -25,8 +27,7 @@ export const growthEntrySchema = z
     note: text(2000),
     createdAt: instantSchema,
   })
-  .refine((entry) => entry.photoId !== null || entry.lengthCm !== null, {
-    path: ['lengthCm'],
-    error: 'Add a photo, a length, or both.',
-  });
+  .refine((entry) => entry.photoId !== null || entry.lengthCm !== null, PHOTO_OR_LENGTH);
 export type GrowthEntry = z.infer<typeof growthEntrySchema>;
+export type Measured = GrowthEntry['measured'];
+export type MeasuringPoint = (typeof MEASURING_POINTS)[number];

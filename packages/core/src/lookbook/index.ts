@@ -1,2 +1,4 @@
+export * from './presets';
 export * from './schema';
+export * from './summary';
 export * from './worn';

@@ -1,4 +1,4 @@
-import { formatDay, type Day } from '@hair/core/calendar';
+import { dayUpTo, formatDay, type Day } from '@hair/core/calendar';
 import {
   CURL_NAMES,
   GOAL_NAMES,
@@ -91,9 +91,6 @@ export const QUESTIONS: [Question, ...Question[]] = [
 
 /** Why she cannot move on from a question yet, if anything. */
 export function problemWith({ fields }: Question, answers: Answers, today: Day): string | undefined {
-  if (fields.includes('journeyDate') && (answers.journeyDate ?? today) > today)
-    return 'Pick today or an earlier date.';
-  return fields.flatMap(
-    (field) => profileSchema.shape[field].safeParse(answers[field]).error?.issues ?? [],
-  )[0]?.message;
+  const shape = { ...profileSchema.shape, journeyDate: dayUpTo(today).nullable() };
+  return fields.flatMap((field) => shape[field].safeParse(answers[field]).error?.issues ?? [])[0]?.message;
 }

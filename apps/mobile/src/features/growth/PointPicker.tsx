@@ -1,0 +1,99 @@
+import { MEASURING_POINTS, POINT_NAMES, type MeasuringPoint } from '@hair/core/growth';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Card, Field, Press, radius, TARGET, Text, themed, useTheme } from '../../ui';
+
+// A woman seen from behind, 44 units for each point, so that each row's line meets her at that point.
+const ROW = 44;
+const BODY =
+  'M-30 70a30 40 0 1 1 60 0q6-2 5 8t-8 10q-4 16-13 22v16q2 14 30 20q14 4 16 26l6 180h-16l-8-148q-2 70-12 122l4 26h-68l4-26q-10-52-12-122l-8 148h-16l6-180q2-22 16-26q28-6 30-20v-16q-9-6-13-22q-7 0-8-10t5-8Z';
+const TOP = 'M-42 204q42 22 84 0q-2 70-12 122l4 26h-68l4-26q-10-52-12-122Z';
+
+/** A scalloped cloud that ends at the point's line, or for a TWA hugs her head. */
+function hairTo(point: MeasuringPoint): string {
+  const row = MEASURING_POINTS.indexOf(point);
+  const top = row === 0 ? 24 : 12;
+  const bottom = Math.max(row === 0 ? 80 : 86, ROW * (row + 0.5));
+  const [across, down] = [Math.min(52, 32 + row * 10), (bottom - top) / 2];
+  const curls = 16 + row * 3;
+  // Between an ellipse and a box, so that long hair stays full to its ends.
+  const full = (value: number) => Math.sign(value) * Math.abs(value) ** (1 - row * 0.05);
+  const outline = Array.from({ length: curls + 1 }, (_curl, index) => {
+    const angle = (index / curls) * 2 * Math.PI;
+    return `${(across * full(Math.sin(angle))).toFixed(1)} ${(top + down - down * full(Math.cos(angle))).toFixed(1)}`;
+  });
+  return `M${outline.join(`A${8 + row * 1.5} ${8 + row * 1.5} 0 0 1 `)}Z`;
+}
+
+interface Props {
+  value: MeasuringPoint | null;
+  /** Tapping the chosen point clears it. */
+  onChange: (value: MeasuringPoint | null) => void;
+}
+
+export const PointPicker = memo(function PointPicker({ value, onChange }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Field label="Where does it reach?">
+      <Card style={styles.card}>
+        <View aria-hidden style={styles.figure}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`-70 0 140 ${ROW * MEASURING_POINTS.length}`}
+            preserveAspectRatio="none"
+            style={StyleSheet.absoluteFill}
+          >
+            <Path d={BODY} fill="#8A5636" />
+            <Path d={TOP} fill={colors.primary} />
+            <Path d={hairTo(value ?? 'TWA')} fill="#2B1A14" stroke={colors.outline} />
+          </Svg>
+        </View>
+        <View role="radiogroup" aria-label="Measuring point" style={styles.rows}>
+          {MEASURING_POINTS.map((point) => {
+            const chosen = point === value;
+            return (
+              <Press
+                key={point}
+                role="radio"
+                aria-checked={chosen}
+                onPress={() => onChange(chosen ? null : point)}
+                style={styles.row}
+              >
+                <View style={[styles.line, chosen && styles.chosenLine]} />
+                <Text
+                  variant="label"
+                  color={chosen ? 'onPrimary' : 'text'}
+                  style={[styles.name, chosen && styles.chosenName]}
+                >
+                  {POINT_NAMES[point]}
+                </Text>
+              </Press>
+            );
+          })}
+        </View>
+      </Card>
+    </Field>
+  );
+});
+
+const FIGURE_WIDTH = 128;
+
+const useStyles = themed(({ colors }) => ({
+  card: { padding: 0, overflow: 'hidden' },
+  figure: { position: 'absolute', top: 0, bottom: 0, left: 8, width: FIGURE_WIDTH },
+  rows: { paddingRight: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingLeft: FIGURE_WIDTH + 8 },
+  line: { flex: 1, height: 1, backgroundColor: colors.outline },
+  chosenLine: { height: 3, backgroundColor: colors.primary },
+  name: {
+    paddingVertical: 6,
+    paddingHorizontal: 12,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.soft,
+  },
+  chosenName: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,17 @@
+import { lengthIn, type Unit } from '@hair/core/growth';
+import { Platform } from 'react-native';
+
+/** A keypad that has the space and slash of "8 1/2". */
+export const LENGTH_FIELD = {
+  keyboardType: Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'phone-pad',
+    default: 'default',
+  } as const),
+  autoCorrect: false,
+  autoComplete: 'off',
+  maxLength: 24,
+} as const;
+
+export const lengthText = (cm: number | null, unit: Unit): string =>
+  cm === null ? '' : String(lengthIn(cm, unit));
