@@ -80,6 +80,9 @@ test('with the API away, pictures of a new product give a verdict, and it is sha
   await expect(seen(page, 'Recognized 8 of 8')).toBeVisible();
   await expect(flagCards(page)).toHaveText([/Protein.*6th on the label/, /Buildup.*7th on the label/]);
 
+  await button(page, 'Go to shelf').click();
+  await expect(seen(page, 'Saved on this device').first()).toBeVisible();
+
   await context.unrouteAll();
   await page.reload();
   const submitted = api.db.selectFrom('catalogProducts').select('name').where('submittedBy', '=', member.id);

@@ -4,7 +4,7 @@ export const MAX_RECENT_SCANS = 30;
 
 const UNNAMED: Record<Scan['source'], string> = {
   barcode: 'Scanned product',
-  search: 'Catalog product',
+  search: 'Unnamed product',
   label: 'Photographed label',
   paste: 'Pasted label',
   type: 'Typed label',

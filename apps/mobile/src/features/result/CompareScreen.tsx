@@ -2,17 +2,20 @@ import type { Saved } from '@hair/core/records';
 import { filterShelf, latestScans, scanName, type Product, type Scan } from '@hair/core/shelf';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLabels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
-import { Button, Card, EmptyState, Icon, Row, Screen, Stack, Text } from '../../ui';
+import { Button, Card, EmptyState, Icon, Screen, Stack, Text } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { CategoryTile } from '../../widgets/products/CategoryDrawing';
 import { VerdictBadge } from '../../widgets/products/VerdictBadge';
 import { BottlePicker } from './BottlePicker';
 import { Comparison } from './Comparison';
 
 export type Candidate = Saved<Product | Scan>;
+
+const MIN_TWO_COLUMNS = 240;
 
 const SIDES = ['first', 'second'] as const;
 type Side = (typeof SIDES)[number];
@@ -52,6 +55,8 @@ export default function CompareScreen(ids: Partial<Record<Side, string>>) {
   const labels = useLabels();
   const products = useRecords('product');
   const scans = useRecords('scan');
+  // With very large text, two columns would break every other word.
+  const stacked = useWindowDimensions().width / useTextScale() < MIN_TWO_COLUMNS;
   const [picking, setPicking] = useState<Side>();
 
   const candidates = useMemo<Candidate[]>(
@@ -77,12 +82,15 @@ export default function CompareScreen(ids: Partial<Record<Side, string>>) {
   }
   return (
     <Screen title="Side by side">
-      <Row style={styles.slots}>
-        <Slot side="first" bottle={first} onPress={() => setPicking('first')} />
-        <Slot side="second" bottle={second} onPress={() => setPicking('second')} />
-      </Row>
+      <Stack style={!stacked && styles.columns}>
+        {SIDES.map((side) => (
+          <Stack key={side} grow={!stacked}>
+            <Slot side={side} bottle={{ first, second }[side]} onPress={() => setPicking(side)} />
+          </Stack>
+        ))}
+      </Stack>
       {first && second ? (
-        labels && <Comparison first={first} second={second} labels={labels} />
+        labels && <Comparison first={first} second={second} labels={labels} stacked={stacked} />
       ) : (
         <Text color="quiet" center>
           Pick any two from your shelf or your recent scans.
@@ -103,7 +111,7 @@ export default function CompareScreen(ids: Partial<Record<Side, string>>) {
 }
 
 const styles = StyleSheet.create({
-  slots: { alignItems: 'stretch' },
-  slot: { flex: 1, minHeight: 176, alignItems: 'center', justifyContent: 'center', padding: 12 },
+  columns: { flexDirection: 'row' },
+  slot: { flexGrow: 1, minHeight: 176, alignItems: 'center', justifyContent: 'center', padding: 12 },
   words: { flexGrow: 1, alignSelf: 'stretch' },
 });

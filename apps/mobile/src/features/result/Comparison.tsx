@@ -51,9 +51,7 @@ function Line({ title, children }: { title: string; children: ReactNode }) {
       <Text variant="strong" level={2}>
         {title}
       </Text>
-      <Row top gap={12}>
-        {children}
-      </Row>
+      {children}
     </Stack>
   );
 }
@@ -84,8 +82,8 @@ function FirstFive({ label: { items } }: { label: Label }) {
   ));
 }
 
-/** Two products line by line, each under its own card. */
-export function Comparison({ first, second, labels }: Props) {
+/** Two products line by line, each under its own card or, when `stacked`, under its name. */
+export function Comparison({ first, second, labels, stacked }: Props & { stacked: boolean }) {
   const pair = [first, second];
   const shared = overlap(labels.label(first), labels.label(second));
   const flagged = (bottle: Candidate, code: string) =>
@@ -98,11 +96,18 @@ export function Comparison({ first, second, labels }: Props) {
 
   const line = (title: string, cell: (bottle: Candidate) => ReactNode) => (
     <Line key={title} title={title}>
-      {pair.map((bottle, side) => (
-        <Stack key={side} grow role="group" aria-label={bottle.name}>
-          {cell(bottle)}
-        </Stack>
-      ))}
+      <Stack style={!stacked && styles.columns}>
+        {pair.map((bottle, side) => (
+          <Stack key={side} grow={!stacked} gap={4} role="group" aria-label={bottle.name}>
+            {stacked && (
+              <Text variant="label" color="accent">
+                {bottle.name}
+              </Text>
+            )}
+            {cell(bottle)}
+          </Stack>
+        ))}
+      </Stack>
     </Line>
   );
 
@@ -138,5 +143,6 @@ export function Comparison({ first, second, labels }: Props) {
 
 const styles = StyleSheet.create({
   line: { paddingVertical: 12 },
+  columns: { flexDirection: 'row' },
   position: { minWidth: 10, flexShrink: 0 },
 });

@@ -7,6 +7,7 @@ import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useRecord, useRecords } from '../../services/records';
 import { ChipChoice, Loading, Screen, TextButton } from '../../ui';
+import { Later } from '../../ui/Later';
 import { Missing } from '../../widgets/Missing';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
 import { FlagCards } from '../../widgets/products/fit/FlagCards';
@@ -60,26 +61,28 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
       {owned && <OwnedNotice owned={owned} />}
       <FlagCards label={label} fit={fit} />
       {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
-      {fit.recognized > 0 && (
-        <FitNotes label={label} category={scan.category}>
-          {asksCategory && (
-            <ChipChoice
-              label="What kind of product is it?"
-              hint="Our notes depend on whether it rinses out."
-              options={CATEGORY_OPTIONS}
-              value={scan.category}
-              onChange={(category) => change({ category })}
-            />
-          )}
-        </FitNotes>
-      )}
-      <IngredientList
-        label={label}
-        fit={fit}
-        action={!isFromCatalogue(scan) && <TextButton label="Edit the text" onPress={editList} />}
-        corrections={scan.corrections}
-        onCorrect={(corrections) => change({ corrections })}
-      />
+      <Later>
+        {fit.recognized > 0 && (
+          <FitNotes label={label} category={scan.category}>
+            {asksCategory && (
+              <ChipChoice
+                label="What kind of product is it?"
+                hint="Our notes depend on whether it rinses out."
+                options={CATEGORY_OPTIONS}
+                value={scan.category}
+                onChange={(category) => change({ category })}
+              />
+            )}
+          </FitNotes>
+        )}
+        <IngredientList
+          label={label}
+          fit={fit}
+          action={!isFromCatalogue(scan) && <TextButton label="Edit the text" onPress={editList} />}
+          corrections={scan.corrections}
+          onCorrect={(corrections) => change({ corrections })}
+        />
+      </Later>
     </Screen>
   );
 }

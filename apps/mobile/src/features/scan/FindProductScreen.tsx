@@ -35,7 +35,7 @@ export default function FindProductScreen() {
         />
       );
     }
-    if (!ready) return <Loading label="Opening the catalog" />;
+    if (!ready) return <Loading label="Searching" />;
     return (
       <EmptyState
         title="We don’t know that one yet"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
 
 /** The back of a bottle, with a viewfinder around its list. */
@@ -9,13 +9,17 @@ export function LabelDrawing() {
     <View aria-hidden>
       <Svg width={180} height={190} viewBox="0 0 180 190">
         <G fill="none" strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
-          <Rect x={73} y={6} width={34} height={24} rx={4} fill={colors.primary} stroke={colors.primary} />
+          <Path
+            d="M73 30V10a4 4 0 0 1 4-4h26a4 4 0 0 1 4 4v20z"
+            fill={colors.primary}
+            stroke={colors.primary}
+          />
           <Path
             d="M76 30h28c4 12 30 10 30 34v106a14 14 0 0 1-14 14H60a14 14 0 0 1-14-14V64c0-24 26-22 30-34z"
             fill={colors.soft}
             stroke={colors.primary}
           />
-          <Rect x={55} y={78} width={70} height={82} rx={6} fill={colors.card} />
+          <Path d="M61 84h58v70H61z" fill={colors.card} stroke={colors.card} strokeWidth={12} />
           <Path d="M64 91h30" stroke={colors.primary} strokeWidth={4} />
           <Path
             d="M64 104h14m6 0h32M64 115h30m6 0h16M64 126h20m6 0h26M64 137h36m6 0h10M64 148h24"

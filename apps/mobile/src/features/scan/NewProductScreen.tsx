@@ -48,8 +48,10 @@ export default function NewProductScreen({
   async function check() {
     const values = form.getValues();
     const { data, error } = labelFormSchema.safeParse(values);
-    if (error)
-      return form.setError('ingredientText', { message: error.issues[0]?.message }, { shouldFocus: true });
+    if (error) {
+      form.setError('ingredientText', { message: error.issues[0]?.message }, { shouldFocus: true });
+      return;
+    }
     const id = await saveScan({ ...values, ...data, barcode: codeOf(values.barcode) }, 'label');
     // It is all in the scan now, so leaving loses nothing.
     form.reset(values);

@@ -12,16 +12,17 @@ const SAME_CODE_PAUSE_MS = 3000;
 
 interface Props extends Pick<BarcodeCameraProps, 'onUnavailable'> {
   message: string;
+  paused: boolean;
   onCode: (code: string) => void;
 }
 
-export function Viewfinder({ message, onCode, onUnavailable }: Props) {
+export function Viewfinder({ message, paused, onCode, onUnavailable }: Props) {
   const styles = useStyles();
   const { BarcodeCamera } = usePlatform().readers;
   const [agreed] = useState(createFrameAgreement);
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
-  const active = useIsFocused();
+  const active = useIsFocused() && !paused;
   const reported = useRef<string>(null);
 
   useEffect(() => {

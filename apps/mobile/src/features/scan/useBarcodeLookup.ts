@@ -48,7 +48,10 @@ export function useBarcodeLookup(): BarcodeLookup {
     const hers =
       latestScans(records.observe('scan').get()).find((scan) => hasList(scan) && !isFromCatalogue(scan)) ??
       filterShelf(records.observe('product').get(), 'all').find(hasList);
-    if (hers) return nav.navigate('Result', { id: await saveScan(hers, 'barcode') });
+    if (hers) {
+      nav.navigate('Result', { id: await saveScan(hers, 'barcode') });
+      return;
+    }
 
     const found = await lookup(code);
     if (!nav.isFocused()) return;

@@ -1,8 +1,9 @@
 import { TRAITS, type FindingCode, type Product, type ShelfReport, type Trait } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { Card, Row, Stack, Text, useTheme } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { OUTLINES } from '../../widgets/products/CategoryDrawing';
 
 const TRAIT_NAMES: Record<Trait, string> = {
@@ -47,8 +48,8 @@ function Plank({ products, total, color, wanting }: PlankProps) {
               <Path key={place} d={OUTLINES[category]} transform={`translate(${place * PLACE_WIDTH} 0)`} />
             ))}
             {wanting && <Path d={OUTLINES.other} strokeDasharray="1.5 3" />}
+            <Path d={`M2 31.5H${WIDTH - 2}`} strokeWidth={3} opacity={0.4} />
           </G>
-          <Rect y={30} width={WIDTH} height={3} rx={1.5} fill={color} opacity={0.4} />
         </Svg>
       </View>
     </View>
@@ -57,7 +58,8 @@ function Plank({ products, total, color, wanting }: PlankProps) {
 
 /** A cabinet with a plank for each thing that products bring. A product stands on every plank that it serves. */
 export function BalancePicture({ report: { inUse, balance, findings } }: { report: ShelfReport<Product> }) {
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
+  const textScale = useTextScale();
   const remarks = findings.map(({ code }) => OUT_OF_BALANCE[code]);
   return (
     <Card hero>

@@ -25,8 +25,9 @@ import {
   TextButton,
   useFeedback,
   useGoBack,
-  useTheme,
 } from '../../ui';
+import { Later } from '../../ui/Later';
+import { useTextScale } from '../../ui/useTextScale';
 import { Missing } from '../../widgets/Missing';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
 import { FlagCards } from '../../widgets/products/fit/FlagCards';
@@ -40,7 +41,7 @@ interface PartProps {
 }
 
 function HerTake({ product, onChange }: PartProps) {
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   return (
     <>
       <ChipChoice
@@ -85,14 +86,16 @@ function FitToday({ product, onChange }: PartProps) {
   return (
     <>
       <VerdictBanner fit={fit} />
-      <FlagCards label={label} fit={fit} />
-      <FitNotes label={label} category={product.category} />
-      <IngredientList
-        label={label}
-        fit={fit}
-        corrections={product.corrections}
-        onCorrect={(corrections) => onChange({ corrections })}
-      />
+      <Later>
+        <FlagCards label={label} fit={fit} />
+        <FitNotes label={label} category={product.category} />
+        <IngredientList
+          label={label}
+          fit={fit}
+          corrections={product.corrections}
+          onCorrect={(corrections) => onChange({ corrections })}
+        />
+      </Later>
     </>
   );
 }
@@ -129,26 +132,28 @@ export default function ProductScreen({ id }: { id: string }) {
     >
       <HerTake product={product} onChange={change} />
       {product.ingredientText !== '' && <FitToday product={product} onChange={change} />}
-      <RowGroup>
-        {product.ingredientText === '' && (
+      <Later>
+        <RowGroup>
+          {product.ingredientText === '' && (
+            <ListRow
+              icon={ScanText}
+              title="Add the ingredients"
+              detail="Then we can say how it fits your hair."
+              onPress={edit}
+            />
+          )}
           <ListRow
-            icon={ScanText}
-            title="Add the ingredients"
-            detail="Then we can say how it fits your hair."
-            onPress={edit}
+            icon={Columns2}
+            title="Compare with another"
+            onPress={() => nav.navigate('CompareProducts', { first: id })}
           />
-        )}
-        <ListRow
-          icon={Columns2}
-          title="Compare with another"
-          onPress={() => nav.navigate('CompareProducts', { first: id })}
-        />
-        <ListRow danger icon={Trash} title="Delete product" trailing={false} onPress={remove} />
-      </RowGroup>
-      <Text variant="small" color="quiet" center>
-        Added {formatDay(dayOf(product.addedAt))}
-        {product.barcode !== null && ` · Barcode ${formatBarcode(product.barcode)}`}
-      </Text>
+          <ListRow danger icon={Trash} title="Delete product" trailing={false} onPress={remove} />
+        </RowGroup>
+        <Text variant="small" color="quiet" center>
+          Added {formatDay(dayOf(product.addedAt))}
+          {product.barcode !== null && ` · Barcode ${formatBarcode(product.barcode)}`}
+        </Text>
+      </Later>
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { FREE_SHELF_SIZE } from '@hair/core/premium';
 import type { Saved } from '@hair/core/records';
 import { filterShelf, searchBottles, STATUS_NAMES, type Product, type ShelfFilter } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
@@ -10,7 +9,6 @@ import Search from 'lucide-react-native/icons/search';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
-import { usePremium } from '../../services/time';
 import {
   Button,
   ChipChoice,
@@ -23,6 +21,7 @@ import {
   TextButton,
 } from '../../ui';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
+import { ShelfTally } from './ShelfTally';
 
 const { in_use, ...pastStatuses } = STATUS_NAMES;
 const FILTERS = optionsOf<ShelfFilter>({ in_use, holy_grail: 'Holy grails', ...pastStatuses, all: 'All' });
@@ -55,15 +54,6 @@ const ShelfRow = memo(function ShelfRow({ product }: { product: Saved<Product> }
     />
   );
 });
-
-function Tally({ size }: { size: number }) {
-  const limit = usePremium() ? '' : ` · a free shelf holds ${FREE_SHELF_SIZE}`;
-  return (
-    <Text variant="small" color="quiet" center>
-      {`${count(size, 'product')} in all${limit}`}
-    </Text>
-  );
-}
 
 export default function ShelfScreen() {
   const nav = useNav();
@@ -105,7 +95,7 @@ export default function ShelfScreen() {
       items={shown}
       renderItem={(product) => <ShelfRow product={product} />}
       empty={empty}
-      end={shown.length > 0 ? <Tally size={products.length} /> : undefined}
+      end={shown.length > 0 ? <ShelfTally size={products.length} /> : undefined}
     >
       {stocked && (
         <>

@@ -10,6 +10,10 @@ declare module '../../services/navigation' {
   }
 }
 
+/** Its brackets, misspelling and unknown name make the reader build all it needs before she is waiting on it. */
+const PRACTICE_LABEL =
+  'Ingredients: Aqua/Water, Butyrospermum Parkii (Shea) Butter*, Glycerinn, Curl Blend (Honey, Aloe), Moonflower Dew Extract. *Organic';
+
 export const shelf: Feature = {
   screens: {
     Shelf: { path: 'shelf', title: 'Shelf', load: () => import('./ShelfScreen') },
@@ -22,7 +26,5 @@ export const shelf: Feature = {
     },
     ShelfReport: { path: 'shelf/report', title: 'Shelf report', load: () => import('./ReportScreen') },
   },
-  // The misspelling makes the reader build what it needs for guesses before she is waiting on it.
-  warmUp: async (account, platform) =>
-    (await readerService(account, platform).load()).read('Water, Glycerinn'),
+  warmUp: async (account, platform) => (await readerService(account, platform).load()).read(PRACTICE_LABEL),
 };

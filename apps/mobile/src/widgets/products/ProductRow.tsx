@@ -1,7 +1,8 @@
 import { CATEGORY_NAMES, overallRating, type Bottle, type Product } from '@hair/core/shelf';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Stars, Text, useTheme } from '../../ui';
+import { Card, Row, Stack, Stars, Text } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { CategoryTile } from './CategoryDrawing';
 import { VerdictBadge } from './VerdictBadge';
 
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export function ProductRow({ product, detail = brandAndCategory(product), trailing, onPress }: Props) {
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   return (
     <Card onPress={onPress} style={styles.card}>
       <CategoryTile category={product.category} />

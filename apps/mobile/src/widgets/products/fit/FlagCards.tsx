@@ -82,7 +82,7 @@ export function FlagCards({ label, fit }: { label: Label; fit: Fit }) {
   const rank = (flag: Flag) => (weightOf(flag, profile) === 'avoid' ? 0 : 1);
   const ranked = [0, 1].flatMap((place) => fit.flags.filter((flag) => rank(flag) === place));
   const { shown, hidden, showMore } = useFirstFew(ranked, 5);
-  if (shown.length === 0) return <NoFlags fit={fit} />;
+  if (shown.length === 0) return fit.total > 0 && <NoFlags fit={fit} />;
   return (
     <>
       <Stack role="list" aria-label="Flags">

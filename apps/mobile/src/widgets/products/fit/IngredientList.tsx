@@ -66,7 +66,7 @@ export function IngredientList({ label, fit, action, ...correcting }: Props) {
   const open = label.items[openIndex];
   const flagsOn = (item: LabelItem) => fit.flags.filter((flag) => flag.item === item);
   const doubts = hidden.filter(isInDoubt).length;
-  if (shown.length === 0) return null;
+  if (shown.length === 0) return action;
   return (
     <Section title="On the label" action={action}>
       <RowGroup>

@@ -27,7 +27,9 @@ export function VerdictBanner({ fit: { verdict, flags, recognized, total } }: { 
           {title}
         </Text>
         <Text variant="small" color={ink}>
-          {`${flagged}Recognized ${recognized} of ${count(total, 'ingredient')}`}
+          {total === 0
+            ? 'We found no ingredient list in this text'
+            : `${flagged}Recognized ${recognized} of ${count(total, 'ingredient')}`}
         </Text>
       </Stack>
     </Row>

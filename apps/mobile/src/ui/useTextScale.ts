@@ -1,0 +1,5 @@
+import { PixelRatio } from 'react-native';
+import { useTheme } from './theme';
+
+/** How much larger than usual her text is, for a width that has to grow with it. */
+export const useTextScale = (): number => useTheme().textScale * PixelRatio.getFontScale();
