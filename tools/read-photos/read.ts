@@ -15,7 +15,7 @@ export function readPhotos<K extends Kind>(
       const found = await stat(file).catch(() => undefined);
       if (!found?.isFile()) return { error: found ? 'This is not a file.' : 'There is no such file.' };
       await page.getByLabel('Photo').setInputFiles(file);
-      return page.evaluate((chosen) => window.readChosenPhoto(chosen as K), kind as Kind);
+      return page.evaluate((chosen) => window.readChosenPhoto(chosen as K), kind);
     }
     for (const [index, file] of files.entries()) report(await read(file), index);
   });
