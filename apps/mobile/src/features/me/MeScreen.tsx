@@ -1,5 +1,85 @@
-import { Screen } from '../../ui';
+import Bell from 'lucide-react-native/icons/bell';
+import Crown from 'lucide-react-native/icons/crown';
+import Flag from 'lucide-react-native/icons/flag';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Library from 'lucide-react-native/icons/library';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useMember } from '../../services/account';
+import { useNav } from '../../services/navigation';
+import { usePremium } from '../../services/time';
+import { ListRow, RowGroup, Screen, Section } from '../../ui';
+import { Later } from '../../ui/Later';
+import { Preferences } from './Preferences';
+import { ProfileCard } from './ProfileCard';
 
 export default function MeScreen() {
-  return <Screen title="Me" />;
+  const nav = useNav();
+  const { role, email, emailConfirmed } = useMember();
+  const premium = usePremium();
+  return (
+    <Screen>
+      <ProfileCard />
+      <RowGroup>
+        {role === 'moderator' && (
+          <ListRow
+            icon={Flag}
+            title="Moderation queue"
+            detail="Reported posts and replies"
+            onPress={() => nav.navigate('ModerationQueue')}
+          />
+        )}
+        {role === 'editor' && (
+          <ListRow
+            icon={Library}
+            title="Catalogue admin"
+            detail="Submitted products and ingredients"
+            onPress={() => nav.navigate('CatalogueAdmin')}
+          />
+        )}
+        <ListRow
+          icon={Crown}
+          title="Premium"
+          detail={premium ? 'Everything is unlocked' : 'Your whole shelf and your whole journey'}
+          onPress={() => nav.navigate('Premium')}
+        />
+        <ListRow
+          icon={Bell}
+          title="Reminders"
+          detail="Wash day, photos and habits"
+          onPress={() => nav.navigate('Reminders')}
+        />
+        <ListRow
+          icon={KeyRound}
+          title="Account"
+          detail={emailConfirmed ? email : `${email} · not confirmed yet`}
+          onPress={() => nav.navigate('Account')}
+        />
+      </RowGroup>
+      <Later>
+        <Preferences />
+        <Section title="Community">
+          <RowGroup>
+            <ListRow icon={UserX} title="Blocked members" onPress={() => nav.navigate('BlockedMembers')} />
+            <ListRow
+              icon={HeartHandshake}
+              title="Community rules"
+              onPress={() => nav.navigate('CommunityRules')}
+            />
+          </RowGroup>
+        </Section>
+        <Section title="Your data">
+          <RowGroup>
+            <ListRow
+              icon={ShieldCheck}
+              title="Privacy"
+              detail="What we keep, and where"
+              onPress={() => nav.navigate('Privacy')}
+            />
+          </RowGroup>
+        </Section>
+      </Later>
+    </Screen>
+  );
 }

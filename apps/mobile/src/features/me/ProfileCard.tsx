@@ -1,0 +1,46 @@
+import { dayOf, formatMonth } from '@hair/core/calendar';
+import { CURL_NAMES, JOURNEY_NAMES, POROSITY_NAMES } from '@hair/core/profile';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useMember } from '../../services/account';
+import { useNav } from '../../services/navigation';
+import { useProfile } from '../../services/records';
+import { Button, Card, Row, Stack, Text, TextButton } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
+import { CurlDrawing } from '../../widgets/CurlDrawing';
+import { NameSheet } from './NameSheet';
+
+export function ProfileCard() {
+  const nav = useNav();
+  const { displayName, createdAt } = useMember();
+  const { curlPattern, porosity, journey } = useProfile();
+  const [renaming, setRenaming] = useState(false);
+  const largeText = useTextScale() > 1.3;
+  return (
+    <Card hero>
+      <Row top>
+        <Stack grow gap={0}>
+          <Text variant="label" color="gold">
+            {curlPattern} · {CURL_NAMES[curlPattern]}
+          </Text>
+          <Text variant={displayName.length > 10 ? 'title' : 'display'} color="onHero" level={1}>
+            {displayName}
+          </Text>
+          <Text variant="small" color="onHero">
+            {porosity !== 'unknown' && `${POROSITY_NAMES[porosity]} porosity · `}
+            {JOURNEY_NAMES[journey]}
+          </Text>
+          <Text variant="small" color="onHero">
+            Here since {formatMonth(dayOf(Date.parse(createdAt)))}
+          </Text>
+        </Stack>
+        {!largeText && <CurlDrawing pattern={curlPattern} height={104} color="gold" />}
+      </Row>
+      <Row wrap style={{ marginTop: 4 }}>
+        <Button grow variant="onHero" label="Hair profile" onPress={() => nav.navigate('HairProfile')} />
+        <TextButton label="Edit name" icon={Pencil} color="onHero" onPress={() => setRenaming(true)} />
+      </Row>
+      {renaming && <NameSheet displayName={displayName} onClose={() => setRenaming(false)} />}
+    </Card>
+  );
+}
