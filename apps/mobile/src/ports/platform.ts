@@ -1,6 +1,7 @@
 import type { ClientPorts } from '@hair/client';
-import type { UiHost } from '../ui';
+import type { Scheme, UiHost } from '../ui';
 import type { DevicePorts } from './device';
+import type { OfflineCopy } from './offlineCopy';
 import type { PaymentProvider } from './payments';
 import type { PhotoPorts } from './photos';
 import type { ReaderPorts } from './readers';
@@ -14,6 +15,10 @@ export interface Platform {
   readers: ReaderPorts;
   photos: PhotoPorts;
   notifier: Notifier;
+  /** Gives her theme to what the system draws, such as dialogs and bars. Undefined follows the system. */
+  setScheme?: (chosen: Scheme | undefined) => void;
+  /** Only a browser needs one. */
+  offlineCopy?: OfflineCopy;
   /** Without one, the app says that purchases are unavailable. */
   payments?: PaymentProvider;
 }

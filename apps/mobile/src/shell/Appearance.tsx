@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { usePlatform } from '../services/app';
@@ -7,7 +7,8 @@ import { FeedbackProvider, Outlet, palettes, ThemeContext, type Scheme } from '.
 
 /** What every control stands on: the theme, safe areas, room for the keyboard, toasts and dialogs. */
 export function Appearance({ chosen, children }: { chosen?: Scheme; children: ReactNode }) {
-  const { ui } = usePlatform();
+  const { ui, setScheme } = usePlatform();
+  useLayoutEffect(() => setScheme?.(chosen), [setScheme, chosen]);
   const system = useColorScheme();
   const scheme = chosen ?? (system === 'dark' ? 'dark' : 'light');
   const theme = useMemo(() => ({ ...ui, scheme, colors: palettes[scheme] }), [ui, scheme]);

@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
+import { Attention } from './Attention';
 import { ScreenHost } from './ScreenHost';
 import { tabScreens, type ShellScreen } from './screens';
 import { TabBar } from './TabBar';
@@ -13,7 +14,12 @@ const slides = Platform.OS !== 'web';
 export function Home() {
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <TabBar {...props} />
+          <Attention />
+        </>
+      )}
       backBehavior={slides ? 'firstRoute' : 'fullHistory'}
       screenOptions={{ lazy: true, swipeEnabled: slides, animationEnabled: false }}
     >

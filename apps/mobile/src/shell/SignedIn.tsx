@@ -35,7 +35,11 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
   const stage = profile ? 'member' : 'setup';
 
   useEffect(() => {
-    const timer = setTimeout(() => void warmUp(account, platform).catch(() => undefined), WARM_UP_DELAY_MS);
+    const timer = setTimeout(() => {
+      void warmUp(account, platform)
+        .catch(() => undefined)
+        .then(() => platform.offlineCopy?.fill());
+    }, WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [account, platform]);
 

@@ -22,19 +22,30 @@ function configOf(stage: Stage): Linking['config'] {
 export function createLinks() {
   const configs = { guest: configOf('guest'), setup: configOf('setup'), member: configOf('member') };
   let wanted: ReturnType<typeof getStateFromPath>;
-
-  const linkingOf = (stage: Stage): Linking => ({
-    prefixes: ['naturalhair://'],
-    config: configs[stage],
-    getStateFromPath(path, config) {
-      if (stage !== 'member') wanted ??= getStateFromPath(path, configs.member);
-      return getStateFromPath(path, config);
-    },
-  });
+  let launching = true;
 
   return function enter(stage: Stage) {
+    // A later stage finds the address that the last one left, which may be of a member who has signed out.
+    let following = launching;
+    launching = false;
+
+    const linking: Linking = {
+      prefixes: ['naturalhair://'],
+      config: configs[stage],
+      getStateFromPath(path, config) {
+        if (!following) return undefined;
+        if (stage !== 'member') wanted ??= getStateFromPath(path, configs.member);
+        return getStateFromPath(path, config);
+      },
+    };
     const initialState = stage === 'member' ? wanted : undefined;
     if (stage === 'member') wanted = undefined;
-    return { linking: linkingOf(stage), initialState };
+    return {
+      linking,
+      initialState,
+      onReady: () => {
+        following = true;
+      },
+    };
   };
 }

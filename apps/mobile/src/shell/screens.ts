@@ -20,10 +20,10 @@ import { wash } from '../features/wash';
 import { lazy } from '../services/lazy';
 import { TABS } from '../services/navigation';
 
-/** A stage opens on its first screen, so auth and profile come first. */
+/** A stage opens on its first screen, so profile and auth come first. */
 export const features: Feature[] = [
-  auth,
   profile,
+  auth,
   today,
   shelf,
   growth,

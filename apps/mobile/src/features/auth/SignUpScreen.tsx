@@ -1,42 +1,5 @@
-import { authRoutes } from '@hair/core/accounts';
-import { useClient } from '../../services/app';
-import { submitter, useZodForm } from '../../services/forms';
-import { FormButton, FormText, Screen, Stack } from '../../ui';
-import { DISPLAY_NAME_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from '../../widgets/accountFields';
-
-const schema = authRoutes.signUp.body.omit({ refreshIn: true });
+import { SignUpForm } from './SignUpForm';
 
 export default function SignUpScreen() {
-  const client = useClient();
-  const form = useZodForm(schema, { displayName: '', email: '', password: '' });
-  const submit = submitter(form, (values) => client.signUp(values));
-  return (
-    <Screen
-      title="Create your account"
-      subtitle="It keeps your records and photos backed up. We never sell your data."
-      footer={<FormButton control={form.control} label="Create account" onPress={submit} />}
-    >
-      <Stack role="form" gap={16}>
-        <FormText
-          control={form.control}
-          name="displayName"
-          {...DISPLAY_NAME_FIELD}
-          onNext={() => form.setFocus('email')}
-        />
-        <FormText
-          control={form.control}
-          name="email"
-          {...EMAIL_FIELD}
-          onNext={() => form.setFocus('password')}
-        />
-        <FormText
-          control={form.control}
-          name="password"
-          {...NEW_PASSWORD_FIELD}
-          label="Password"
-          onDone={submit}
-        />
-      </Stack>
-    </Screen>
-  );
+  return <SignUpForm subtitle="It keeps your records and photos backed up. We never sell your data." />;
 }

@@ -6,8 +6,14 @@ declare module '../../services/navigation' {
     SignUp: undefined;
     SignIn: undefined;
     ForgotPassword: undefined;
+    ResetMyPassword: undefined;
+    SignInAgain: undefined;
+    /** The same, before she has a hair profile on this device. */
+    SetupSignInAgain: undefined;
   }
 }
+
+const again = () => import('./SignInAgainScreen');
 
 export const auth: Feature = {
   screens: {
@@ -20,5 +26,12 @@ export const auth: Feature = {
       stage: 'guest',
       load: () => import('./ForgotPasswordScreen'),
     },
+    ResetMyPassword: {
+      path: 'me/account/reset-password',
+      title: 'Reset your password',
+      load: () => import('./ResetMyPasswordScreen'),
+    },
+    SignInAgain: { path: 'me/sign-in', title: 'Enter your password', load: again },
+    SetupSignInAgain: { path: 'sign-in-again', title: 'Enter your password', stage: 'setup', load: again },
   },
 };

@@ -1,9 +1,11 @@
 import { PROFILE_ID, profileSchema } from '@hair/core/profile';
 import { useAccount, useLocalValue, useSyncStatus } from '../../services/account';
-import { useClient } from '../../services/app';
+import { useObserved } from '../../services/app';
 import { useNav, type Routes } from '../../services/navigation';
 import { useToday } from '../../services/time';
-import { Segments, Text, useFeedback } from '../../ui';
+import { Screen, Segments, Text } from '../../ui';
+import { EarlierOffer } from '../../widgets/EarlierOffer';
+import { useSignOut } from '../../widgets/useSignOut';
 import { NO_ANSWERS, type Answers } from './answers';
 import { FirstPull } from './FirstPull';
 import { QuestionPage } from './QuestionPage';
@@ -12,15 +14,22 @@ import { problemWith, QUESTIONS } from './questions';
 /** Each question is its own entry in the stack, so the browser's and Android's Back step through them. */
 export default function OnboardingScreen({ part }: NonNullable<Routes['Onboarding']>) {
   const nav = useNav();
-  const client = useClient();
-  const { records } = useAccount();
-  const { confirm } = useFeedback();
+  const account = useAccount();
+  const earlier = useObserved(account.earlier);
+  const signOut = useSignOut();
   const today = useToday();
   const { pulled } = useSyncStatus();
   const [answers = NO_ANSWERS, saveAnswers] = useLocalValue<Answers>('onboarding');
 
   // Her profile may already exist on another device.
   if (!pulled) return <FirstPull />;
+  if (earlier) {
+    return (
+      <Screen title="Welcome back" onBack={signOut}>
+        <EarlierOffer earlier={earlier} />
+      </Screen>
+    );
+  }
 
   // A link cannot skip past a question that is still open.
   const step = part
@@ -32,21 +41,14 @@ export default function OnboardingScreen({ part }: NonNullable<Routes['Onboardin
   const next = QUESTIONS[step + 1];
 
   async function finish() {
-    await records.put('profile', PROFILE_ID, profileSchema.parse(answers));
+    await account.records.put('profile', PROFILE_ID, profileSchema.parse(answers));
     await saveAnswers(undefined);
   }
 
   async function back() {
     if (nav.canGoBack()) nav.goBack();
     else if (step > 0) nav.replace('Onboarding', { part: QUESTIONS[step - 1]?.part });
-    else if (
-      await confirm({
-        title: 'Sign out?',
-        message: 'You can sign in again and finish later.',
-        confirm: 'Sign out',
-      })
-    )
-      await client.signOut();
+    else await signOut();
   }
 
   return (

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { Platform } from '../../ports/platform';
 import { nativeClientPorts } from './client';
 import { nativeDevice } from './device';
@@ -13,4 +14,5 @@ export const nativePlatform = (serverUrl: string): Platform => ({
   readers: nativeReaders,
   photos: nativePhotos,
   notifier: nativeNotifier(),
+  setScheme: (chosen) => Appearance.setColorScheme(chosen ?? 'auto'),
 });

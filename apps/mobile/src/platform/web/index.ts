@@ -4,6 +4,7 @@ import { webDevice } from './device';
 import { webNotifier } from './notifier';
 import { webPhotos } from './photos';
 import { webReaders } from './readers';
+import { setPageScheme } from './scheme';
 import { webUi } from './ui';
 
 export const webPlatform = (): Platform => ({
@@ -13,4 +14,5 @@ export const webPlatform = (): Platform => ({
   readers: webReaders,
   photos: webPhotos,
   notifier: webNotifier(),
+  setScheme: setPageScheme,
 });

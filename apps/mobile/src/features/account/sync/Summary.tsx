@@ -1,0 +1,70 @@
+import type { SyncStatus } from '@hair/client';
+import { dayOf, formatDay } from '@hair/core/calendar';
+import { count } from '@hair/core/text';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTime } from '../../../services/time';
+import { Card, Divider, EmptyState, ProgressBar, Row, Text } from '../../../ui';
+
+function headline({ phase, waiting, refused, pulled, progress, problem }: SyncStatus) {
+  if (phase === 'needs_password') {
+    const message = 'Enter your password to start again. Until then, all you do is saved on this device.';
+    return { icon: KeyRound, title: 'Syncing is paused', message };
+  }
+  if (problem !== null) {
+    const message = `${problem} We’ll keep trying, so carry on as usual.`;
+    return { icon: CloudOff, title: 'Saved on this device', message };
+  }
+  if (progress || !pulled) {
+    return {
+      icon: CloudDownload,
+      title: 'Getting your records',
+      message: 'You can carry on while they arrive.',
+    };
+  }
+  if (waiting + refused.length > 0) {
+    const message =
+      waiting > 0 ? 'Your changes are on their way.' : 'Everything is backed up but what’s listed below.';
+    return { icon: CloudUpload, title: 'Saved on this device', message };
+  }
+  const message = 'Sign in on any device, and your records and photos will be there.';
+  return { icon: CloudCheck, title: 'Everything is backed up', message };
+}
+
+function since(then: number | null, now: number): string {
+  if (then === null) return 'Not yet';
+  const minutes = Math.floor((now - then) / 60_000);
+  if (minutes < 1) return 'Just now';
+  if (minutes < 60) return `${count(minutes, 'minute')} ago`;
+  if (minutes < 24 * 60) return `${count(Math.floor(minutes / 60), 'hour')} ago`;
+  return formatDay(dayOf(then), dayOf(now));
+}
+
+export function Summary({ status }: { status: SyncStatus }) {
+  const { waiting, refused, progress, lastSyncedAt } = status;
+  const unsent = waiting + refused.length;
+  return (
+    <Card style={{ gap: 12, paddingTop: 0 }}>
+      <EmptyState {...headline(status)} />
+      {progress ? (
+        <ProgressBar label="Records received" fraction={progress.done / progress.total} />
+      ) : (
+        <Divider />
+      )}
+      <Fact name="Last synced" value={useTime((now) => since(lastSyncedAt, now))} />
+      <Fact name="Waiting to send" value={unsent === 0 ? 'Nothing' : count(unsent, 'change')} />
+    </Card>
+  );
+}
+
+function Fact({ name, value }: { name: string; value: string }) {
+  return (
+    <Row spread wrap gap={4}>
+      <Text color="quiet">{name}</Text>
+      <Text variant="strong">{value}</Text>
+    </Row>
+  );
+}
