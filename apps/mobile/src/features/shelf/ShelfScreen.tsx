@@ -17,7 +17,6 @@ import {
   optionsOf,
   Row,
   SearchField,
-  Text,
   TextButton,
 } from '../../ui';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
@@ -71,6 +70,8 @@ export default function ShelfScreen() {
   const found = useMemo(() => searchBottles(products, query), [products, query]);
   const shown = useMemo(() => filterShelf(found, filter), [found, filter]);
   const stocked = products.length > 0;
+  // The tab answers with its heading, and the rows, whose labels have to be read, follow.
+  const rows = useDeferredValue(true, false) ? shown : [];
 
   const empty =
     stocked && query.trim() !== '' ? (
@@ -92,10 +93,10 @@ export default function ShelfScreen() {
       title="Your shelf"
       action={<TextButton label="Analyze shelf" onPress={() => nav.navigate('ShelfReport')} />}
       footer={<Button label="Check a product" icon={ScanLine} onPress={() => nav.navigate('Scan')} />}
-      items={shown}
+      items={rows}
       renderItem={(product) => <ShelfRow product={product} />}
-      empty={empty}
-      end={shown.length > 0 ? <ShelfTally size={products.length} /> : undefined}
+      empty={shown.length === 0 ? empty : undefined}
+      end={rows.length > 0 ? <ShelfTally size={products.length} /> : undefined}
     >
       {stocked && (
         <>

@@ -37,6 +37,6 @@ export function ProductFields({ autoFocus, children }: Props) {
 /** Goes right above the button that does it. */
 export const SharedWithEditors = () => (
   <Text variant="small" color="quiet" center>
-    Saved details are shared with our editors, so others can scan it too.
+    What you save here is shared with our editors.
   </Text>
 );
