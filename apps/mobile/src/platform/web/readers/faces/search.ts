@@ -25,8 +25,11 @@ const TILTS = [-1, 1];
 /** Three tiles span the longer side, and a small picture needs none. */
 const TILE = { share: 0.41, overlap: 0.25, smallest: 200 };
 const MOST_IN_A_SQUARE = 15;
-/** A face that spans this share of the picture, and tilts no further, is believed without the judge's backing. */
-const SUBJECT = { width: 0.2, tilt: 1.2 };
+/** A candidate that spans this share of the picture is likely its subject, however faint. */
+const SUBJECT_WIDTH = 0.2;
+/** A smaller one is dropped below the first score. From the second, it needs no backing from the judge. */
+const FIRST_SCORE = { faint: 0.4, strong: 0.65 };
+const MOST_UNBACKED_TILT = 1.2;
 /** The judge's least certainty, then the least score on a closer look with and without its backing. */
 const JUDGED_A_FACE = 0.85;
 const LEAST_SCORE = { backed: 0.55, alone: 0.6 };
@@ -47,11 +50,13 @@ export function searchForFaces(picture: Size, { sight, judge }: Models): Box[] {
   const longer = Math.max(picture.width, picture.height);
 
   /** Looks again with the candidate centered, upright and at the size that suits each model. */
-  function confirm({ box, tilt }: Sighting): Sighting[] {
+  function confirm({ box, tilt, score }: Sighting): Sighting[] {
+    const isSubject = box.width >= SUBJECT_WIDTH * longer;
+    if (!isSubject && score < FIRST_SCORE.faint) return [];
     const center = centerOf(box);
     const backed = judge({ center, side: box.width * 1.5, angle: tilt }) >= JUDGED_A_FACE;
-    const isSubject = box.width >= SUBJECT.width * longer && Math.abs(tilt) <= SUBJECT.tilt;
-    if (!backed && !isSubject) return [];
+    const mayBeProfile = (isSubject || score >= FIRST_SCORE.strong) && Math.abs(tilt) <= MOST_UNBACKED_TILT;
+    if (!backed && !mayBeProfile) return [];
     return sight({ center, side: box.width * 3, angle: tilt }).filter((again) => {
       const { x, y } = centerOf(again.box);
       const same = Math.hypot(x - center.x, y - center.y) < box.width / 2 && again.box.width > box.width / 2;
