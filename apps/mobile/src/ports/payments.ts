@@ -1,1 +1,1 @@
-export type PaymentProvider = object;
+export type { PaymentProvider } from '@hair/client/billing';

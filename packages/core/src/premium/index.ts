@@ -1,1 +1,4 @@
 export * from './entitlement';
+export * from './plans';
+export * from './routes';
+export * from './standing';

@@ -1,3 +1,7 @@
 import type { Module } from '../../module';
+import { commands } from './commands';
+import { routes } from './routes';
 
-export const billingModule: Module = {};
+export { readPurchases } from './purchases';
+
+export const billingModule: Module = { routes, commands };

@@ -1,4 +1,5 @@
 import type { Feature } from '../../services/feature';
+import { billingService } from './service';
 
 declare module '../../services/navigation' {
   interface Routes {
@@ -6,4 +7,7 @@ declare module '../../services/navigation' {
   }
 }
 
-export const premium: Feature = { screens: {} };
+export const premium: Feature = {
+  screens: { Premium: { path: 'premium', title: 'Premium', load: () => import('./PremiumScreen') } },
+  services: [billingService],
+};

@@ -1,0 +1,45 @@
+import type { Day } from '@hair/core/calendar';
+import { FREE_GROWTH_ENTRIES, FREE_SHELF_SIZE, type PremiumStanding } from '@hair/core/premium';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Layers from 'lucide-react-native/icons/layers';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { Card, Coil, Icon, Row, Stack, Text } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
+import { describeStanding } from './words';
+
+const BENEFITS = [
+  { icon: Layers, text: `Room for every product, past the free ${FREE_SHELF_SIZE}` },
+  { icon: ScanSearch, text: 'A report on your whole shelf' },
+  { icon: ChartLine, text: `Every growth entry, past the latest ${FREE_GROWTH_ENTRIES}` },
+];
+
+export function StandingCard({ standing, today }: { standing: PremiumStanding; today: Day }) {
+  const { plan, headline, detail } = describeStanding(standing, today);
+  const largeText = useTextScale() > 1.3;
+  return (
+    <Card hero>
+      <Row top style={{ marginBottom: 4 }}>
+        <Stack grow gap={4}>
+          <Text variant="label" color="gold">
+            Your plan: {plan}
+          </Text>
+          <Text variant="heading" color="onHero" level={2}>
+            {headline}
+          </Text>
+          <Text variant="small" color="onHero">
+            {detail}
+          </Text>
+        </Stack>
+        {!largeText && <Coil height={76} color="gold" />}
+      </Row>
+      {BENEFITS.map(({ icon, text }) => (
+        <Row key={text} top gap={8}>
+          <Icon shape={icon} color="gold" />
+          <Text variant="label" color="onHero">
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}

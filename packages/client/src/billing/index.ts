@@ -1,0 +1,2 @@
+export * from './billing';
+export type * from './provider';
