@@ -1,3 +1,4 @@
 import type { Module } from '../../module';
+import { routes } from './routes';
 
-export const exportModule: Module = {};
+export const exportModule: Module = { routes };

@@ -1,10 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Library from 'lucide-react-native/icons/library';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useMember } from '../../services/account';
 import { useNav } from '../../services/navigation';
@@ -76,6 +78,18 @@ export default function MeScreen() {
               title="Privacy"
               detail="What we keep, and where"
               onPress={() => nav.navigate('Privacy')}
+            />
+            <ListRow
+              icon={Download}
+              title="Export your data"
+              detail="Every record and photo, in one file"
+              onPress={() => nav.navigate('Export')}
+            />
+            <ListRow
+              danger
+              icon={Trash}
+              title="Delete account"
+              onPress={() => nav.navigate('DeleteAccount')}
             />
           </RowGroup>
         </Section>

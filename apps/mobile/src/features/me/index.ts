@@ -1,3 +1,4 @@
+import { accountService } from '../../services/account';
 import type { Feature } from '../../services/feature';
 
 declare module '../../services/navigation' {
@@ -5,6 +6,8 @@ declare module '../../services/navigation' {
     Privacy: undefined;
     /** The same page for someone who has no account yet. */
     GuestPrivacy: undefined;
+    Export: undefined;
+    DeleteAccount: undefined;
   }
 }
 
@@ -15,5 +18,12 @@ export const me: Feature = {
     Me: { path: 'me', title: 'Me', load: () => import('./MeScreen') },
     Privacy: privacy,
     GuestPrivacy: { ...privacy, stage: 'guest' },
+    Export: { path: 'me/export', title: 'Export your data', load: () => import('./ExportScreen') },
+    DeleteAccount: {
+      path: 'me/delete',
+      title: 'Delete account',
+      load: () => import('./DeleteAccountScreen'),
+    },
   },
+  services: [accountService((account, { device }) => account.onWipe(device.clearShared))],
 };

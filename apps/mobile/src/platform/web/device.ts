@@ -1,14 +1,27 @@
 import type { DevicePorts } from '../../ports/device';
 
+function download(url: string, name: string) {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = name;
+  link.click();
+}
+
 export const webDevice: DevicePorts = {
   shareFile({ name, type, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes.slice()], { type }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+    const url = URL.createObjectURL(new Blob([bytes.slice()], { type }));
+    download(url, name);
+    setTimeout(() => URL.revokeObjectURL(url), 60_000);
     return Promise.resolve();
   },
+
+  shareDownload({ url, name }) {
+    download(url, name);
+    return Promise.resolve('downloading');
+  },
+
+  // A download goes to her own folder, and the app keeps no copy.
+  clearShared: () => Promise.resolve(),
 
   async shareText(text) {
     if (typeof navigator.share !== 'function') {
