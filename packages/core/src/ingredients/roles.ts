@@ -13,7 +13,7 @@ const SENTENCES = {
   emollient: 'An emollient: it smooths and softens hair and helps the product spread.',
   lipid: 'A fat like those in your hair’s own outer layer. It helps the cuticle lie smooth.',
   protein: 'A protein that patches and firms the strand. Protein-sensitive hair can turn stiff with it.',
-  amino_acid: 'A small building block of protein. It conditions without coating hair the way protein does.',
+  amino_acid: 'One of protein’s smaller cousins. It conditions without coating hair the way protein does.',
   silicone: 'A silicone that gives slip and shine. Water won’t rinse it away, so it can build up.',
   light_silicone: 'A light silicone that gives slip and then evaporates, so it doesn’t build up.',
   soluble_silicone: 'A water-soluble silicone. It gives slip and shine and rinses out easily.',

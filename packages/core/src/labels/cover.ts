@@ -1,8 +1,8 @@
 import type { Ingredient } from '../ingredients';
-import { couldBeMisread } from './guess';
+import { couldBeMisread, LONGEST_NAME } from './guess';
 import { fold, WORD, wordsOf } from './key';
 import type { Reference } from './reference';
-import { isDigit, SLIP, spell } from './spelling';
+import { isDigit, mostCost, SLIP, spell } from './spelling';
 import { isProseWord } from './words';
 
 /** A stretch of run-on text: a known name, or what lies between known names. */
@@ -46,6 +46,8 @@ const PER_COST = 1.6;
 const PER_CUT_WORD = 1.5;
 /** Misreadings at the start of a name are the costly ones to look for, so unlikely starts must begin cleanly. */
 const CLEAN_START = 6;
+/** A name may be this much longer than the letters that are left. */
+const MOST_LOST = 2;
 /** A word this long may be several that lost their spaces. */
 const GLUED = 12;
 
@@ -53,6 +55,16 @@ interface Step {
   score: number;
   from: number;
   name: Stretch['name'];
+}
+
+/** How many letters from `from` on are in correctly spelled words, where no misreading need be looked for. */
+function soundLetters(wordAt: Letters['wordAt'], from: number, words: Set<string>): number {
+  let end = from;
+  for (let word = wordAt[end]; word && word.length > 2 && words.has(word); word = wordAt[end]) {
+    end += word.length;
+    if (end - from > LONGEST_NAME) break;
+  }
+  return end - from;
 }
 
 /** For each letter, the last step of the best way to get there. */
@@ -66,37 +78,42 @@ function bestSteps(text: string, { letters, offsets, wordAt }: Letters, referenc
   best.forEach(({ score: before, name: previous }, from) => {
     const next = best[from + 1];
     if (!next) return;
-    if (before > next.score) best[from + 1] = { score: before, from, name: undefined };
+    if (before > next.score) {
+      next.score = before;
+      next.from = from;
+      next.name = undefined;
+    }
     const word = wordAt[from];
-    const isSound = word !== undefined && word.length > 2 && words.has(word);
-    if (word && word.length >= GLUED && !isSound) gluedUntil = from + word.length;
+    const sound = word ? soundLetters(wordAt, from, words) : 0;
+    if (word && word.length >= GLUED && sound === 0) gluedUntil = from + word.length;
     if (!word && !previous && (from < cleanUntil || from >= gluedUntil)) return;
 
     const isLikelyStart =
       previous !== undefined ||
       (word !== undefined && /^\D\D/.test(word) && !isProseWord(word) && !followsProse);
     if (word) followsProse = isProseWord(word);
-    let exactUpTo = from >= cleanUntil && isLikelyStart ? 0 : CLEAN_START;
-    if (isSound) exactUpTo = Math.max(exactUpTo, word.length);
-    spell(tree, letters, from, exactUpTo).forEach(({ key, end, cost }) => {
-      const endsWord = wordAt[end] !== undefined;
-      const ingredient = byKey.get(key);
-      if (!ingredient || (!endsWord && isDigit(letters.charAt(end)) && isDigit(letters.charAt(end - 1))))
-        return;
-      // Without a space to mark the end, a name that ends badly is more likely the start of another.
-      if (!endsWord && cost > SLIP && !letters.endsWith(key.slice(-2), end)) return;
-      const cuts = (word ? 0 : 1) + (endsWord ? 0 : 1);
-      const points = Math.min(key.length, end - from) + share(ingredient.id);
-      const score = before + points - PER_NAME - cost * PER_COST - cuts * PER_CUT_WORD;
-      if (score <= Math.max(before, best[end]?.score ?? 0)) return;
-      if (
-        cost > 0 &&
-        !couldBeMisread(wordsOf(text.slice(offsets[from], (offsets[end - 1] ?? 0) + 1)), key, reference)
-      )
-        return;
-      best[end] = { score, from, name: { ingredient, key, isGuess: cost > 0 || looseKeys.has(key) } };
-      if (cost === 0 && (cuts === 0 || key.length >= GLUED)) cleanUntil = Math.max(cleanUntil, end);
-    });
+    const exactUpTo = Math.max(sound, from >= cleanUntil && isLikelyStart ? 0 : CLEAN_START);
+    spell(tree, letters, from, exactUpTo, mostCost(letters.length - from + MOST_LOST)).forEach(
+      ({ key, end, cost }) => {
+        const endsWord = wordAt[end] !== undefined;
+        const ingredient = byKey.get(key);
+        if (!ingredient || (!endsWord && isDigit(letters.charAt(end)) && isDigit(letters.charAt(end - 1))))
+          return;
+        // Without a space to mark the end, a name that ends badly is more likely the start of another.
+        if (!endsWord && cost > SLIP && !letters.endsWith(key.slice(-2), end)) return;
+        const cuts = (word ? 0 : 1) + (endsWord ? 0 : 1);
+        const points = Math.min(key.length, end - from) + share(ingredient.id);
+        const score = before + points - PER_NAME - cost * PER_COST - cuts * PER_CUT_WORD;
+        if (score <= Math.max(before, best[end]?.score ?? 0)) return;
+        if (
+          cost > 0 &&
+          !couldBeMisread(wordsOf(text.slice(offsets[from], (offsets[end - 1] ?? 0) + 1)), key, reference)
+        )
+          return;
+        best[end] = { score, from, name: { ingredient, key, isGuess: cost > 0 || looseKeys.has(key) } };
+        if (cost === 0 && (cuts === 0 || key.length >= GLUED)) cleanUntil = Math.max(cleanUntil, end);
+      },
+    );
   });
   return best;
 }

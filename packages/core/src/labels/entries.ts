@@ -28,21 +28,34 @@ export interface Entry {
   exact?: Named;
 }
 
+interface Piece extends Entry {
+  start: number;
+  end: number;
+}
+
 const HEADING =
   /(?:\b(?:(?:in)?active|other|full)\s)?(?:[il1]?ngr[ec]d[il1]?[ea]n[a-z]{0,3}?(?=aqua|water|\b)|\b(?:[il]nhaltsstoffe|bestandteile|zutaten|sastojci|sk[lł]ad(?:niki)?|composi(?:tion|cao|cion)|ainesosat|icindekiler|inci)\b|состав)(?:\s(?:list|include|are)\b)?(?:\s?\(_{1,20}\))?|\b(?:in)?actives?(?= ?:)/;
 const PACK_PROSE =
-  /\b(?:(?:key|featured|hero|highlighted|star|organic|trade|natural|based|derived|imported|of|the|that|des)\singredients?\b(?! ?:\s?(?:water|aqua))|directions?\b|how\sto\suse|caution|warnings?\b|precau[ct]|made\sin\b|(?:manufactured|distributed|dist\.?)\s(?:by|for|in|and)\b|fabri(?:que|cado)\b|mode\sd.emploi|modo\sde|anwendung|for\sexternal|please\b|formula ?#|fill\scode|www\b)/;
-const MAY_CONTAIN = /may\scontain|peut\scontenir|puede\scontener|\+\s?\/\s?-|±|preserved\swith/;
+  /\b(?:(?:key|featured|hero|highlighted|star|organic|trade|natural|based|derived|imported|of|the|that|des)\singredients?\b(?! ?:\s?(?:water|aqua))|directions?\b|how\sto\suse|caution|warnings?\b|precau[ct]|made\sin\b|(?:manufactured|distributed|dist\.?)\s(?:by|for|in|and)\b|fabri(?:que|cado)\b|mode\sd.emploi|modo\sde|anwendung|for\sexternal|please\b|shake\swell|pairs?\s(?:well\s)?with|(?:may\s)?contains?\straces|formula ?#|fill\scode|www\b)/;
+// In "Sulfate, Silicone & Paraben-Free", only the last word says that none of them is there.
+const SHARED_FREE =
+  /(?<=^|[\n,.] ?)(?:sul(?:f|ph)ate|silicone|protein|paraben|gluten)(?:-?, [a-z]{3,10}){0,6}-?,? (?:and|&) [a-z]{3,10}[- ]free(?! ?[a-z])/;
+// A boast or a size that runs on from the last name would take that name away with it.
+const TRAILER =
+  /(?<=[a-z)]\s)(?<!and\s)(?:(?:cruelty|paraben|sul(?:f|ph)ate|silicone|gluten)[- ]free(?! ?[a-z])|colou?r[- ]safe|(?<=\n)vegan(?! [a-z])|[\d.]{1,5} ?(?:fl\.? ?oz|ml)\b)/;
+const MAY_CONTAIN = /may\s(?:also\s)?contain|peut\scontenir|puede\scontener|\+\s?\/\s?-|±|preserved\swith/;
 const LIST_MARKER = /(?<=^|\n)[-+>](?= )/;
 // A comma between digits is inside a name if a hyphen follows (1,2-Hexanediol), or a percentage.
 const COMMA =
   /(?<!(?:^|[^\w-]|[a-z]{2}(?:[eo]|yl)-)[\dn]),|,(?! ?[\dn](?:,\d)?'? ?-|\d+ ?%|\d ?[a-z]{4})|[;|\t•·●○◦▪■□◆♦►▸‣⁃∙⋅・、،✓✔]/;
 const FULL_STOP =
-  /(?<!ext|\b(?:no|nr|st|var|sp|spp|vit|[fil]))\.(?!\d)(?!\s?[(/])|(?<=[a-z]{3})(?<!no)\.(?=\d)|[!?](?=\s?$|\n)|\n\n/;
+  /(?<!ext|\b(?:no|nr|st|var|sp|spp|vit|alc|s\.d|[fils]))\.(?!\d)(?!\s?[(/])|(?<=[a-z]{3})(?<!no)\.(?=\d)|[!?](?=\s?$|\n)|\n\n/;
 
 const SEPARATORS: readonly [Opener, RegExp][] = [
   ['prose', PACK_PROSE],
   ['heading', HEADING],
+  ['sentence', SHARED_FREE],
+  ['comma', TRAILER],
   ['comma', MAY_CONTAIN],
   ['comma', LIST_MARKER],
   ['comma', COMMA],
@@ -71,6 +84,7 @@ const SHORT_LINE = 26;
 
 /** Otherwise a line break is only where the line ran out. */
 function isOneNameALine(text: string, separators: { opener: Opener }[], names: Names): boolean {
+  if (!text.includes('\n')) return false;
   const breaks = separators.filter(({ opener }) => opener === 'line').length;
   const others = separators.filter(({ opener }) => opener === 'comma' || opener === 'pause').length;
   if (others * 3 >= breaks) return false;
@@ -78,7 +92,11 @@ function isOneNameALine(text: string, separators: { opener: Opener }[], names: N
   return text.length / lines.length < SHORT_LINE || lines.filter(names.exact).length * 3 >= lines.length;
 }
 
-function split(text: string, names: Names): (Entry & { start: number; end: number })[] {
+/** "Fragrance free of phthalates" speaks of the fragrance, and the list goes on after it. */
+const isQualified = ({ opener, exact, end }: Piece, text: string) =>
+  opener === 'comma' && exact !== undefined && /^ [a-z]/.test(text.slice(end - 1, end + 1));
+
+function split(text: string, names: Names): Piece[] {
   const masked = maskBrackets(fold(text));
   const separators: { opener: Opener; start: number; end: number }[] = [];
   for (let found = SEPARATOR.exec(masked); found; found = SEPARATOR.exec(masked)) {
@@ -94,8 +112,15 @@ function split(text: string, names: Names): (Entry & { start: number; end: numbe
     if (isWrapped && separator.opener === 'line') continue;
     const between = text.slice(start, separator.start);
     if (HAS_WORDS.test(between)) {
-      entries.push({ text: between, opener, exact: names.exact(between), start, end: separator.start });
-      opener = separator.opener;
+      const entry: Piece = {
+        text: between,
+        opener,
+        exact: names.exact(between),
+        start,
+        end: separator.start,
+      };
+      entries.push(entry);
+      opener = separator.opener === 'freeOf' && isQualified(entry, text) ? 'aside' : separator.opener;
     } else if (separator.opener === 'no' && opener === 'comma') opener = 'aside';
     else if (separator.opener === 'comma' && opener === 'sentence') opener = 'comma';
     else if (OPENERS.indexOf(separator.opener) > OPENERS.indexOf(opener)) opener = separator.opener;
@@ -111,8 +136,7 @@ const ALCOHOL = /^(?:a[li1][cek]|.{0,3}[o0]h[o0]|propan)/;
 /** Whether a separator fell inside a name, as in "Cetearyl⏎Alcohol" or "Gluta - mate". */
 function isOneName(last: Entry, { text, opener, exact: second }: Entry, names: Names): boolean {
   const first = last.exact;
-  // Two names that make a third are two names, but for the common wrap in "PEG-40⏎Hydrogenated Castor Oil".
-  if (first && second && (opener !== 'line' || second.ingredient.role !== 'oil')) return false;
+  if (first && second) return opener === 'line' && names.isLikelierJoined(last.text, text);
   if (OPENERS.indexOf(opener) > OPENERS.indexOf('colon')) return false;
   const before = last.text.slice(-LONGEST_NAME);
   const head = wordsOf(before);
@@ -135,14 +159,25 @@ function isOneName(last: Entry, { text, opener, exact: second }: Entry, names: N
   return false;
 }
 
+/** "Guar⏎Hydroxypropyltrimonium⏎Chloride". */
+const isOneNameInThree = (pieces: Entry[], names: Names) =>
+  pieces.every(({ opener, text }, at) => text.length < LONGEST_NAME && (at === 0 || opener === 'line')) &&
+  names.isListed(pieces.flatMap(({ text }) => wordsOf(text)));
+
 /** Cuts cleaned text at its separators, headings and full stops. */
 export function entriesOf(text: string, names: Names): Entry[] {
-  const entries: ReturnType<typeof split> = [];
+  const entries: Piece[] = [];
+  const extend = (entry: Piece, end: number) => {
+    entry.text = text.slice(entry.start, end);
+    entry.exact = names.exact(entry.text);
+  };
   for (const entry of split(text, names)) {
     const last = entries[entries.length - 1];
-    if (last && isOneName(last, entry, names)) {
-      last.text = text.slice(last.start, entry.end);
-      last.exact = names.exact(last.text);
+    const earlier = entries[entries.length - 2];
+    if (last && isOneName(last, entry, names)) extend(last, entry.end);
+    else if (last && earlier && !last.exact && isOneNameInThree([earlier, last, entry], names)) {
+      entries.pop();
+      extend(earlier, entry.end);
     } else entries.push(entry);
   }
   return entries;

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Ingredient } from '../ingredients';
-import { type Reference, withoutPlantParts } from './reference';
+import { withoutPlantParts } from './plant-names';
+import type { Reference } from './reference';
 import { mostCost, SLIP, spell } from './spelling';
 
 interface Candidate {
@@ -12,7 +13,7 @@ interface Candidate {
 const SYLLABLE = /^(?:di|id|tri|bis?|iso|mono|poly|tetra|oxy|eth|meth|hydro|amo|per|sulfo|ol)$/;
 const KIN = [
   /m?ethyl|propyl|butyl|hexyl|octyl|decyl|a?cetyl/g,
-  /m?ethan/g,
+  /m?eth(?:an|oxy)/g,
   /tetra|penta|hexa|hepta|octa/g,
   /(?:sulf|chlor|nitr|phosph)(?:ate|ite|ide)/g,
 ];
@@ -62,7 +63,7 @@ export interface Guesser {
   far: (printed: readonly string[]) => Ingredient | undefined;
 }
 
-const LONGEST_NAME = 100;
+export const LONGEST_NAME = 100;
 const COMMON = 0.0005;
 const MOST_DAMAGE = 0.3;
 const SCRAP = 4;
@@ -112,10 +113,10 @@ export function createGuesser(reference: Reference): Guesser {
 
   function resembling(letters: string): string[] {
     const found = new Set<string>();
+    const consider = (key: string) =>
+      Math.abs(key.length - letters.length) <= key.length * MOST_DAMAGE && found.add(key);
     for (let start = 0; start + SCRAP <= letters.length; start++) {
-      for (const key of scraps.get(letters.slice(start, start + SCRAP)) ?? []) {
-        if (Math.abs(key.length - letters.length) <= key.length * MOST_DAMAGE) found.add(key);
-      }
+      scraps.get(letters.slice(start, start + SCRAP))?.forEach(consider);
     }
     return [...found];
   }
@@ -128,7 +129,7 @@ export function createGuesser(reference: Reference): Guesser {
       const firstSuspect = printed.findIndex((word) => !isKnown(word));
       const sound = printed.slice(0, firstSuspect).join('').length;
       const most = Math.max(SLIP, mostCost(suspectLetters(printed) + 3));
-      const candidates = spell(tree, letters, 0, sound).flatMap(({ key, end, cost }) => {
+      const candidates = spell(tree, letters, 0, sound, most).flatMap(({ key, end, cost }) => {
         const extra = letters.length - end;
         if (extra > 1 || (extra === 1 && /\d.?$/.test(letters))) return [];
         const total = cost + extra * SLIP;

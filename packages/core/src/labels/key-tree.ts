@@ -29,6 +29,12 @@ export function keyTree(unsorted: Iterable<string>): Branch {
 export function twigsOf(parent: Branch): Branch[] {
   if (parent.twigs) return parent.twigs;
   const { keys, depth, to } = parent;
+  // Most branches hold one key, and an array that is pushed to takes room for sixteen more.
+  if (!parent.key && to - parent.from === 1) {
+    const code = keys[parent.from]?.charCodeAt(depth) ?? 0;
+    parent.codes = 1 << code;
+    return (parent.twigs = [branch(keys, parent.from, to, depth + 1, code)]);
+  }
   const twigs: Branch[] = [];
   for (let from = parent.key ? parent.from + 1 : parent.from; from < to;) {
     const code = keys[from]?.charCodeAt(depth) ?? 0;
@@ -45,11 +51,21 @@ export function twigsOf(parent: Branch): Branch[] {
   return (parent.twigs = twigs);
 }
 
+/** False only if there is no such step. */
+export function mayStep(from: Branch, code: number): boolean {
+  if (!from.twigs) twigsOf(from);
+  return (from.codes & (1 << code)) !== 0;
+}
+
 export function step(from: Branch, code: number): Branch | undefined {
   const twigs = from.twigs ?? twigsOf(from);
   if ((from.codes & (1 << code)) === 0) return undefined;
-  for (let index = 0; index < twigs.length; index++) {
-    if (twigs[index]?.code === code) return twigs[index];
+  for (let low = 0, high = twigs.length; low < high;) {
+    const middle = (low + high) >> 1;
+    const twig = twigs[middle];
+    if (!twig || twig.code === code) return twig;
+    if (twig.code < code) low = middle + 1;
+    else high = middle;
   }
   return undefined;
 }

@@ -14,10 +14,16 @@ export interface Member {
   named?: Named;
 }
 
-export const isNamed = ({ members }: { members: Member[] }): boolean => members.some(({ named }) => named);
+const hasName = ({ named }: Member) => named !== undefined;
+const hasSureName = ({ named }: Member) => named !== undefined && !named.isPlantAlone;
+
+export const isNamed = ({ members }: { members: Member[] }): boolean => members.some(hasName);
+
+/** Named, and by more than a plant's name alone. */
+export const isSurelyNamed = ({ members }: { members: Member[] }): boolean => members.some(hasSureName);
 
 const AND = /[([]\s?(?:and|et|und|y|&)\s?[)\]]/gi;
-const BETWEEN_MEMBERS = /\s(?:and\/or|and|&|\+|et|und)\s/gi;
+export const BETWEEN_MEMBERS = /\s(?:and\/or|and|&|\+|et|und)\s/gi;
 const BETWEEN_ASIDES =
   /,(?!\d-)|[;:•·]|\s(?:and|&|\+|-)\s|^\s?(?:with|contains|containing|may contain|\+\/-)/gi;
 const ENDS_IN_ASIDE = /[)\]}]\W{0,4}$/;
@@ -71,7 +77,7 @@ export function createMemberReader(
     const pieces = splitOutsideBrackets(text.replace(AND, ' and '), BETWEEN_MEMBERS);
     if (pieces.length < 2) return undefined;
     const members = pieces.flatMap(
-      (piece): Member | Member[] => membersOf(piece, depth + 1) ?? { text: piece },
+      (piece): Member | Member[] => membersOf(piece, depth + 1) ?? { text: piece, named: names.plant(piece) },
     );
     const isSentence = members.some(({ named, text: piece }) => !named && isProse(wordsOf(piece)));
     return isNamed({ members }) && !isSentence ? members : undefined;
@@ -88,6 +94,9 @@ export function createMemberReader(
   function membersOf(text: string, depth = 0, mayGuess = true): Member[] | undefined {
     const exact = names.exact(text);
     if (depth >= DEEPEST || (exact && !ENDS_IN_ASIDE.test(text))) return exact && [{ text, named: exact }];
+    // Within an entry, a plant may only be where something comes from: "Hydrolyzed Protein (Wheat)".
+    const plant = exact || depth > 0 ? undefined : names.plant(text);
+    if (plant) return [{ text, named: plant }];
     const blend = exact ? undefined : (inBlend(text, depth) ?? inAlternatives(text));
     if (blend) return blend;
     const named =

@@ -3,32 +3,41 @@ import { bracketPairs, maskBrackets, splitOutsideBrackets } from './brackets';
 import { classify } from './classes';
 import type { Guesser } from './guess';
 import { keyOf, wordsOf } from './key';
-import { type Reference, withoutPlantParts } from './reference';
+import { byPlant, withoutPlantParts } from './plant-names';
+import type { Reference } from './reference';
 import { remembering } from './remembering';
 import { withoutQualifiers } from './words';
 
 export interface Named {
   ingredient: Ingredient;
   isGuess: boolean;
+  /** Only the plant was named, as prose does too. */
+  isPlantAlone?: boolean;
 }
 
 /** Reads a piece of text as the name of one ingredient. */
 export interface Names {
   isListed: (words: readonly string[]) => boolean;
+  /** Whether two names are more likely the halves of a third, as "PEG-12" and "Dimethicone" are. */
+  isLikelierJoined: (first: string, second: string) => boolean;
   /** A name with every letter right, however it is decorated. */
   exact: (text: string) => Named | undefined;
+  /** A plant, correctly spelled but loosely named. */
+  plant: (text: string) => Named | undefined;
   guess: (text: string, reach: keyof Guesser) => Named | undefined;
 }
 
 type LookUp = (words: string[]) => Named | undefined;
 
 const DECORATION =
-  /\d[\d.,]{0,6}\s?%|\b[wv]\/[wv]\b|\b(?:f\s?)?d\s?&\s?c\b|\bno\b\.?(?=\s?\d)|^\W{0,4}\w{1,20}[-\s]free\s(?=\w)/gi;
+  /(?:less than )?\d[\d.,-]{0,8}\s?%|^\W{0,4}(?:dl?|l)-(?=[a-z]{4})|\b[wv]\/[wv]\b|\b(?:f\s?)?d\s?&\s?c\b|\bno\b\.?(?=\s?\d)|^\W{0,4}\w{1,20}[-\s]free\s(?=\w)/gi;
 /** In these a slash joins the parts of one name. Elsewhere it stands between translations. */
 export const COMPOUND = /polymer|ferment|filtrate|esters?\b|glycerides?\b|\bp[ep]g\W{0,2}\d*\/p[ep]g/i;
+const FOREIGN_FORM = /^(?:huile|aceite|extrait|extracto|beurre|manteca|cire)$/;
 const LONGEST_ENTRY = 400;
 
-export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, guesser: Guesser): Names {
+export function createNames(reference: Reference, guesser: Guesser): Names {
+  const { byKey, looseKeys, share, words: vocabulary } = reference;
   function byName(key: string): Named | undefined {
     const ingredient = byKey.get(key);
     return ingredient && { ingredient, isGuess: looseKeys.has(key) };
@@ -75,6 +84,7 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
     if (words.some((_, at) => at > 0 && byKey.has(words.slice(at).join('')))) return false;
     return (
       words[0] === own[0] ||
+      FOREIGN_FORM.test(words[0] ?? '') ||
       !(words.every((word) => vocabulary.has(word)) || /(?:ate|extract)$/.test(words.join('')))
     );
   }
@@ -103,10 +113,10 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
     if (outside === text) return lookUp(wordsOf(text));
     const all = wordsOf(text);
     const outer = wordsOf(outside);
-    // The second try is for "Alcohol (Cetearyl)".
-    return (
-      listed(all) ?? byName([...all.slice(outer.length), ...outer].join('')) ?? lookUp(outer) ?? lookUp(all)
-    );
+    const whole = listed(all);
+    if (whole) return byKey.get(outer.join('')) === whole.ingredient ? byName(outer.join('')) : whole;
+    // The first try is for "Alcohol (Cetearyl)".
+    return byName([...all.slice(outer.length), ...outer].join('')) ?? lookUp(outer) ?? lookUp(all);
   }
 
   function read(decorated: string, lookUp: LookUp): Named | undefined {
@@ -114,11 +124,24 @@ export function createNames({ byKey, looseKeys, words: vocabulary }: Reference, 
     return oneName(text, lookUp) ?? byTranslations(text, lookUp);
   }
 
+  const inLowerCase = remembering((text) => {
+    const words = wordsOf(text);
+    // Most entries are plain words, with no bracket, slash or decoration to look into.
+    return /[^a-z ]|free/.test(text) ? (byName(words.join('')) ?? read(text, listed)) : listed(words);
+  });
+  const exact = (text: string) =>
+    text.length > LONGEST_ENTRY ? undefined : inLowerCase(text.trim().toLowerCase());
+
   return {
     isListed: (words) => byKey.has(words.join('')),
-    exact: remembering((text) =>
-      text.length > LONGEST_ENTRY ? undefined : (byName(keyOf(text)) ?? read(text, listed)),
-    ),
+    isLikelierJoined(first, second) {
+      const joined = byKey.get(keyOf(first) + keyOf(second));
+      const alone = exact(first)?.ingredient;
+      if (!joined || !alone) return false;
+      return share(joined.id) >= share(alone.id) || exact(second)?.ingredient.role === 'oil';
+    },
+    exact,
+    plant: (text) => byPlant(withoutQualifiers(wordsOf(text)), reference),
     guess(text, reach) {
       if (text.length > LONGEST_ENTRY) return undefined;
       const found = read(text, (words) => listed(words) ?? guessed(words, reach)) ?? byCommonName(text);

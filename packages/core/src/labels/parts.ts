@@ -5,8 +5,8 @@ import { cover, type Stretch } from './cover';
 import { entriesOf, type Entry, type Opener } from './entries';
 import { createGuesser } from './guess';
 import { wordsOf } from './key';
-import { createMemberReader, isNamed, type Member } from './members';
-import { createNames } from './names';
+import { createMemberReader, isNamed, isSurelyNamed, type Member } from './members';
+import { createNames, type Names } from './names';
 import type { Reference } from './reference';
 import { splitRunOn } from './run-on';
 import { isCode, isProse, withoutQualifiers } from './words';
@@ -25,7 +25,7 @@ interface Reading extends Entry {
 }
 
 const isWhole = ({ parts }: Reading) => parts.every(isNamed);
-const isMended = (part: Part) => part.members.length === 1 && isNamed(part);
+const isMended = (part: Part) => part.members.length === 1 && isSurelyNamed(part);
 
 const FULL_LINE = 35;
 
@@ -45,6 +45,21 @@ function joinBrokenLines(readings: Reading[]): Reading[] {
     else joined[joined.length - 1] = { ...last, text: `${last.text}\n${reading.text}`, covered: undefined };
   }
   return joined;
+}
+
+const GLOSS = /(?<=\S)(?: - |: ).*/;
+
+/** Some brands explain each name on its line: "Glycerin - draws in moisture". */
+function withoutGlosses(text: string, names: Names): string {
+  const lines = text.split(/\n+/);
+  if (lines.length < 3) return text;
+  const glossed = lines.filter((line) => {
+    const gloss = GLOSS.exec(line);
+    return gloss && names.exact(line.slice(0, gloss.index)) && !gloss[0].split(/ - |,/).some(names.exact);
+  });
+  const others = lines.filter((line) => !GLOSS.test(line));
+  if (glossed.length * 2 <= lines.length || others.some((line) => line.includes(', '))) return text;
+  return lines.map((line) => (/ngredients/i.test(line) ? line : line.replace(GLOSS, ''))).join('\n');
 }
 
 /** Returns a function that reads all of a text, pack prose included, into parts. */
@@ -90,13 +105,16 @@ export function createPartReader(reference: Reference): (text: string) => Part[]
   }
 
   return (text) => {
-    const readings = entriesOf(clean(text), names).map(readCarefully);
+    const readings = entriesOf(withoutGlosses(clean(text), names), names).map(readCarefully);
     // Where several entries needed mending the text came from a photo, and the rest deserve a bolder try.
-    const mended = readings.filter(({ exact }) => !exact).flatMap(({ parts }) => parts.filter(isMended));
+    const mended = readings.reduce(
+      (sum, { exact, parts }) => sum + (exact ? 0 : parts.filter(isMended).length),
+      0,
+    );
     const parts: Part[] = [];
-    for (const reading of mended.length < 2 ? readings : joinBrokenLines(readings)) {
-      parts.push(...(mended.length < 2 || isWhole(reading) ? reading.parts : readBoldly(reading)));
-    }
+    (mended < 2 ? readings : joinBrokenLines(readings)).forEach((reading) => {
+      parts.push(...(mended < 2 || isWhole(reading) ? reading.parts : readBoldly(reading)));
+    });
     return parts;
   };
 }

@@ -1,21 +1,22 @@
-import { maskBrackets } from './brackets';
+import { maskBrackets, splitOutsideBrackets } from './brackets';
 import { hasClass } from './classes';
 import { wordsOf } from './key';
-import { isNamed } from './members';
+import { BETWEEN_MEMBERS, isNamed, isSurelyNamed } from './members';
 import type { Part } from './parts';
 import { remembering } from './remembering';
-import { isCode, isProse, withoutDisclaimers, withoutQualifiers } from './words';
+import { isCode, isProse, SHUNNED, withoutDisclaimers, withoutQualifiers } from './words';
 
 /** A run of parts with no full stop, colon or heading among them. */
 type Passage = Part[];
 
 const CONJUNCTION = /(?:^|\s)(?:and|or|nor|&|et|ni|ou|und|oder|y)\s/i;
-const ONLY_IN_DENIALS = /\s(?:or|nor|ni)\s|^\W{0,3}(?:sul(?:f|ph)ates|parabens|phthalates|silicones)\b/i;
-const CLAIM = /(?:\bfree|frei)\b/i;
+const ONLY_IN_DENIALS = new RegExp(`\\s(?:or|nor|ni)\\s|^\\W{0,3}${SHUNNED.source}`, 'i');
+const CLAIM = /(?:\bfree|frei|\bsafe|^\W{0,4}(?:a )?(?:natural )?(?:source|component) of)\b/i;
 const LONGEST_DENIAL = 25;
 
 const continues = ({ opener }: Part) => opener === 'comma' || opener === 'line' || opener === 'pause';
-const isWater = (part?: Part) => part?.members[0]?.named?.ingredient.role === 'water';
+const roleOf = (part?: Part) => part?.members[0]?.named?.ingredient.role;
+const isWater = (part?: Part) => roleOf(part) === 'water';
 
 const kindOfText = remembering((text) => {
   const stated = withoutDisclaimers(text);
@@ -25,7 +26,7 @@ const kindOfText = remembering((text) => {
   if (hasClass(stated)) return 'ingredient';
   return isCode(withoutQualifiers(wordsOf(text))) ? 'mark' : 'unknown';
 });
-const kindOf = (part: Part) => (isNamed(part) ? 'ingredient' : kindOfText(part.text));
+const kindOf = (part: Part) => (isSurelyNamed(part) ? 'ingredient' : kindOfText(part.text));
 const isClaim = (part: Part) => kindOf(part) === 'claim';
 const isSentence = (part: Part) => !isNamed(part) && (isClaim(part) || kindOf(part) === 'sentence');
 const isIngredient = (part: Part) => kindOf(part) === 'ingredient';
@@ -35,9 +36,10 @@ const ingredientsIn = (parts: Part[]) => parts.filter(isIngredient).length;
 function reachOfDenial(parts: Part[], start: number): number {
   const [first, ...rest] = parts.slice(start, start + LONGEST_DENIAL);
   if (!first || CONJUNCTION.test(first.text)) return 1;
-  const isColumn = first.opener === 'freeOf' && rest[0]?.opener === 'line';
+  const isColumn = first.opener === 'freeOf' && rest[0]?.opener === 'line' && rest[1]?.opener !== 'comma';
   const stop = rest.findIndex(
-    (part) => !continues(part) || isWater(part) || (part.opener === 'line' && !isColumn),
+    (part) =>
+      !continues(part) || isWater(part) || roleOf(part) === 'aloe' || (part.opener === 'line' && !isColumn),
   );
   const governed = stop < 0 ? rest : rest.slice(0, stop);
   const closing = governed.findIndex((part) => CONJUNCTION.test(part.text));
@@ -112,6 +114,36 @@ function adjoining(passages: Passage[], isOpen: boolean, keepsUnknown: boolean):
   return keepsUnknown ? [...kept, ...unknown] : kept;
 }
 
+/** A pack for two countries prints its list twice. A kit's second list holds something new. */
+function repeats(passage: Passage, main: Passage): boolean {
+  if (passage[0]?.opener !== 'heading' || Math.abs(passage.length - main.length) > 1) return false;
+  const seen = new Set(main.flatMap(({ members }) => members.map(({ named }) => named?.ingredient)));
+  return passage.every(({ members }) =>
+    members.every(({ named, text }) => (named ? seen.has(named.ingredient) : !hasClass(text))),
+  );
+}
+
+/** Leaves out the product's name from the line above "Water, …": "Keratin Smooth Shampoo". */
+function withoutTitle(parts: Part[]): Part[] {
+  const first = parts.findIndex(({ opener }, index) => index > 0 && opener === 'comma') - 1;
+  const startsLine = parts[first]?.opener === 'line' || parts[first]?.opener === 'sentence';
+  const isTitled = startsLine && isWater(parts[first]) && parts[0]?.opener !== 'heading';
+  return isTitled && !parts.slice(0, first).every(isNamed) ? parts.slice(first) : parts;
+}
+
+/** An "and" before the last name is a comma, and so is every "and" in a list without commas. Any other joins a blend. */
+function withLastApart(parts: Part[]): Part[] {
+  const last = parts[parts.length - 1];
+  if (!last || last.members.length < 2 || (last.members.length > 2 && parts.length > 1)) return parts;
+  if (splitOutsideBrackets(last.text, BETWEEN_MEMBERS).length !== last.members.length) return parts;
+  const apart = last.members.map((member): Part => ({
+    text: member.text,
+    opener: 'comma',
+    members: [member],
+  }));
+  return [...parts.slice(0, -1), ...apart];
+}
+
 /** Cuts prose off both ends of the list. An unknown name keeps its place. */
 function trimmed(parts: Part[]): Part[] {
   const isKnown = parts.map(isIngredient);
@@ -145,10 +177,11 @@ export function listIn(parts: Part[]): Part[] {
   // With a full stop after every name, an unknown sentence is an unknown name.
   const isDotted = passages.every((passage) => passage.length === 1);
 
+  const list = passages[main] ?? [];
   const kept = [
     ...adjoining(passages.slice(0, Math.max(main, 0)).reverse(), !startsAtHeading, isDotted).reverse(),
-    passages[main] ?? [],
-    ...adjoining(passages.slice(main + 1), true, isDotted),
+    list,
+    ...adjoining(passages.slice(main + 1), true, isDotted).filter((passage) => !repeats(passage, list)),
   ];
-  return trimmed(([] as Part[]).concat(...kept)).filter(takesAPlace);
+  return withLastApart(trimmed(withoutTitle(([] as Part[]).concat(...kept))).filter(takesAPlace));
 }

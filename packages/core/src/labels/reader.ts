@@ -27,7 +27,7 @@ export interface Reader {
 /** A correction can't hold more. */
 const LONGEST_ITEM = 500;
 
-const onOneLine = (text: string) => text.replace(/\n+/g, ' ').trim();
+const onOneLine = (text: string) => (text.includes('\n') ? text.replace(/\n+/g, ' ') : text).trim();
 
 /** `edits` are editors' corrections and additions, which override the list by id. */
 export function createReader(edits: readonly Ingredient[] = []): Reader {

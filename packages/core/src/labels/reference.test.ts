@@ -72,7 +72,7 @@ it.each([
   ],
   [
     'buildup_silicone',
-    'Amodimethicone; Dimethiconol; PEG-7 Amodimethicone',
+    'Amodimethicone; Dimethiconol; PEG-7 Amodimethicone; Quaternium-80',
     'Cyclopentasiloxane; Trisiloxane; PEG-8 Dimethicone; Silica',
   ],
   [

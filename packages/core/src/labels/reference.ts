@@ -3,6 +3,7 @@ import { keyOf, wordsOf } from './key';
 import { type Branch, keyTree } from './key-tree';
 import { LIST } from './list';
 import PLANTS from './list/plants';
+import { addPlantNames, type Plant } from './plant-names';
 
 export interface Reference {
   /** Commonest first. */
@@ -12,29 +13,23 @@ export interface Reference {
   tree: Branch;
   /** Keys that leave the part of the plant open. They stand for its commonest ingredient, as a guess. */
   looseKeys: Set<string>;
+  plants: Map<string, Plant>;
   /** Words that are spelled correctly, and so are never taken for a misreading of another. */
   words: Set<string>;
   share: (id: string) => number;
 }
 
-const PLANT_PARTS =
-  /\b(?:seed|leaf|leaves|fruit|flower|root|bark|peel|kernel|nut|stem|rhizome|herb|wood)s?\b/g;
 const RAREST = 1 / 10_000;
-
-export const withoutPlantParts = (words: string): string => words.replace(PLANT_PARTS, '');
 
 export const namesOf = ({ inciName, everydayName, aliases }: Ingredient): string[] =>
   everydayName ? [inciName, everydayName, ...aliases] : [inciName, ...aliases];
 
-const rowsOf = (table: string) =>
-  table
-    .split('\n')
+export function parseList(): { ingredient: Ingredient; share: number }[] {
+  const rows = LIST.split('\n')
     .filter(Boolean)
     .map((line) => line.split('|'));
-
-export function parseList(): { ingredient: Ingredient; share: number }[] {
   // Indexed rather than destructured: iterators are slow on a phone, and this runs 5,000 times at start.
-  return rowsOf(LIST).map((row) => ({
+  return rows.map((row) => ({
     ingredient: {
       id: row[0] ?? '',
       inciName: row[1] ?? '',
@@ -46,37 +41,6 @@ export function parseList(): { ingredient: Ingredient; share: number }[] {
     },
     share: Number(row[7]) * RAREST,
   }));
-}
-
-/** Adds "Coconut Oil" and "Cocos Nucifera (Coconut) Oil" for Cocos Nucifera Oil, and so on for every plant. */
-function addPlantNames({ byId, byKey, looseKeys }: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): void {
-  const plants = new Map<string, string[]>();
-  for (const [latin = '', others = ''] of rowsOf(PLANTS)) {
-    const key = keyOf(latin);
-    const names = others.split(';').map(keyOf);
-    plants.set(latin, [key, ...names, ...names.map((name) => key + name)]);
-  }
-  const add = (key: string, ingredient: Ingredient) => !byKey.has(key) && byKey.set(key, ingredient);
-
-  const shortened: { key: string; ingredient: Ingredient }[] = [];
-  byId.forEach((ingredient) => {
-    const words = ingredient.inciName.split(' ');
-    if (words.length < 3) return;
-    const length = plants.has(words.slice(0, 3).join(' ')) ? 3 : 2;
-    const names = plants.get(words.slice(0, length).join(' '));
-    if (!names) return;
-    const rest = words.slice(length).join(' ').toLowerCase();
-    const full = keyOf(rest);
-    const form = keyOf(withoutPlantParts(rest));
-    names.forEach((name) => {
-      add(name + full, ingredient);
-      if (form && form !== full) shortened.push({ key: name + form, ingredient });
-    });
-  });
-  shortened.forEach(({ key, ingredient }) => {
-    // A plant has one fatty oil or butter, whatever part a label says it is from.
-    if (add(key, ingredient) && !ingredient.tags.includes('emollient')) looseKeys.add(key);
-  });
 }
 
 export function buildReference(edits: readonly Ingredient[]): Reference {
@@ -108,12 +72,13 @@ export function buildReference(edits: readonly Ingredient[]): Reference {
   byKey.delete('');
 
   const looseKeys = new Set<string>();
-  addPlantNames({ byId, byKey, looseKeys });
+  const plants = addPlantNames({ byId, byKey, looseKeys });
   return {
     byId,
     byKey,
     tree: keyTree(byKey.keys()),
     looseKeys,
+    plants,
     words,
     share: (id) => shares.get(id) ?? RAREST,
   };

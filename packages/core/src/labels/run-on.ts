@@ -1,13 +1,13 @@
 import { hasClass } from './classes';
 import type { Stretch } from './cover';
 import { wordsOf } from './key';
-import { isCode, isProse, withoutQualifiers } from './words';
+import { isCode, isProse, SHUNNED, withoutQualifiers } from './words';
 
 /** Endings that lead on to more of the same name, and beginnings that carry one on. */
 const LEADS_ON =
   /(?:[yv][li1]|[a-z]{3}(?:ed|ic|[io]um|oxy|ido|ino)|\b(?:zinc|copper|[tmd]ea|mipa|bis|di|tri|poly|iso|of)|hydrolyzed \w+|(?:p[ep]g|glyceryl) ?\d+(?: \d+)?)$/;
 const CARRIES_ON =
-  /^(?:acids?|amino|extract|oil|seed|leaf|fruit|flower|root|powder|wax|\w*polymer|ferment|\w*esters?|ether|\w*peptides?|hcl|pca|pg|(?:\w )?free|frei|and|or|for|to|is|helps|[a-z]{2,}(?:ate|ide|amine)s?(?! free))\b/;
+  /^(?:acids?|fatty|amino|extract|oil|seed|leaf|fruit|flower|root|powder|wax|\w*polymer|ferment|\w*esters?|ether|\w*peptides?|hcl|pca|pg|(?:\w )?free|frei|and|or|for|to|is|helps|[a-z]{2,}(?:ate|ide|amine)s?(?! free))\b/;
 /** Names that are also the last word of many longer names. */
 const ENDS_OTHER_NAMES =
   /^(?:alcohol|alcool|alkohol|m?ethanol|n?propanol|butanol|(?:m?ethyl|propyl|butyl)alcohol|glycol|betaine|edta|pca|urea|cellulose|milk|silk|zinc|copper|gold|salt|sugar|clay|egg|lac|lait|mel|lye|shea|aloe|coconut|algae)$/;
@@ -15,6 +15,9 @@ const ENDS_OTHER_NAMES =
 /** Two known keys that more likely make one unlisted name. */
 const ONE_NAME =
   /(?:^zinc|^copper|leaf|flower|fruit|seed|root|gum) |methicon\w+ (?:p[ep]g1?\d(?!\d)|beeswax)|esters$|(?:wax|tallow|oil|butter|sugar) alcohol$/;
+
+/** PEG-60 is a name, but before a fat or a silicone it is only the start of one. */
+const ETHOXYLATE = /^p[ep]g\d+ (?:$|\w*(?:methicon|oil$|butter$|lanolin|sorbitan|glyceryl|glycerides))/;
 
 const SHORTEST_LIST = 4;
 
@@ -45,9 +48,10 @@ function standsApart(
   const follows = neighbor.start < stretch.start;
   const seam = seamOf(text, stretch, neighbor);
   const isMidWord = seam.length === 2 && !/[a-z\d][A-Z]/.test(seam);
+  const isHyphenated = /^.-.$/.test(seam);
   const isEnding = ENDS_OTHER_NAMES.test(key);
   const pair = follows ? `${neighbor.name?.key ?? ''} ${key}` : `${key} ${neighbor.name?.key ?? ''}`;
-  if (key === 'propanol' || /^p[ep]g\d+ (?:$|\w*methicon)/.test(pair)) return false;
+  if (key === 'propanol' || ETHOXYLATE.test(pair)) return false;
   if (neighbor.name && isList && !isEnding) return !isMidWord || key.length > 3;
 
   const theirs = wordsOf(text.slice(neighbor.start, neighbor.end));
@@ -59,7 +63,7 @@ function standsApart(
     if (isList) return !isMidWord || key.length > 3;
     if (isMidWord) return Math.min(key.length, neighbor.name.key.length) > 3 && !isEnding;
 
-    return !/^.-.$/.test(seam) && !ONE_NAME.test(pair);
+    return !isHyphenated && !ONE_NAME.test(pair);
   }
   if (withoutQualifiers(theirs).length === 0) return !isMidWord || !isEnding;
   // Proteins and silicones have endless relatives, and the whole keeps its flag through its class.
@@ -68,7 +72,9 @@ function standsApart(
   if (isMidWord) return isList && key.length >= (isGuess ? 10 : 7);
   if (isGuess && key.length < 8 && theirs.join('').length > 2) return false;
   if (isList || isProse(theirs)) return true;
-  if (follows && ingredient.role === 'water' && seam.includes('\n')) return true;
+  if (follows && seam.includes('\n') && (ingredient.role === 'water' || SHUNNED.test(theirs.join(' '))))
+    return true;
+  if (isHyphenated) return false;
   return isCode(theirs) && /\d{3}|^f ?i ?l/.test(theirs.join(' ')) && !/\d$/.test(key);
 }
 

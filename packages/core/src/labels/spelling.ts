@@ -1,4 +1,4 @@
-import { type Branch, step, twigsOf } from './key-tree';
+import { type Branch, mayStep, step, twigsOf } from './key-tree';
 
 /** A known key that the letters from some start up to `end` spell, give or take misreadings worth `cost`. */
 export interface Spelling {
@@ -29,11 +29,13 @@ export function mostCost(length: number): number {
 }
 
 /** Early in a name there are many ways to go wrong, so less is allowed there. */
-const mostCostSoFar = (depth: number) => (depth < 6 ? 2 : depth < 12 ? 4 : 6);
+const mostCostSoFar = ({ budget }: Search, depth: number) =>
+  Math.min(budget, depth < 6 ? 2 : depth < 12 ? 4 : 6);
 
 interface Search {
   letters: string;
   exactUpTo: number;
+  budget: number;
   found: Spelling[];
 }
 
@@ -41,14 +43,16 @@ const codeAt = ({ letters }: Search, at: number) => (at < letters.length ? lette
 
 /** Follows the text as printed, trying every affordable misreading on the way. */
 function walk(search: Search, from: Branch | undefined, first: number, cost: number): void {
-  for (let here = from, at = first; here; here = step(here, codeAt(search, at++))) {
+  let next: Branch | undefined;
+  for (let here = from, at = first; here; here = next, at++) {
     const { key, depth } = here;
     if (key && cost <= mostCost(depth)) search.found.push({ key, end: at, cost });
-    if (depth < search.exactUpTo || cost >= mostCostSoFar(depth)) continue;
-    const twigs = twigsOf(here);
-    if (twigs.length === 1 && twigs[0]?.code === codeAt(search, at)) continue;
-    tryLookalikes(search, here, at, cost + 1);
-    if (cost + SLIP <= mostCostSoFar(depth)) trySlips(search, here, at, cost + SLIP);
+    next = step(here, codeAt(search, at));
+    // Where the only way on is the printed letter, it was not misread.
+    if (depth < search.exactUpTo || (next && here.twigs?.length === 1)) continue;
+    const spare = mostCostSoFar(search, depth) - cost;
+    if (spare > 0) tryLookalikes(search, here, at, cost + 1);
+    if (spare >= SLIP) trySlips(search, here, at, cost + SLIP);
   }
 }
 
@@ -69,14 +73,14 @@ function trySlips(search: Search, here: Branch, at: number, cost: number): void 
   if (here.depth > 0 && here.code <= NINE) return;
   const printed = codeAt(search, at);
   const next = codeAt(search, at + 1);
-  const isLast = cost >= mostCostSoFar(here.depth + 1);
+  const isLast = cost >= mostCostSoFar(search, here.depth + 1);
   const twigs = twigsOf(here);
   for (let index = 0, twig = twigs[0]; twig; twig = twigs[++index]) {
     if (twig.code === printed || twig.code <= NINE) continue;
     const mayGoOn = !isLast || twig.key !== undefined;
     // The twig's letter was lost, or something else was printed in its place.
-    if (mayGoOn || step(twig, printed)) walk(search, twig, at, cost);
-    if (printed > NINE && (mayGoOn || step(twig, next))) walk(search, twig, at + 1, cost);
+    if (mayGoOn || mayStep(twig, printed)) walk(search, twig, at, cost);
+    if (printed > NINE && (mayGoOn || mayStep(twig, next))) walk(search, twig, at + 1, cost);
   }
   const skipped = printed > NINE && next !== printed ? step(here, next) : undefined;
   if (!skipped) return;
@@ -86,11 +90,17 @@ function trySlips(search: Search, here: Branch, at: number, cost: number): void 
 }
 
 /**
- * The keys that begin at `start`, taking their first `exactUpTo` letters as correctly read. The work depends on
- * the keys alone, never on the length of the text.
+ * The keys that begin at `start` and cost no more than `budget`, taking their first `exactUpTo` letters as
+ * correctly read. The work depends on the keys alone, never on the length of the text.
  */
-export function spell(tree: Branch, letters: string, start: number, exactUpTo: number): Spelling[] {
-  const search: Search = { letters, exactUpTo, found: [] };
+export function spell(
+  tree: Branch,
+  letters: string,
+  start: number,
+  exactUpTo: number,
+  budget: number,
+): Spelling[] {
+  const search: Search = { letters, exactUpTo, budget, found: [] };
   walk(search, tree, start, 0);
   return search.found;
 }

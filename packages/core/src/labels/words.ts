@@ -7,6 +7,7 @@ const QUALIFIERS = setOf(`
   refined cold expeller pressed fair trade fairtrade wildcrafted purified deionized deionised distilled filtered
   demineralized decolorized fresh vegetable vegetal vegetale plant based derived essential usp nf bp nano
   non gmo grown premium food grade anhydrous ultra active and or also plus contains
+  african haitian ghanaian aqueous infusion ethically sustainably sourced
 `);
 
 /** "Certified Organic Shea Butter" is shea butter. */
@@ -16,7 +17,7 @@ export const withoutQualifiers = (words: readonly string[]): string[] =>
 const PROSE = setOf(`
   the to for with your you our we is are be it its this that these on in at by from of not may can will if when
   please hair scalp curls skin eyes use apply rinse keep avoid contact product products bottle tested animals
-  cruelty pairs follow free helps formula enriched infused made list label refer shampoo conditioner ingredient
+  cruelty pairs follow free helps formula enriched infused made list label refer shampoo conditioner ingredient love
   le les des du pour avec vous votre vos est sur dans en au aux une cheveux peau yeux rincer issu issus agriculture origine origin origen questions comments
   der die das und mit fur von auf aus bei nicht ist zu den im sie haar haut augen frei
   el los las con para por del una cabello piel ojos uso com os da dos nao cabelo cabelos olhos
@@ -41,9 +42,35 @@ export const isCode = (words: readonly string[]): boolean =>
   /^(?:code )?f ?[il1] ?l(?: |$|[a-z]?\d)/.test(words.join(' ')) ||
   !(words.some((word) => /^\D{3}|\D{5}/.test(word)) || /^c[il1]\d{5}$/.test(words.join('')));
 
+const anyOf = (...phrases: string[]) => phrases.join('|').replace(/ /g, '\\s+');
+
+/** These deny a whole list. */
+const FREE_OF = anyOf(
+  'free[\\s-]+(?:of|from)',
+  '(?:(?:made|formulated) )?without',
+  '(?:made|formulated) w/o',
+  '(?:we )?(?:do(?:es)?(?: not|n.t)|never) (?:contains?|includes?|uses?|adds?|any)',
+  '(?:contains|has|with) no',
+  '(?:not|never) (?:made|formulated) with',
+  'what(?:.s not in(?:side| it| here)?| we leave out)',
+  'excludes',
+  'frei von',
+  'li[bv]re de',
+);
+/** These often deny one thing only. */
+const NO = anyOf('no(?![\\s.:]{0,3}\\d)', 'never', 'zero', 'sans', 'sin', 'sem', 'ohne', 'senza', 'zonder');
+/** Here "ingredients" is no heading. */
+const SUCH_AS = anyOf(
+  '(?: (?:any|of|the|following|these|harsh|harmful|unwanted)){1,4} ingredients(?: like| such as|(?=:))',
+);
+
 /** Words that say what is not in the product. Those that need no conjunction to reach past a comma are captured. */
-export const DENIAL =
-  /\b(?:(free\s+(?:of|from)|(?:(?:made|formulated)\s+)?without|(?:does\s+not|doesn.t|never)\s+(?:contains?|includes?|uses?|any)|(?:contains|has|with)\s+no|(?:not|never)\s+(?:made|formulated)\s+with|frei\s+von|libre\s+de|livre\s+de)|no(?![\s.:]{0,3}\d)|never|zero|sans|sin|sem|ohne|senza|zonder)(?=[\s:])|(?<![\d.,])0\s?%/;
+export const DENIAL = new RegExp(
+  `\\b(?:(${FREE_OF})|${NO})(?:${SUCH_AS})?(?=[\\s:])|(?<![\\d.,])0\\s?%(?! ?[,)])`,
+);
+
+/** Kinds of thing that packs boast of lacking. None is the name of an ingredient. */
+export const SHUNNED = /(?:sul(?:f|ph)ate|paraben|phthalate|silicone)s\b/;
 
 /** An aside on where an ingredient comes from, or on what it lacks, names nothing that is in the bottle. */
 export const NOT_CONTENTS = new RegExp(

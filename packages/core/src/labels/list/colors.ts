@@ -7,7 +7,6 @@ bismuth-oxychloride|Bismuth Oxychloride||CI 77163|colorant|||14
 bromocresol-green|Bromocresol Green|||colorant|||1
 calcium-aluminum-borosilicate|Calcium Aluminum Borosilicate|||colorant|||9
 calcium-sodium-borosilicate|Calcium Sodium Borosilicate|||colorant|||7
-calcium-stearate|Calcium Stearate|||colorant|||1
 calcium-titanium-borosilicate|Calcium Titanium Borosilicate|||colorant|||1
 capsanthin-capsorubin|Capsanthin/Capsorubin|||colorant|||1
 caramel|Caramel||Caramel Color|colorant|||300
@@ -80,11 +79,13 @@ ci-77499|CI 77499|Black iron oxide||colorant|||42
 ci-77820|CI 77820|||colorant|||1
 copper|Copper|||colorant|||1
 copper-powder|Copper Powder|||colorant|||1
+fast-green-fcf|Fast Green FCF|||colorant|||1
 ferric-ferrocyanide|Ferric Ferrocyanide||CI 77510;Ferric Ammonium Ferrocyanide|colorant|||17
 gold|Gold|||colorant|||1
 iron-oxides|Iron Oxides||Iron Oxide|colorant|||56
 manganese-violet|Manganese Violet||CI 77742|colorant|||3
 mica|Mica||CI 77019|colorant|||310
+phenolsulfonphthalein|Phenolsulfonphthalein|||colorant|||1
 synthetic-fluorphlogopite|Synthetic Fluorphlogopite|||colorant|||31
 tin-oxide|Tin Oxide||CI 77861|colorant|||42
 titanium-dioxide|Titanium Dioxide||CI 77891;Dióxido de Titânio;Dioxyde de Titane|colorant|||380
@@ -124,17 +125,18 @@ basic-yellow-40|Basic Yellow 40|||hair_dye|||6
 basic-yellow-57|Basic Yellow 57|||hair_dye|||11
 basic-yellow-87|Basic Yellow 87|||hair_dye|||11
 disperse-violet-1|Disperse Violet 1|||hair_dye|||3
-fast-green-fcf|Fast Green Fcf|||hair_dye|||1
 hc-blue-no-12|HC Blue No. 12||HC Blue 12|hair_dye|||6
 hc-blue-no-15|HC Blue No. 15||HC Blue 15|hair_dye|||23
 hc-blue-no-16|HC Blue No. 16||HC Blue 16|hair_dye|||3
 hc-blue-no-2|HC Blue No. 2||HC Blue 2|hair_dye|||8
 hc-yellow-no-2|HC Yellow No. 2||HC Yellow 2|hair_dye|||11
 hc-yellow-no-4|HC Yellow No. 4||HC Yellow 4|hair_dye|||6
+hydroxyanthraquinoneaminopropyl-methyl-morpholinium-methosulfate|Hydroxyanthraquinoneaminopropyl Methyl Morpholinium Methosulfate|||hair_dye|||3
 hydroxybenzomorpholine|Hydroxybenzomorpholine|||hair_dye|||8
 hydroxyethoxy-aminopyrazolopyridine-hcl|Hydroxyethoxy Aminopyrazolopyridine HCl|||hair_dye|||3
 hydroxyethyl-3-4-methylenedioxyaniline-hcl|Hydroxyethyl-3,4-Methylenedioxyaniline HCl|||hair_dye|||6
 hydroxypropyl-bis-n-hydroxyethyl-p-phenylenediamine-hcl|Hydroxypropyl Bis(N-Hydroxyethyl-p-Phenylenediamine) HCl|||hair_dye|||1
+indigofera-tinctoria-leaf-powder|Indigofera Tinctoria Leaf Powder|Indigo leaf powder||hair_dye|||6
 lawsonia-inermis-leaf-powder|Lawsonia Inermis Leaf Powder|Henna leaf powder|Henna|hair_dye|||11
 m-aminophenol|m-Aminophenol|||hair_dye|||73
 n-n-bis-2-hydroxyethyl-p-phenylenediamine-sulfate|N,N-Bis(2-Hydroxyethyl)-p-Phenylenediamine Sulfate|||hair_dye|||23
@@ -150,16 +152,24 @@ sodium-picramate|Sodium Picramate|||hair_dye|||3
 toluene-2-5-diamine|Toluene-2,5-Diamine|||hair_dye|||17
 toluene-2-5-diamine-sulfate|Toluene-2,5-Diamine Sulfate|||hair_dye|||51
 ammonium-persulfate|Ammonium Persulfate|||processing|||6
+ammonium-thioglycolate|Ammonium Thioglycolate|||processing|||1
 ammonium-thiolactate|Ammonium Thiolactate|||processing|||6
 calcium-thioglycolate|Calcium Thioglycolate|||processing|||1
 cysteamine-hcl|Cysteamine HCl|||processing|||3
+diammonium-dithiodiglycolate|Diammonium Dithiodiglycolate|||processing|||1
+ethanolamine-thioglycolate|Ethanolamine Thioglycolate|||processing|||1
+glyceryl-thioglycolate|Glyceryl Thioglycolate|||processing|||1
 glyoxylic-acid|Glyoxylic Acid|||processing|||3
+glyoxyloyl-carbocysteine|Glyoxyloyl Carbocysteine|||processing|||1
+glyoxyloyl-keratin-amino-acids|Glyoxyloyl Keratin Amino Acids|||processing|||1
 guanidine-carbonate|Guanidine Carbonate|||processing|||1
 hydrogen-peroxide|Hydrogen Peroxide|||processing|||99
 potassium-persulfate|Potassium Persulfate|||processing|||6
 potassium-thioglycolate|Potassium Thioglycolate|||processing|||3
+sodium-bromate|Sodium Bromate|||processing|||1
 sodium-carbonate-peroxide|Sodium Carbonate Peroxide|||processing|||3
 sodium-persulfate|Sodium Persulfate|||processing|||3
 thioglycolic-acid|Thioglycolic Acid|||processing|||1
 thiolactic-acid|Thiolactic Acid|||processing|||1
+urea-peroxide|Urea Peroxide|||processing|||1
 `;

@@ -24,10 +24,12 @@ hexyldecanol|Hexyldecanol|||fatty_alcohol|emollient||4
 hydrogenated-rapeseed-alcohol|Hydrogenated Rapeseed Alcohol|||fatty_alcohol|emollient||3
 isocetyl-alcohol|Isocetyl Alcohol|||fatty_alcohol|emollient||1
 isostearyl-alcohol|Isostearyl Alcohol|||fatty_alcohol|emollient||11
+isotridecyl-alcohol|Isotridecyl Alcohol||Isotridecanol|fatty_alcohol|emollient||8
 jojoba-alcohol|Jojoba Alcohol|||fatty_alcohol|emollient||1
-lanolin-alcohol|Lanolin Alcohol|||fatty_alcohol|emollient||14
+lanolin-alcohol|Lanolin Alcohol||Wool Alcohol|fatty_alcohol|emollient||14
 lauryl-alcohol|Lauryl Alcohol|||fatty_alcohol|emollient||99
 myristyl-alcohol|Myristyl Alcohol|||fatty_alcohol|emollient||160
+octyldecanol|Octyldecanol|||fatty_alcohol|emollient||1
 octyldodecanol|Octyldodecanol|||fatty_alcohol|emollient||96
 oleyl-alcohol|Oleyl Alcohol|||fatty_alcohol|emollient||59
 stearyl-alcohol|Stearyl Alcohol||Alcool Stéarylique;Alcohol Estearílico;Álcool Estearílico|fatty_alcohol|emollient||690
@@ -37,10 +39,6 @@ acetyl-ethylhexyl-polyhydroxystearate|Acetyl Ethylhexyl Polyhydroxystearate|||em
 acetylated-glycol-stearate|Acetylated Glycol Stearate|||emollient|emollient||1
 acetylated-hydrogenated-castor-glyceride|Acetylated Hydrogenated Castor Glyceride|||emollient|emollient||1
 acetylated-lanolin|Acetylated Lanolin|||emollient|emollient||1
-adeps-bovis|Adeps Bovis|||emollient|emollient||1
-adeps-suillus|Adeps Suillus|||emollient|emollient||1
-alcaligenes-polysaccharides|Alcaligenes Polysaccharides|||emollient|emollient||1
-aluminum-stearates|Aluminum Stearates|||emollient|emollient||2
 apricot-kernel-oil-polyglyceryl-10-esters|Apricot Kernel Oil Polyglyceryl-10 Esters|||emollient|emollient||1
 apricot-kernel-oil-polyglyceryl-4-esters|Apricot Kernel Oil Polyglyceryl-4 Esters|||emollient|emollient||1
 arachidic-acid|Arachidic Acid|||emollient|emollient||6
@@ -57,9 +55,11 @@ bis-behenyl-isostearyl-phytosteryl-dimer-dilinoleyl-dimer-dilinoleate|Bis-Beheny
 bis-diglyceryl-polyacyladipate-2|Bis-Diglyceryl Polyacyladipate-2|||emollient|emollient||25
 bis-ethoxydiglycol-cyclohexane-1-4-dicarboxylate|Bis-Ethoxydiglycol Cyclohexane 1,4-Dicarboxylate|||emollient|emollient||1
 bis-methoxypropylamido-isodocosane|Bis-Methoxypropylamido Isodocosane|||emollient|emollient||6
-bis-peg-18-methyl-ether-dimethyl-silane|Bis-PEG-18 Methyl Ether Dimethyl Silane|||emollient|emollient||8
+butyl-avocadate|Butyl Avocadate|||emollient|emollient||1
 butyl-stearate|Butyl Stearate|||emollient|emollient||1
+butylene-glycol-cocoate|Butylene Glycol Cocoate|||emollient|emollient||1
 butylene-glycol-dicaprylate-dicaprate|Butylene Glycol Dicaprylate/Dicaprate|||emollient|emollient||6
+butyloctyl-salicylate|Butyloctyl Salicylate|||emollient|emollient||4
 butyrospermum-parkii-butter-unsaponifiables|Butyrospermum Parkii Butter Unsaponifiables|||emollient|emollient|shea|3
 c10-11-isoalkane|C10-11 Isoalkane|||emollient|emollient||3
 c10-12-alkane-cycloalkane|C10-12 Alkane/Cycloalkane|||emollient|emollient||3
@@ -82,6 +82,7 @@ c15-19-alkane|C15-19 Alkane|||emollient|emollient||28
 c15-23-alkane|C15-23 Alkane|||emollient|emollient||3
 c18-36-acid-triglyceride|C18-36 Acid Triglyceride|||emollient|emollient||3
 c18-38-alkyl-hydroxystearoyl-stearate|C18-38 Alkyl Hydroxystearoyl Stearate|||emollient|emollient||3
+c20-40-alkyl-stearate|C20-40 Alkyl Stearate|||emollient|emollient||3
 c21-28-alkane|C21-28 Alkane|||emollient|emollient||6
 c32-36-isoalkyl-stearate|C32-36 Isoalkyl Stearate|||emollient|emollient||8
 c8-12-acid-triglyceride|C8-12 Acid Triglyceride|||emollient|emollient||1
@@ -92,11 +93,12 @@ caprylic-capric-glycerides|Caprylic/Capric Glycerides|||emollient|emollient||31
 caprylic-capric-lauric-triglyceride|Caprylic/Capric/Lauric Triglyceride|||emollient|emollient||1
 caprylic-capric-myristic-stearic-triglyceride|Caprylic/Capric/Myristic/Stearic Triglyceride|||emollient|emollient||1
 caprylic-capric-succinic-triglyceride|Caprylic/Capric/Succinic Triglyceride|||emollient|emollient||1
-caprylic-capric-triglyceride|Caprylic/Capric Triglyceride||Capric/Caprylic Triglyceride;MCT Oil;Medium Chain Triglycerides|emollient|emollient||540
+caprylic-capric-triglyceride|Caprylic/Capric Triglyceride||Capric/Caprylic Triglyceride;MCT Oil;Medium Chain Triglycerides;Caprylic/Capric Triglycerides;Capryl/Capric Triglycerides|emollient|emollient||540
 capryloyl-glycerin-sebacic-acid-copolymer|Capryloyl Glycerin/Sebacic Acid Copolymer|||emollient|emollient||96
 carthamus-tinctorius-oleosomes|Carthamus Tinctorius Oleosomes|||emollient|emollient||14
+castor-isostearate-succinate|Castor Isostearate Succinate|||emollient|emollient||1
 castor-oil-propanediol-esters|Castor Oil Propanediol Esters|||emollient|emollient||3
-cedrol|Cedrol|||emollient|emollient||1
+castoryl-maleate|Castoryl Maleate|||emollient|emollient||1
 cetearyl-behenate|Cetearyl Behenate|||emollient|emollient||1
 cetearyl-ethylhexanoate|Cetearyl Ethylhexanoate|||emollient|emollient||9
 cetearyl-isononanoate|Cetearyl Isononanoate|||emollient|emollient||9
@@ -119,23 +121,22 @@ coco-caprylate|Coco-Caprylate|||emollient|emollient||62
 coco-caprylate-caprate|Coco-Caprylate/Caprate|||emollient|emollient||180
 cocoglycerides|Cocoglycerides|||emollient|emollient||9
 coconut-acid|Coconut Acid||Coconut Fatty Acid;Coconut Oil Fatty Acid|emollient|emollient||260
-coconut-alkanes|Coconut Alkanes|||emollient|emollient|coconut|62
+coconut-alkanes|Coconut Alkanes|||emollient|emollient||62
 coconut-oil-polyglyceryl-6-esters|Coconut Oil Polyglyceryl-6 Esters|||emollient|emollient|coconut|1
 crambe-abyssinica-seed-oil-phytosterol-esters|Crambe Abyssinica Seed Oil Phytosterol Esters|||emollient|emollient||17
-daucus-carota-sativa-root-protoplasts|Daucus Carota Sativa Root Protoplasts|||emollient|emollient||1
 decyl-cocoate|Decyl Cocoate|||emollient|emollient||1
 decyl-isostearate|Decyl Isostearate|||emollient|emollient||1
 decyl-oleate|Decyl Oleate|||emollient|emollient||14
 decyl-palmitate|Decyl Palmitate|||emollient|emollient||1
 decyloxazolidinone|Decyloxazolidinone|||emollient|emollient||1
 di-c12-13-alkyl-malate|Di-C12-13 Alkyl Malate|||emollient|emollient||8
+di-ppg-2-myreth-10-adipate|Di-PPG-2 Myreth-10 Adipate|||emollient|emollient||3
 di-ppg-3-myristyl-ether-adipate|Di-PPG-3 Myristyl Ether Adipate|||emollient|emollient||1
 dibutyl-adipate|Dibutyl Adipate|||emollient|emollient||9
 dicaprylyl-carbonate|Dicaprylyl Carbonate|||emollient|emollient||150
 dicaprylyl-ether|Dicaprylyl Ether|||emollient|emollient||160
 dicaprylyl-maleate|Dicaprylyl Maleate|||emollient|emollient||1
 dicocoyl-pentaerythrityl-distearyl-citrate|Dicocoyl Pentaerythrityl Distearyl Citrate|||emollient|emollient||1
-diethyl-succinate|Diethyl Succinate|||emollient|emollient||1
 diethylhexyl-2-6-naphthalate|Diethylhexyl 2,6-Naphthalate|||emollient|emollient||1
 diethylhexyl-adipate|Diethylhexyl Adipate|||emollient|emollient||3
 diethylhexyl-carbonate|Diethylhexyl Carbonate|||emollient|emollient||2
@@ -155,21 +156,16 @@ dilauryl-citrate|Dilauryl Citrate|||emollient|emollient||3
 dilinoleic-acid|Dilinoleic Acid|||emollient|emollient||8
 dilinoleic-acid-propanediol-copolymer|Dilinoleic Acid/Propanediol Copolymer|||emollient|emollient||3
 dimer-dilinoleyl-dimer-dilinoleate|Dimer Dilinoleyl Dimer Dilinoleate|||emollient|emollient||11
-dimethyl-adipate|Dimethyl Adipate|||emollient|emollient||1
-dimethyl-glutarate|Dimethyl Glutarate|||emollient|emollient||1
 dimethyl-lauramine-isostearate|Dimethyl Lauramine Isostearate|||emollient|emollient||8
 dimethyl-lauramine-oleate|Dimethyl Lauramine Oleate|||emollient|emollient||1
-dimethyl-succinate|Dimethyl Succinate|||emollient|emollient||1
-dimethylaminoethanol-tartrate|Dimethylaminoethanol Tartrate|||emollient|emollient||1
 dioctyldodecyl-dodecanedioate|Dioctyldodecyl Dodecanedioate|||emollient|emollient||3
 dipentaerythrityl-hexa-c5-9-acid-esters|Dipentaerythrityl Hexa C5-9 Acid Esters|||emollient|emollient||6
 dipentaerythrityl-hexacaprylate-hexacaprate|Dipentaerythrityl Hexacaprylate/Hexacaprate|||emollient|emollient||6
+dipentaerythrityl-hexahydroxystearate-hexastearate-hexarosinate|Dipentaerythrityl Hexahydroxystearate/Hexastearate/Hexarosinate|||emollient|emollient||1
 dipentaerythrityl-pentaisononanoate|Dipentaerythrityl Pentaisononanoate|||emollient|emollient||1
 dipentaerythrityl-tetrahydroxystearate-tetraisostearate|Dipentaerythrityl Tetrahydroxystearate/Tetraisostearate|||emollient|emollient||1
 dipropylene-glycol-dibenzoate|Dipropylene Glycol Dibenzoate|||emollient|emollient||2
 dipropylheptyl-carbonate|Dipropylheptyl Carbonate|||emollient|emollient||1
-disodium-guanylate|Disodium Guanylate|||emollient|emollient||1
-disodium-inosinate|Disodium Inosinate|||emollient|emollient||1
 distearyl-phthalic-acid-amide|Distearyl Phthalic Acid Amide|||emollient|emollient||3
 dodecane|Dodecane|||emollient|emollient||17
 ethyl-canolate|Ethyl Canolate|||emollient|emollient||3
@@ -220,16 +216,18 @@ glycol-dilaurate|Glycol Dilaurate|||emollient|emollient||1
 helianthus-annuus-seed-acid|Helianthus Annuus Seed Acid|||emollient|emollient||1
 helianthus-annuus-seed-oil-unsaponifiables|Helianthus Annuus Seed Oil Unsaponifiables|||emollient|emollient||6
 heptyl-undecylenate|Heptyl Undecylenate|||emollient|emollient||34
-hesperidin|Hesperidin|||emollient|emollient||1
 hexadecane|Hexadecane|||emollient|emollient||1
 hexyl-laurate|Hexyl Laurate|||emollient|emollient||6
 hexyldecyl-laurate|Hexyldecyl Laurate|||emollient|emollient||3
 hexyldecyl-stearate|Hexyldecyl Stearate|||emollient|emollient||1
 hydrogenated-c12-18-triglycerides|Hydrogenated C12-18 Triglycerides|||emollient|emollient||1
 hydrogenated-castor-oil-behenyl-esters|Hydrogenated Castor Oil Behenyl Esters|||emollient|emollient||1
+hydrogenated-castor-oil-dimer-dilinoleate|Hydrogenated Castor Oil Dimer Dilinoleate|||emollient|emollient||1
+hydrogenated-castor-oil-isostearate|Hydrogenated Castor Oil Isostearate|||emollient|emollient||1
 hydrogenated-castor-oil-sebacic-acid-copolymer|Hydrogenated Castor Oil/Sebacic Acid Copolymer|||emollient|emollient||110
 hydrogenated-coco-glycerides|Hydrogenated Coco-Glycerides|||emollient|emollient||14
 hydrogenated-coconut-acid|Hydrogenated Coconut Acid|||emollient|emollient||11
+hydrogenated-didecene|Hydrogenated Didecene|||emollient|emollient||1
 hydrogenated-ethylhexyl-olivate|Hydrogenated Ethylhexyl Olivate|||emollient|emollient||90
 hydrogenated-farnesene|Hydrogenated Farnesene|||emollient|emollient||28
 hydrogenated-olive-oil-caprylyl-esters|Hydrogenated Olive Oil Caprylyl Esters|||emollient|emollient||1
@@ -264,10 +262,11 @@ isononyl-isononanoate|Isononyl Isononanoate|||emollient|emollient||20
 isopropyl-isostearate|Isopropyl Isostearate|||emollient|emollient||5
 isopropyl-lanolate|Isopropyl Lanolate|||emollient|emollient||3
 isopropyl-laurate|Isopropyl Laurate|||emollient|emollient||3
+isopropyl-lauroyl-sarcosinate|Isopropyl Lauroyl Sarcosinate|||emollient|emollient||2
 isopropyl-myristate|Isopropyl Myristate|||emollient|emollient||430
 isopropyl-palmitate|Isopropyl Palmitate|||emollient|emollient||140
 isopropyl-stearate|Isopropyl Stearate|||emollient|emollient||1
-isopropyl-titanium-triisostearate|Isopropyl Titanium Triisostearate|||emollient|emollient||2
+isosorbide-dicaprylate|Isosorbide Dicaprylate|||emollient|emollient||1
 isostearic-acid|Isostearic Acid|||emollient|emollient||3
 isostearyl-glycolate|Isostearyl Glycolate|||emollient|emollient||3
 isostearyl-hydroxystearate|Isostearyl Hydroxystearate|||emollient|emollient||8
@@ -279,12 +278,12 @@ isotridecyl-isononanoate|Isotridecyl Isononanoate|||emollient|emollient||1
 jojoba-esters|Jojoba Esters|||emollient|emollient||140
 jojoba-wax-peg-120-esters|Jojoba Wax PEG-120 Esters|||emollient|emollient|waxes|3
 lactis-lipida|Lactis Lipida|||emollient|emollient||1
-lanolin|Lanolin||Lanoline;Adeps Lanae|emollient|emollient||17
 lauric-acid|Lauric Acid|||emollient|emollient||82
 lauryl-lactate|Lauryl Lactate|||emollient|emollient||8
 lauryl-laurate|Lauryl Laurate|||emollient|emollient||14
 lauryl-myristyl-polyricinoleate|Lauryl/Myristyl Polyricinoleate|||emollient|emollient||31
 lauryl-oleate|Lauryl Oleate|||emollient|emollient||1
+lauryl-pca|Lauryl PCA|||emollient|emollient||6
 linoleic-acid|Linoleic Acid|||emollient|emollient||51
 linolenic-acid|Linolenic Acid|||emollient|emollient||28
 linseed-acid|Linseed Acid|||emollient|emollient||3
@@ -292,10 +291,9 @@ mango-butter-dimer-dilinoleyl-esters-dimer-dilinoleate-copolymer|Mango Butter Di
 meadowfoam-estolide|Meadowfoam Estolide|||emollient|emollient||6
 methyl-cocoate|Methyl Cocoate|||emollient|emollient||56
 methyl-glucose-caprate-caprylate-oleate|Methyl Glucose Caprate/Caprylate/Oleate|||emollient|emollient||3
-methyl-glucose-dioleate|Methyl Glucose Dioleate|||emollient|emollient||3
-methyl-glucose-sesquistearate|Methyl Glucose Sesquistearate|||emollient|emollient||3
 methylheptyl-isostearate|Methylheptyl Isostearate|||emollient|emollient||14
 moringa-oil-hydrogenated-moringa-oil-esters|Moringa Oil/Hydrogenated Moringa Oil Esters|||emollient|emollient||6
+myreth-3-myristate|Myreth-3 Myristate|||emollient|emollient||3
 myristic-acid|Myristic Acid|||emollient|emollient||14
 myristyl-glycol|Myristyl Glycol|||emollient|emollient||3
 myristyl-lactate|Myristyl Lactate|||emollient|emollient||3
@@ -305,7 +303,7 @@ myristyl-theobroma-grandiflorum-seedate|Myristyl Theobroma Grandiflorum Seedate|
 neopentyl-glycol-dicaprylate-dicaprate|Neopentyl Glycol Dicaprylate/Dicaprate|||emollient|emollient||1
 neopentyl-glycol-diethylhexanoate|Neopentyl Glycol Diethylhexanoate|||emollient|emollient||1
 neopentyl-glycol-diheptanoate|Neopentyl Glycol Diheptanoate|||emollient|emollient||51
-octyldecanol|Octyldecanol|||emollient|emollient||1
+octyldodecyl-citrate-crosspolymer|Octyldodecyl Citrate Crosspolymer|||emollient|emollient||42
 octyldodecyl-myristate|Octyldodecyl Myristate|||emollient|emollient||3
 octyldodecyl-neopentanoate|Octyldodecyl Neopentanoate|||emollient|emollient||1
 octyldodecyl-oleate|Octyldodecyl Oleate|||emollient|emollient||3
@@ -318,12 +316,11 @@ oleic-acid|Oleic Acid|||emollient|emollient||71
 oleic-linoleic-linolenic-polyglycerides|Oleic/Linoleic/Linolenic Polyglycerides|||emollient|emollient||3
 oleyl-acetate|Oleyl Acetate|||emollient|emollient||1
 oleyl-erucate|Oleyl Erucate|||emollient|emollient||3
-oli-ve-oil-polyglyceryl-6-esters|Oli Ve Oil Polyglyceryl-6 Esters|||emollient|emollient||8
 olive-oil-decyl-esters|Olive Oil Decyl Esters|||emollient|emollient||3
 olive-oil-peg-7-esters|Olive Oil PEG-7 Esters|||emollient|emollient||2
 olive-oil-peg-8-esters|Olive Oil PEG-8 Esters|||emollient|emollient||3
-oxidized-glutathione|Oxidized Glutathione|||emollient|emollient||1
-palm-acid|Palm Acid|||emollient|emollient||3
+olive-oil-polyglyceryl-6-esters|Olive Oil Polyglyceryl-6 Esters|||emollient|emollient||8
+palm-acid|Palm Acid||Palm Oil Fatty Acid|emollient|emollient||3
 palm-glycerides|Palm Glycerides|||emollient|emollient||3
 palm-kernel-acid|Palm Kernel Acid|||emollient|emollient||6
 palm-kernel-glycerides|Palm Kernel Glycerides|||emollient|emollient||1
@@ -342,18 +339,23 @@ persea-gratissima-oil-unsaponifiables|Persea Gratissima Oil Unsaponifiables|||em
 phenethyl-benzoate|Phenethyl Benzoate|||emollient|emollient||11
 phenoxyethyl-caprylate|Phenoxyethyl Caprylate|||emollient|emollient||1
 phytol|Phytol|||emollient|emollient||1
+phytosteryl-behenyl-octyldodecyl-lauroyl-glutamate|Phytosteryl/Behenyl/Octyldodecyl Lauroyl Glutamate|||emollient|emollient||1
 phytosteryl-canola-glycerides|Phytosteryl Canola Glycerides|||emollient|emollient||1
 phytosteryl-isostearate|Phytosteryl Isostearate|||emollient|emollient||1
+phytosteryl-isostearyl-cetyl-stearyl-behenyl-dimer-dilinoleate|Phytosteryl/Isostearyl/Cetyl/Stearyl/Behenyl Dimer Dilinoleate|||emollient|emollient||1
 phytosteryl-isostearyl-dimer-dilinoleate|Phytosteryl Isostearyl Dimer Dilinoleate|||emollient|emollient||1
+phytosteryl-macadamiate|Phytosteryl Macadamiate|||emollient|emollient||1
+phytosteryl-octyldodecyl-lauroyl-glutamate|Phytosteryl/Octyldodecyl Lauroyl Glutamate|||emollient|emollient||17
 pinus-sibirica-seed-oil-polyglyceryl-6-esters|Pinus Sibirica Seed Oil Polyglyceryl-6 Esters|||emollient|emollient||1
 polyamide-8|Polyamide-8|||emollient|emollient||14
-polyaminopropyl-biguanide-stearate|Polyaminopropyl Biguanide Stearate|||emollient|emollient||1
 polybutene|Polybutene|||emollient|emollient||6
 polycitronellol|Polycitronellol|||emollient|emollient||3
 polycitronellol-t-butyl-ether|Polycitronellol t-Butyl Ether|||emollient|emollient||3
 polyisobutene|Polyisobutene|||emollient|emollient||28
 polyvinyl-laurate|Polyvinyl Laurate|||emollient|emollient||1
+ppg-10-cetyl-ether|PPG-10 Cetyl Ether|||emollient|emollient||1
 ppg-12-smdi-copolymer|PPG-12/SMDI Copolymer|||emollient|emollient||1
+ppg-14-butyl-ether|PPG-14 Butyl Ether|||emollient|emollient||9
 ppg-15-stearyl-ether|PPG-15 Stearyl Ether|||emollient|emollient||3
 ppg-2-myristyl-ether-propionate|PPG-2 Myristyl Ether Propionate|||emollient|emollient||14
 ppg-20-methyl-glucose-ether-distearate|PPG-20 Methyl Glucose Ether Distearate|||emollient|emollient||6
@@ -364,12 +366,17 @@ ppg-3-myristyl-ether|PPG-3 Myristyl Ether|||emollient|emollient||11
 ppg-5-pentaerythrityl-ether|PPG-5 Pentaerythrityl Ether|||emollient|emollient||1
 propanediol-dicaprylate|Propanediol Dicaprylate|||emollient|emollient||3
 propanediol-dicaprylate-caprate|Propanediol Dicaprylate/Caprate|||emollient|emollient||3
+propylene-glycol-caprylate|Propylene Glycol Caprylate|||emollient|emollient||1
 propylene-glycol-dibenzoate|Propylene Glycol Dibenzoate|||emollient|emollient||37
 propylene-glycol-dicaprate|Propylene Glycol Dicaprate|||emollient|emollient||1
 propylene-glycol-dicaprylate|Propylene Glycol Dicaprylate|||emollient|emollient||1
 propylene-glycol-dicaprylate-dicaprate|Propylene Glycol Dicaprylate/Dicaprate|||emollient|emollient||220
 propylene-glycol-diethylhexanoate|Propylene Glycol Diethylhexanoate|||emollient|emollient||1
 propylene-glycol-dipelargonate|Propylene Glycol Dipelargonate|||emollient|emollient||1
+propylene-glycol-isostearate|Propylene Glycol Isostearate|||emollient|emollient||1
+propylene-glycol-laurate|Propylene Glycol Laurate|||emollient|emollient||1
+propylene-glycol-oleate|Propylene Glycol Oleate|||emollient|emollient||1
+propylene-glycol-stearate|Propylene Glycol Stearate|||emollient|emollient||1
 propylheptyl-caprylate|Propylheptyl Caprylate|||emollient|emollient||7
 prunus-amygdalus-dulcis-oleosomes|Prunus Amygdalus Dulcis Oleosomes|||emollient|emollient||1
 raspberry-seed-oil-palm-oil-aminopropanediol-esters|Raspberry Seed Oil/Palm Oil Aminopropanediol Esters|||emollient|emollient||1
@@ -391,6 +398,7 @@ stearyl-behenate|Stearyl Behenate|||emollient|emollient||6
 stearyl-caprylate|Stearyl Caprylate|||emollient|emollient||1
 stearyl-citrate|Stearyl Citrate|||emollient|emollient||17
 stearyl-heptanoate|Stearyl Heptanoate|||emollient|emollient||1
+stearyl-octyldodecyl-citrate-crosspolymer|Stearyl/Octyldodecyl Citrate Crosspolymer|||emollient|emollient||1
 stearyl-stearate|Stearyl Stearate|||emollient|emollient||20
 stearyl-stearoyl-stearate|Stearyl Stearoyl Stearate|||emollient|emollient||1
 sunflower-seed-oil-glycerides|Sunflower Seed Oil Glycerides|||emollient|emollient||6
@@ -405,9 +413,11 @@ tallow-acid|Tallow Acid|||emollient|emollient||1
 triarachidin|Triarachidin|||emollient|emollient||1
 tribehenin|Tribehenin|||emollient|emollient||25
 tribehenin-peg-20-esters|Tribehenin PEG-20 Esters|||emollient|emollient||1
+tricaprylin|Tricaprylin|||emollient|emollient||1
 tricaprylyl-citrate|Tricaprylyl Citrate|||emollient|emollient||3
 tridecane|Tridecane|||emollient|emollient||8
 tridecyl-neopentanoate|Tridecyl Neopentanoate|||emollient|emollient||1
+tridecyl-salicylate|Tridecyl Salicylate|||emollient|emollient||3
 tridecyl-stearate|Tridecyl Stearate|||emollient|emollient||6
 tridecyl-trimellitate|Tridecyl Trimellitate|||emollient|emollient||8
 triethylhexanoin|Triethylhexanoin|||emollient|emollient||6
@@ -415,10 +425,14 @@ triheptanoin|Triheptanoin|||emollient|emollient||17
 triisononanoin|Triisononanoin|||emollient|emollient||1
 triisostearin|Triisostearin|||emollient|emollient||2
 triisostearyl-citrate|Triisostearyl Citrate|||emollient|emollient||3
+triisotridecyl-trimellitate|Triisotridecyl Trimellitate|||emollient|emollient||1
+trilaurin|Trilaurin|||emollient|emollient||1
+trilinolein|Trilinolein|||emollient|emollient||1
 trilinolenin|Trilinolenin|||emollient|emollient||1
 trimethylolpropane-tricaprylate-tricaprate|Trimethylolpropane Tricaprylate/Tricaprate|||emollient|emollient||3
 trioctyldodecyl-citrate|Trioctyldodecyl Citrate|||emollient|emollient||1
 triolein|Triolein|||emollient|emollient||3
+tripalmitin|Tripalmitin|||emollient|emollient||1
 tripelargonin|Tripelargonin|||emollient|emollient||1
 tristearin|Tristearin|||emollient|emollient||1
 tristearyl-citrate|Tristearyl Citrate|||emollient|emollient||3
@@ -435,19 +449,23 @@ ceramide-1|Ceramide 1|||lipid|emollient||3
 ceramide-2|Ceramide 2|||lipid|emollient||1
 ceramide-3|Ceramide 3|||lipid|emollient||8
 ceramide-6-ii|Ceramide 6 II|||lipid|emollient||1
-ceramide-ap|Ceramide Ap|||lipid|emollient||11
-ceramide-as|Ceramide As|||lipid|emollient||1
-ceramide-eop|Ceramide Eop|||lipid|emollient||8
-ceramide-eos|Ceramide Eos|||lipid|emollient||1
-ceramide-ng|Ceramide Ng|||lipid|emollient||54
-ceramide-np|Ceramide Np|||lipid|emollient||37
-ceramide-ns|Ceramide Ns|||lipid|emollient||1
+ceramide-ap|Ceramide AP|||lipid|emollient||11
+ceramide-as|Ceramide AS|||lipid|emollient||1
+ceramide-eop|Ceramide EOP|||lipid|emollient||8
+ceramide-eos|Ceramide EOS|||lipid|emollient||1
+ceramide-ng|Ceramide NG|||lipid|emollient||54
+ceramide-np|Ceramide NP|||lipid|emollient||37
+ceramide-ns|Ceramide NS|||lipid|emollient||1
+cetylhydroxyproline-palmitamide|Cetylhydroxyproline Palmitamide|||lipid|emollient||1
 cholesterol|Cholesterol|||lipid|emollient||23
 euterpe-oleracea-sterols|Euterpe Oleracea Sterols|Acai sterols||lipid|emollient||6
 glucosyl-ceramide|Glucosyl Ceramide|||lipid|emollient||1
 glycine-soja-sterols|Glycine Soja Sterols|Soybean sterols||lipid|emollient||42
 glycolipids|Glycolipids|||lipid|emollient||54
 glycosphingolipids|Glycosphingolipids|||lipid|emollient||6
+hydroxypalmitoyl-sphinganine|Hydroxypalmitoyl Sphinganine|||lipid|emollient||3
+hydroxypropyl-bispalmitamide-mea|Hydroxypropyl Bispalmitamide MEA|||lipid|emollient||1
+methylarachidic-acid|Methylarachidic Acid|||lipid|emollient||6
 milk-lipids|Milk Lipids|||lipid|emollient||1
 phospholipids|Phospholipids|||lipid|emollient||180
 phytosphingosine|Phytosphingosine|||lipid|emollient||14

@@ -10,7 +10,6 @@ beheneth-25|Beheneth-25|||emulsifier|||1
 beheneth-30|Beheneth-30|||emulsifier|||1
 beheneth-5|Beheneth-5|||emulsifier|||1
 buteth-3|Buteth-3|||emulsifier|||14
-butylene-glycol-cocoate|Butylene Glycol Cocoate|||emulsifier|||1
 butyloctanoic-acid|Butyloctanoic Acid|||emulsifier|||1
 c11-15-alketh-7|C11-15 Alketh-7|||emulsifier|||3
 c11-15-pareth-12|C11-15 Pareth-12|||emulsifier|||3
@@ -48,6 +47,7 @@ caprylic-acid|Caprylic Acid|||emulsifier|||62
 caprylyl-capryl-wheat-bran-straw-glycosides|Caprylyl/Capryl Wheat Bran/Straw Glycosides|||emulsifier|||6
 castor-oil-hydrogenated-ethoxylated|Castor Oil Hydrogenated Ethoxylated|||emulsifier|||3
 ceteareth-12|Ceteareth-12|||emulsifier|||8
+ceteareth-15|Ceteareth-15|||emulsifier|||1
 ceteareth-18|Ceteareth-18|||emulsifier|||3
 ceteareth-2|Ceteareth-2|||emulsifier|||3
 ceteareth-2-phosphate|Ceteareth-2 Phosphate|||emulsifier|||1
@@ -79,19 +79,23 @@ cetyl-phosphate|Cetyl Phosphate|||emulsifier|||1
 choleth-15|Choleth-15|||emulsifier|||1
 coceth-7|Coceth-7|||emulsifier|||17
 dea-cetyl-phosphate|DEA-Cetyl Phosphate|||emulsifier|||1
+dea-oleth-10-phosphate|DEA-Oleth-10 Phosphate|||emulsifier|||1
+dea-oleth-3-phosphate|DEA-Oleth-3 Phosphate|||emulsifier|||1
 deceth-3|Deceth-3|||emulsifier|||11
 deceth-5|Deceth-5|||emulsifier|||3
 deceth-7|Deceth-7|||emulsifier|||1
 deceth-8|Deceth-8|||emulsifier|||1
 dextrin-palmitate|Dextrin Palmitate|||emulsifier|||1
 dextrin-palmitate-ethylhexanoate|Dextrin Palmitate/Ethylhexanoate|||emulsifier|||1
-di-ppg-2-myreth-10-adipate|Di-PPG-2 Myreth-10 Adipate|||emulsifier|||3
 dicetyl-phosphate|Dicetyl Phosphate|||emulsifier|||17
 dimethyl-lauramide-myristamide|Dimethyl Lauramide/Myristamide|||emulsifier|||8
 dimethyl-stearamine|Dimethyl Stearamine|||emulsifier|||25
-disodium-lauryl-phenyl-ether-disulfonate|Disodium Lauryl Phenyl Ether Disulfonate|||emulsifier|||1
+dioctyldodeceth-2-lauroyl-glutamate|Dioctyldodeceth-2 Lauroyl Glutamate|||emulsifier|||3
+disodium-cetearyl-sulfosuccinate|Disodium Cetearyl Sulfosuccinate|||emulsifier|||1
+disodium-ethylene-dicocamide-peg-15-disulfate|Disodium Ethylene Dicocamide PEG-15 Disulfate|||emulsifier|||2
+disodium-stearoyl-glutamate|Disodium Stearoyl Glutamate|||emulsifier|||6
 disteareth-75-ipdi|Disteareth-75 IPDI|||emulsifier|||23
-emulsifying-wax|Emulsifying Wax||Emulsifying Wax NF|emulsifier|||3
+emulsifying-wax|Emulsifying Wax||Emulsifying Wax NF;E-Wax;Polawax|emulsifier|||3
 glycereth-17-cocoate|Glycereth-17 Cocoate|||emulsifier|||1
 glycereth-18-ethylhexanoate|Glycereth-18 Ethylhexanoate|||emulsifier|||1
 glycereth-2-cocoate|Glycereth-2 Cocoate|||emulsifier|||56
@@ -111,11 +115,14 @@ hydrogenated-lecithin|Hydrogenated Lecithin|||emulsifier|||31
 hydrogenated-phosphatidylcholine|Hydrogenated Phosphatidylcholine|||emulsifier|||1
 hydroxylated-lecithin|Hydroxylated Lecithin|||emulsifier|||1
 hydroxystearic-acid|Hydroxystearic Acid|||emulsifier|||4
+inulin-lauryl-carbamate|Inulin Lauryl Carbamate|||emulsifier|||6
 isoceteth-10|Isoceteth-10|||emulsifier|||3
 isoceteth-20|Isoceteth-20|||emulsifier|||23
 isosteareth-10|Isosteareth-10|||emulsifier|||3
 isosteareth-20|Isosteareth-20|||emulsifier|||1
 jojoba-oil-glycereth-8-esters|Jojoba Oil Glycereth-8 Esters|||emulsifier|||6
+laneth-15|Laneth-15|||emulsifier|||1
+laneth-16|Laneth-16|||emulsifier|||1
 laneth-5|Laneth-5|||emulsifier|||3
 laureth-10|Laureth-10|||emulsifier|||31
 laureth-12|Laureth-12|||emulsifier|||11
@@ -138,16 +145,23 @@ laureth-9|Laureth-9|||emulsifier|||130
 lecithin|Lecithin||Soy Lecithin;Sunflower Lecithin|emulsifier|||270
 lysolecithin|Lysolecithin|||emulsifier|||8
 macadamia-seed-oil-glycereth-8-esters|Macadamia Seed Oil Glycereth-8 Esters|||emulsifier|||1
+methyl-glucose-dioleate|Methyl Glucose Dioleate|||emulsifier|||3
+methyl-glucose-sesquistearate|Methyl Glucose Sesquistearate|||emulsifier|||3
 myreth-3|Myreth-3|||emulsifier|||1
-myreth-3-myristate|Myreth-3 Myristate|||emulsifier|||3
 myristyl-glucoside|Myristyl Glucoside|||emulsifier|||3
+nonoxynol-10|Nonoxynol-10|||emulsifier|||1
 octoxynol-12|Octoxynol-12|||emulsifier|||1
 octyldodeceth-16|Octyldodeceth-16|||emulsifier|||1
 octyldodeceth-25|Octyldodeceth-25|||emulsifier|||3
 octyldodecyl-xyloside|Octyldodecyl Xyloside|||emulsifier|||1
 oleaminopropylamineth-3-hcl|Oleaminopropylamineth-3 HCl|||emulsifier|||1
 oleth-10|Oleth-10|||emulsifier|||54
+oleth-10-phosphate|Oleth-10 Phosphate|||emulsifier|||1
+oleth-2|Oleth-2|||emulsifier|||1
 oleth-20|Oleth-20|||emulsifier|||56
+oleth-25|Oleth-25|||emulsifier|||1
+oleth-3|Oleth-3|||emulsifier|||1
+oleth-3-phosphate|Oleth-3 Phosphate|||emulsifier|||1
 oleth-30|Oleth-30|||emulsifier|||11
 oleth-5|Oleth-5|||emulsifier|||3
 oleth-5-phosphate|Oleth-5 Phosphate|||emulsifier|||8
@@ -157,6 +171,7 @@ palmeth-2-phosphate|Palmeth-2 Phosphate|||emulsifier|||1
 peg-10-isostearate|PEG-10 Isostearate|||emulsifier|||1
 peg-10-olive-glycerides|PEG-10 Olive Glycerides|||emulsifier|||8
 peg-10-phytosterol|PEG-10 Phytosterol|||emulsifier|||1
+peg-10-sorbitan-laurate|PEG-10 Sorbitan Laurate|||emulsifier|||1
 peg-10-soy-sterol|PEG-10 Soy Sterol|||emulsifier|||1
 peg-10-stearate|PEG-10 Stearate|||emulsifier|||1
 peg-10-sunflower-glycerides|PEG-10 Sunflower Glycerides|||emulsifier|||6
@@ -190,6 +205,7 @@ peg-25-paba|PEG-25 PABA|||emulsifier|||3
 peg-26-ppg-30-phosphate|PEG-26-PPG-30 Phosphate|||emulsifier|||1
 peg-3-glyceryl-cocoate|PEG-3 Glyceryl Cocoate|||emulsifier|||1
 peg-3-tallow-aminopropylamine|PEG-3 Tallow Aminopropylamine|||emulsifier|||1
+peg-30-castor-oil|PEG-30 Castor Oil|||emulsifier|||1
 peg-30-dipolyhydroxystearate|PEG-30 Dipolyhydroxystearate|||emulsifier|||6
 peg-30-glyceryl-cocoate|PEG-30 Glyceryl Cocoate|||emulsifier|||11
 peg-30-glyceryl-laurate|PEG-30 Glyceryl Laurate|||emulsifier|||1
@@ -197,7 +213,9 @@ peg-30-glyceryl-stearate|PEG-30 Glyceryl Stearate|||emulsifier|||8
 peg-30-soy-sterol|PEG-30 Soy Sterol|||emulsifier|||1
 peg-30-stearate|PEG-30 Stearate|||emulsifier|||1
 peg-32-stearate|PEG-32 Stearate|||emulsifier|||1
+peg-33-castor-oil|PEG-33 Castor Oil|||emulsifier|||1
 peg-35-castor-oil|PEG-35 Castor Oil|||emulsifier|||8
+peg-36-castor-oil|PEG-36 Castor Oil|||emulsifier|||1
 peg-4-dilaurate|PEG-4 Dilaurate|||emulsifier|||28
 peg-4-distearyl-ether|PEG-4 Distearyl Ether|||emulsifier|||17
 peg-4-laurate|PEG-4 Laurate|||emulsifier|||34
@@ -205,6 +223,7 @@ peg-4-rapeseedamide|PEG-4 Rapeseedamide|||emulsifier|||56
 peg-40-castor-oil|PEG-40 Castor Oil|||emulsifier|||48
 peg-40-glyceryl-cocoate|PEG-40 Glyceryl Cocoate|||emulsifier|||8
 peg-40-hydrogenated-castor-oil|PEG-40 Hydrogenated Castor Oil|||emulsifier|||820
+peg-40-lanolin|PEG-40 Lanolin|||emulsifier|||1
 peg-40-sorbitan-diisostearate|PEG-40 Sorbitan Diisostearate|||emulsifier|||1
 peg-40-sorbitan-perisostearate|PEG-40 Sorbitan Perisostearate|||emulsifier|||2
 peg-40-sorbitan-peroleate|PEG-40 Sorbitan Peroleate|||emulsifier|||6
@@ -222,14 +241,16 @@ peg-6-caprylic-capric-glycerides|PEG-6 Caprylic/Capric Glycerides|||emulsifier||
 peg-6-isostearate|PEG-6 Isostearate|||emulsifier|||1
 peg-6-stearate|PEG-6 Stearate|||emulsifier|||1
 peg-60-almond-glycerides|PEG-60 Almond Glycerides|||emulsifier|||56
+peg-60-castor-oil|PEG-60 Castor Oil|||emulsifier|||1
 peg-60-glyceryl-isostearate|PEG-60 Glyceryl Isostearate|||emulsifier|||1
 peg-60-hydrogenated-castor-oil|PEG-60 Hydrogenated Castor Oil|||emulsifier|||120
+peg-60-lanolin|PEG-60 Lanolin|||emulsifier|||1
 peg-60-sorbitan-stearate|PEG-60 Sorbitan Stearate|||emulsifier|||1
 peg-7-caprylic-capric-glycerides|PEG-7 Caprylic/Capric Glycerides|||emulsifier|||1
 peg-7-glyceryl-cocoate|PEG-7 Glyceryl Cocoate|||emulsifier|||580
 peg-7-hydrogenated-castor-oil|PEG-7 Hydrogenated Castor Oil|||emulsifier|||6
 peg-7-propylheptyl-ether|PEG-7 Propylheptyl Ether|||emulsifier|||87
-peg-7-trimethylolpropane-coconut-ether|PEG-7 Trimethylolpropane Coconut Ether|||emulsifier||coconut|1
+peg-7-trimethylolpropane-coconut-ether|PEG-7 Trimethylolpropane Coconut Ether|||emulsifier|||1
 peg-75-lanolin|PEG-75 Lanolin|||emulsifier|||31
 peg-75-shea-butter-glycerides|PEG-75 Shea Butter Glycerides|||emulsifier||shea|17
 peg-75-stearate|PEG-75 Stearate|||emulsifier|||8
@@ -302,6 +323,7 @@ polyglyceryl-3-oleate|Polyglyceryl-3 Oleate|||emulsifier|||1
 polyglyceryl-3-polyricinoleate|Polyglyceryl-3 Polyricinoleate|||emulsifier|||3
 polyglyceryl-3-ricinoleate|Polyglyceryl-3 Ricinoleate|||emulsifier|||14
 polyglyceryl-3-stearate|Polyglyceryl-3 Stearate|||emulsifier|||6
+polyglyceryl-3-stearate-isostearate-dimer-dilinoleate-crosspolymer|Polyglyceryl-3 Stearate/Isostearate/Dimer Dilinoleate Crosspolymer|||emulsifier|||1
 polyglyceryl-4-caprate|Polyglyceryl-4 Caprate|||emulsifier|||65
 polyglyceryl-4-caprylate-caprate|Polyglyceryl-4 Caprylate/Caprate|||emulsifier|||1
 polyglyceryl-4-cocoate|Polyglyceryl-4 Cocoate|||emulsifier|||6
@@ -335,10 +357,12 @@ polysorbate-80|Polysorbate 80|||emulsifier|||96
 polysorbate-85|Polysorbate 85|||emulsifier|||1
 potassium-cetyl-phosphate|Potassium Cetyl Phosphate|||emulsifier|||17
 potassium-laureth-phosphate|Potassium Laureth Phosphate|||emulsifier|||1
+potassium-olivoyl-pca|Potassium Olivoyl PCA|||emulsifier|||3
 ppg-1-peg-9-lauryl-glycol-ether|PPG-1-PEG-9 Lauryl Glycol Ether|||emulsifier|||37
 ppg-1-trideceth-6|PPG-1 Trideceth-6|||emulsifier|||230
 ppg-12-buteth-16|PPG-12-Buteth-16|||emulsifier|||6
 ppg-12-peg-50-lanolin|PPG-12-PEG-50 Lanolin|||emulsifier|||11
+ppg-12-peg-65-lanolin-oil|PPG-12-PEG-65 Lanolin Oil|||emulsifier|||1
 ppg-15-buteth-20|PPG-15-Buteth-20|||emulsifier|||1
 ppg-24-glycereth-24|PPG-24-Glycereth-24|||emulsifier|||3
 ppg-26-buteth-26|PPG-26-Buteth-26|||emulsifier|||85
@@ -356,15 +380,13 @@ sodium-caproyl-lactylate|Sodium Caproyl Lactylate|||emulsifier|||3
 sodium-caproyl-lauroyl-lactylate|Sodium Caproyl/Lauroyl Lactylate|||emulsifier|||6
 sodium-caprylate|Sodium Caprylate|||emulsifier|||1
 sodium-dilaureth-7-citrate|Sodium Dilaureth-7 Citrate|||emulsifier|||1
-sodium-hydroxypropylsulfonate-laurylglucoside-crosspolymer|Sodium Hydroxypropylsulfonate Laurylglucoside Crosspolymer|||emulsifier|||6
 sodium-isostearoyl-lactylate|Sodium Isostearoyl Lactylate|||emulsifier|||6
 sodium-laureth-2-phosphate|Sodium Laureth-2 Phosphate|||emulsifier|||1
 sodium-lauroyl-lactylate|Sodium Lauroyl Lactylate|||emulsifier|||73
-sodium-linoleate|Sodium Linoleate|||emulsifier|||1
-sodium-methyl-isethionate|Sodium Methyl Isethionate|||emulsifier|||20
+sodium-methyl-stearoyl-taurate|Sodium Methyl Stearoyl Taurate|||emulsifier|||1
+sodium-stearoyl-glutamate|Sodium Stearoyl Glutamate|||emulsifier|||28
 sodium-stearoyl-lactylate|Sodium Stearoyl Lactylate|||emulsifier|||31
 sodium-surfactin|Sodium Surfactin|||emulsifier|||17
-sodium-tallate|Sodium Tallate|||emulsifier|||1
 sorbeth-230-tetraoleate|Sorbeth-230 Tetraoleate|||emulsifier|||23
 sorbeth-30-tetraoleate|Sorbeth-30 Tetraoleate|||emulsifier|||1
 sorbitan-caprylate|Sorbitan Caprylate|||emulsifier|||65
@@ -420,7 +442,6 @@ undeceth-5|Undeceth-5|||emulsifier|||56
 glycol-distearate|Glycol Distearate||Ethylene Glycol Distearate|opacifier|emollient||1700
 glycol-stearate|Glycol Stearate|||opacifier|||120
 hydroxystearyl-cetyl-ether|Hydroxystearyl Cetyl Ether|||opacifier|||14
-methyl-methacrylate|Methyl Methacrylate|||opacifier|||1
 nylon-10-10|Nylon-10/10|||opacifier|||3
 peg-3-distearate|PEG-3 Distearate|||opacifier|||39
 polyacrylate-4|Polyacrylate-4|||opacifier|||1
@@ -430,5 +451,4 @@ styrene-acrylamide-copolymer|Styrene/Acrylamide Copolymer|||opacifier|||3
 styrene-acrylates-copolymer|Styrene/Acrylates Copolymer|||opacifier|||210
 styrene-butadiene-copolymer|Styrene/Butadiene Copolymer|||opacifier|||3
 styrene-vp-copolymer|Styrene/VP Copolymer|||opacifier|||14
-zinc-ricinoleate|Zinc Ricinoleate|||opacifier|||3
 `;

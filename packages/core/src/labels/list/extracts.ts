@@ -38,6 +38,7 @@ agave-americana-leaf-extract|Agave Americana Leaf Extract|Agave leaf extract||pl
 agave-americana-stem-extract|Agave Americana Stem Extract|Agave stem extract||plant_extract|||3
 agave-rigida-extract|Agave Rigida Extract|||plant_extract|||3
 agave-tequilana-leaf-extract|Agave Tequilana Leaf Extract|Blue agave leaf extract||plant_extract|||37
+agave-tequilana-stem-extract|Agave Tequilana Stem Extract||Agave Nectar;Agave Nectar Extract|plant_extract|||1
 agrostis-stolonifera-extract|Agrostis Stolonifera Extract|||plant_extract|||1
 ahnfeltiopsis-concinna-extract|Ahnfeltiopsis Concinna Extract|||plant_extract|||8
 ajuga-reptans-leaf-extract|Ajuga Reptans Leaf Extract|||plant_extract|||1
@@ -85,7 +86,7 @@ anigozanthos-flavidus-extract|Anigozanthos Flavidus Extract|||plant_extract|||1
 anthemis-nobilis-flower-extract|Anthemis Nobilis Flower Extract|Roman chamomile flower extract||plant_extract|||48
 anthemis-nobilis-flower-water|Anthemis Nobilis Flower Water|Roman chamomile flower water||plant_extract|||20
 anthyllis-vulneraria-extract|Anthyllis Vulneraria Extract|||plant_extract|||1
-aphanizomenon-flosa-quae-extract|Aphanizomenon Flosa-Quae Extract|||plant_extract|||8
+aphanizomenon-flos-aquae-extract|Aphanizomenon Flos-Aquae Extract||Blue Green Algae|plant_extract|||8
 aphloia-theiformis-leaf-extract|Aphloia Theiformis Leaf Extract|||plant_extract|||1
 apium-graveolens-seed-extract|Apium Graveolens Seed Extract|Celery seed extract||plant_extract|||25
 aquaphilus-dolomiae-extract|Aquaphilus Dolomiae Extract|||plant_extract|||1
@@ -101,8 +102,6 @@ argania-spinosa-callus-culture-extract|Argania Spinosa Callus Culture Extract|||
 argania-spinosa-extract|Argania Spinosa Extract|Argan extract||plant_extract|||1
 argania-spinosa-kernel-extract|Argania Spinosa Kernel Extract|Argan kernel extract||plant_extract|||3
 argania-spinosa-leaf-extract|Argania Spinosa Leaf Extract|Argan leaf extract||plant_extract|||3
-argania-spinosa-shell-powder|Argania Spinosa Shell Powder|Argan shell powder||plant_extract|||3
-argilla-extract|Argilla Extract|||plant_extract|||3
 aristotelia-chilensis-fruit-extract|Aristotelia Chilensis Fruit Extract|||plant_extract|||1
 arnica-chamissonis-flower-extract|Arnica Chamissonis Flower Extract|||plant_extract|||1
 arnica-montana-extract|Arnica Montana Extract|Arnica extract||plant_extract|||1
@@ -178,7 +177,6 @@ boerhavia-diffusa-root-extract|Boerhavia Diffusa Root Extract|||plant_extract|||
 bombax-malabaricum-flower-extract|Bombax Malabaricum Flower Extract|||plant_extract|||1
 boswellia-serrata-extract|Boswellia Serrata Extract|Frankincense extract||plant_extract|||3
 boswellia-serrata-resin-extract|Boswellia Serrata Resin Extract|||plant_extract|||1
-bourbon-extract|Bourbon Extract|||plant_extract|||3
 brassica-alba-seed-extract|Brassica Alba Seed Extract|||plant_extract|||3
 brassica-napus-extract|Brassica Napus Extract|||plant_extract|||1
 brassica-oleracea-acephala-leaf-extract|Brassica Oleracea Acephala Leaf Extract|Kale leaf extract||plant_extract|||28
@@ -269,7 +267,6 @@ chamomilla-recutita-flower-leaf-stem-water|Chamomilla Recutita Flower/Leaf/Stem 
 chamomilla-recutita-flower-powder|Chamomilla Recutita Flower Powder|Chamomile flower powder||plant_extract|||6
 chamomilla-recutita-flower-water|Chamomilla Recutita Flower Water|Chamomile flower water||plant_extract|||3
 chamomilla-recutita-leaf-extract|Chamomilla Recutita Leaf Extract|Chamomile leaf extract||plant_extract|||3
-charcoal-extract|Charcoal Extract|||plant_extract|||3
 chelidonium-majus-extract|Chelidonium Majus Extract|||plant_extract|||1
 chenopodium-quinoa-extract|Chenopodium Quinoa Extract|Quinoa extract||plant_extract|||6
 chenopodium-quinoa-seed-extract|Chenopodium Quinoa Seed Extract|Quinoa seed extract||plant_extract|||31
@@ -367,9 +364,9 @@ cnidium-officinale-root-extract|Cnidium Officinale Root Extract|||plant_extract|
 coccinia-indica-fruit-extract|Coccinia Indica Fruit Extract|||plant_extract|||14
 cochlearia-armoracia-root-extract|Cochlearia Armoracia Root Extract|||plant_extract|||1
 cocos-nucifera-flower-extract|Cocos Nucifera Flower Extract|Coconut flower extract||plant_extract||coconut|1
-cocos-nucifera-fruit|Cocos Nucifera Fruit|Coconut fruit|Coconut|plant_extract||coconut|1
+cocos-nucifera-fruit|Cocos Nucifera Fruit|Coconut fruit||plant_extract||coconut|1
 cocos-nucifera-fruit-extract|Cocos Nucifera Fruit Extract|Coconut fruit extract||plant_extract||coconut|210
-cocos-nucifera-fruit-juice|Cocos Nucifera Fruit Juice|Coconut fruit juice|Coconut Milk;Cocos Nucifera Milk|plant_extract||coconut|56
+cocos-nucifera-fruit-juice|Cocos Nucifera Fruit Juice|Coconut milk|Cocos Nucifera Milk;Coconut Cream;Lait de Coco;Leche de Coco|plant_extract||coconut|56
 cocos-nucifera-fruit-powder|Cocos Nucifera Fruit Powder|Coconut fruit powder||plant_extract||coconut|11
 cocos-nucifera-fruit-water|Cocos Nucifera Fruit Water|Coconut fruit water||plant_extract||coconut|8
 cocos-nucifera-liquid-endosperm|Cocos Nucifera Liquid Endosperm|||plant_extract||coconut|17
@@ -382,10 +379,9 @@ coffea-arabica-seed-extract|Coffea Arabica Seed Extract|Coffee seed extract||pla
 coffea-arabica-seed-powder|Coffea Arabica Seed Powder|Coffee seed powder||plant_extract|||1
 coffea-robusta-seed-extract|Coffea Robusta Seed Extract|||plant_extract|||6
 coffea-robusta-seed-powder|Coffea Robusta Seed Powder|||plant_extract|||1
-coix-lacryma-jobi-ma-yuen-seed-extract|Coix Lacryma-Jobi MA-Yuen Seed Extract|||plant_extract|||1
+coix-lacryma-jobi-ma-yuen-seed-extract|Coix Lacryma-Jobi Ma-Yuen Seed Extract|||plant_extract|||1
 coleus-barbatus-root-extract|Coleus Barbatus Root Extract|||plant_extract|||1
 coleus-forskohlii-root-extract|Coleus Forskohlii Root Extract|||plant_extract|||1
-colloidal-oatmeal|Colloidal Oatmeal|||plant_extract|||8
 colloidal-oatmeal-extract|Colloidal Oatmeal Extract|||plant_extract|||14
 colocasia-antiquorum-root-extract|Colocasia Antiquorum Root Extract|||plant_extract|||1
 combretum-farinosum-flower-nectar|Combretum Farinosum Flower Nectar|||plant_extract|||1
@@ -446,6 +442,7 @@ daphne-odora-callus-extract|Daphne Odora Callus Extract|||plant_extract|||1
 daucus-carota-sativa-extract|Daucus Carota Sativa Extract|Carrot extract||plant_extract|||6
 daucus-carota-sativa-juice|Daucus Carota Sativa Juice|Carrot juice||plant_extract|||1
 daucus-carota-sativa-root-extract|Daucus Carota Sativa Root Extract|Carrot root extract||plant_extract|||56
+daucus-carota-sativa-root-protoplasts|Daucus Carota Sativa Root Protoplasts|||plant_extract|||1
 daucus-carota-sativa-root-water|Daucus Carota Sativa Root Water|Carrot root water||plant_extract|||1
 daucus-carota-sativa-seed-extract|Daucus Carota Sativa Seed Extract|Carrot seed extract||plant_extract|||1
 davidsonia-jerseyana-fruit-extract|Davidsonia Jerseyana Fruit Extract|||plant_extract|||11
@@ -484,8 +481,10 @@ epilobium-angustifolium-extract|Epilobium Angustifolium Extract|||plant_extract|
 epilobium-angustifolium-flower-leaf-stem-extract|Epilobium Angustifolium Flower/Leaf/Stem Extract|Willowherb extract||plant_extract|||31
 equisetum-arvense-extract|Equisetum Arvense Extract|Horsetail extract||plant_extract|||150
 equisetum-arvense-leaf-extract|Equisetum Arvense Leaf Extract|Horsetail leaf extract||plant_extract|||54
+equisetum-arvense-leaf-powder|Equisetum Arvense Leaf Powder|||plant_extract|||1
 equisetum-giganteum-extract|Equisetum Giganteum Extract|||plant_extract|||1
 equisetum-hyemale-extract|Equisetum Hyemale Extract|||plant_extract|||14
+equisetum-hyemale-leaf-stem-extract|Equisetum Hyemale Leaf/Stem Extract|||plant_extract|||1
 eriobotrya-japonica-leaf-extract|Eriobotrya Japonica Leaf Extract|||plant_extract|||3
 eriodictyon-californicum-flower-leaf-stem-extract|Eriodictyon Californicum Flower/Leaf/Stem Extract|||plant_extract|||11
 eriophorum-spissum-flower-stem-extract|Eriophorum Spissum Flower/Stem Extract|||plant_extract|||11
@@ -534,7 +533,7 @@ gardenia-florida-fruit-extract|Gardenia Florida Fruit Extract|Gardenia fruit ext
 gardenia-jasminoides-fruit-extract|Gardenia Jasminoides Fruit Extract|||plant_extract|||8
 gardenia-taitensis-flower|Gardenia Taitensis Flower|Tiare flower||plant_extract|||28
 gardenia-taitensis-flower-extract|Gardenia Taitensis Flower Extract|Tiare flower extract||plant_extract|||120
-gelidiella-acerosa-extract|Gelidiella Acerosa Extract|||plant_extract|||17
+gelidiella-acerosa-extract|Gelidiella Acerosa Extract||Gellidiela Acerosa Extract|plant_extract|||17
 gelidium-sesquipedale-extract|Gelidium Sesquipedale Extract|||plant_extract|||1
 gentiana-lutea-extract|Gentiana Lutea Extract|Gentian extract||plant_extract|||3
 gentiana-lutea-root-extract|Gentiana Lutea Root Extract|Gentian root extract||plant_extract|||34
@@ -614,7 +613,7 @@ hydrolyzed-celosia-cristata-flower-seed-extract|Hydrolyzed Celosia Cristata Flow
 hydrolyzed-ceratonia-siliqua-seed-extract|Hydrolyzed Ceratonia Siliqua Seed Extract|||plant_extract|||20
 hydrolyzed-chestnut-extract|Hydrolyzed Chestnut Extract|||plant_extract|||3
 hydrolyzed-citrus-aurantium-dulcis-fruit-extract|Hydrolyzed Citrus Aurantium Dulcis Fruit Extract|||plant_extract|||1
-hydrolyzed-coix-lacryma-jobi-ma-yuen-seed|Hydrolyzed Coix Lacryma-Jobi MA-Yuen Seed|||plant_extract|||8
+hydrolyzed-coix-lacryma-jobi-ma-yuen-seed|Hydrolyzed Coix Lacryma-Jobi Ma-Yuen Seed|||plant_extract|||8
 hydrolyzed-eruca-sativa-leaf|Hydrolyzed Eruca Sativa Leaf|||plant_extract|||3
 hydrolyzed-gardenia-florida-extract|Hydrolyzed Gardenia Florida Extract|||plant_extract|||1
 hydrolyzed-hemp-seed-extract|Hydrolyzed Hemp Seed Extract|||plant_extract|||17
@@ -644,7 +643,6 @@ impatiens-glandulifera-flower-extract|Impatiens Glandulifera Flower Extract|||pl
 imperata-cylindrica-root-extract|Imperata Cylindrica Root Extract|||plant_extract|||1
 indigofera-tinctoria-extract|Indigofera Tinctoria Extract|Indigo extract||plant_extract|||1
 indigofera-tinctoria-leaf-extract|Indigofera Tinctoria Leaf Extract|Indigo leaf extract||plant_extract|||6
-indigofera-tinctoria-leaf-powder|Indigofera Tinctoria Leaf Powder|Indigo leaf powder||plant_extract|||6
 inga-alba-bark-extract|Inga Alba Bark Extract|||plant_extract|||3
 inonotus-obliquus-extract|Inonotus Obliquus Extract|||plant_extract|||3
 inula-crithmoide-flower-leaf-extract|Inula Crithmoide Flower/Leaf Extract|||plant_extract|||3
@@ -655,7 +653,6 @@ iris-florentina-root-powder|Iris Florentina Root Powder|Orris root powder||plant
 iris-germanica-root-extract|Iris Germanica Root Extract|||plant_extract|||1
 iris-pallida-root-extract|Iris Pallida Root Extract|||plant_extract|||1
 isatis-tinctoria-leaf-extract|Isatis Tinctoria Leaf Extract|||plant_extract|||1
-isobutylphenoxy-epoxy-resin|Isobutylphenoxy Epoxy Resin|||plant_extract|||1
 isochrysis-galbana-extract|Isochrysis Galbana Extract|||plant_extract|||8
 isodonis-japonicus-leaf-stalk-extract|Isodonis Japonicus Leaf/Stalk Extract|||plant_extract|||1
 jania-rubens-extract|Jania Rubens Extract|||plant_extract|||1
@@ -670,7 +667,6 @@ juglans-nigra-shell-extract|Juglans Nigra Shell Extract|Black walnut shell extra
 juglans-regia-flower-extract|Juglans Regia Flower Extract|Walnut flower extract||plant_extract|||1
 juglans-regia-seed-extract|Juglans Regia Seed Extract|Walnut seed extract||plant_extract|||3
 juglans-regia-shell-extract|Juglans Regia Shell Extract|Walnut shell extract||plant_extract|||3
-juglans-regia-shell-powder|Juglans Regia Shell Powder|Walnut shell powder||plant_extract|||6
 juniperus-communis-fruit-extract|Juniperus Communis Fruit Extract|Juniper fruit extract||plant_extract|||8
 juniperus-oxycedrus-wood-extract|Juniperus Oxycedrus Wood Extract|||plant_extract|||1
 juniperus-sibirica-needle-extract|Juniperus Sibirica Needle Extract|||plant_extract|||1
@@ -724,7 +720,7 @@ lilium-tigrinum-extract|Lilium Tigrinum Extract|||plant_extract|||1
 limonium-gerberi-extract|Limonium Gerberi Extract|||plant_extract|||3
 limonium-vulgare-flower-leaf-stem-extract|Limonium Vulgare Flower/Leaf/Stem Extract|||plant_extract|||3
 lindera-strychnifolia-root-extract|Lindera Strychnifolia Root Extract|||plant_extract|||3
-linum-usitatissimum-flower-extract|Linum Usitatissimum Flower Extract|Flaxseed flower extract||plant_extract|||23
+linum-usitatissimum-flower-extract|Linum Usitatissimum Flower Extract|Flax flower extract||plant_extract|||23
 linum-usitatissimum-seed-extract|Linum Usitatissimum Seed Extract|Flaxseed extract|Flaxseed Gel|plant_extract|||93
 lippia-citriodora-leaf-extract|Lippia Citriodora Leaf Extract|Lemon verbena leaf extract||plant_extract|||6
 lippia-citriodora-leaf-water|Lippia Citriodora Leaf Water|Lemon verbena leaf water||plant_extract|||6
@@ -741,7 +737,6 @@ lonicera-japonica-flower-extract|Lonicera Japonica Flower Extract|||plant_extrac
 lotus-corniculatus-flower-extract|Lotus Corniculatus Flower Extract|||plant_extract|||1
 luffa-cylindrica-fruit|Luffa Cylindrica Fruit|||plant_extract|||1
 lupinus-albus-seed-extract|Lupinus Albus Seed Extract|Lupine seed extract||plant_extract|||3
-luteum-ovi-powder|Luteum Ovi Powder|||plant_extract|||3
 lycium-barbarum-fruit-extract|Lycium Barbarum Fruit Extract|Goji fruit extract||plant_extract|||28
 lycium-chinense-fruit-extract|Lycium Chinense Fruit Extract|||plant_extract|||1
 macadamia-ternifolia-seed-extract|Macadamia Ternifolia Seed Extract|Macadamia seed extract||plant_extract|||3
@@ -774,7 +769,6 @@ mangifera-indica-leaf-extract|Mangifera Indica Leaf Extract|Mango leaf extract||
 mangifera-indica-pulp-extract|Mangifera Indica Pulp Extract|Mango pulp extract||plant_extract|||1
 mangifera-indica-seed-extract|Mangifera Indica Seed Extract|Mango seed extract||plant_extract|||1
 maranta-arundinacea-root-extract|Maranta Arundinacea Root Extract|Arrowroot extract||plant_extract|||1
-maranta-arundinacea-root-powder|Maranta Arundinacea Root Powder|Arrowroot powder||plant_extract|||3
 marrubium-vulgare-extract|Marrubium Vulgare Extract|||plant_extract|||1
 medicago-sativa-extract|Medicago Sativa Extract|Alfalfa extract||plant_extract|||11
 medicago-sativa-leaf-powder|Medicago Sativa Leaf Powder|Alfalfa leaf powder||plant_extract|||1
@@ -867,6 +861,7 @@ nelumbo-nucifera-root-extract|Nelumbo Nucifera Root Extract|Lotus root extract||
 nelumbo-nucifera-root-water|Nelumbo Nucifera Root Water|Lotus root water||plant_extract|||1
 nelumbo-nucifera-seed-powder|Nelumbo Nucifera Seed Powder|Lotus seed powder||plant_extract|||1
 neochloris-oleoabundans-extract|Neochloris Oleoabundans Extract|||plant_extract|||1
+nepeta-cataria|Nepeta Cataria|||plant_extract|||1
 nepeta-cataria-extract|Nepeta Cataria Extract|||plant_extract|||1
 nephelium-lappaceum-seed-extract|Nephelium Lappaceum Seed Extract|Rambutan seed extract||plant_extract|||11
 nicotiana-sylvestris-leaf-cell-culture|Nicotiana Sylvestris Leaf Cell Culture|||plant_extract|||1
@@ -919,7 +914,6 @@ oryza-sativa-hull-powder|Oryza Sativa Hull Powder|||plant_extract|||6
 oryza-sativa-lees-extract|Oryza Sativa Lees Extract|||plant_extract|||1
 oryza-sativa-powder|Oryza Sativa Powder|Rice powder||plant_extract|||8
 osmanthus-fragrans-flower-extract|Osmanthus Fragrans Flower Extract|||plant_extract|||1
-ostrea-shell-extract|Ostrea Shell Extract|||plant_extract|||3
 oxalis-tetraphylla-extract|Oxalis Tetraphylla Extract|||plant_extract|||1
 padina-pavonica-thallus-extract|Padina Pavonica Thallus Extract|||plant_extract|||1
 paeonia-albiflora-flower-extract|Paeonia Albiflora Flower Extract|Peony flower extract||plant_extract|||8
@@ -1007,6 +1001,7 @@ plantago-major-leaf-extract|Plantago Major Leaf Extract|||plant_extract|||1
 plantago-ovata-seed-extract|Plantago Ovata Seed Extract|||plant_extract|||1
 platanus-occidentalis-bark-extract|Platanus Occidentalis Bark Extract|||plant_extract|||1
 plectranthus-barbatus-root-extract|Plectranthus Barbatus Root Extract|||plant_extract|||1
+pleiogynium-timoriense-fruit-extract|Pleiogynium Timoriense Fruit Extract|||plant_extract|||1
 plumeria-acutifolia-flower-extract|Plumeria Acutifolia Flower Extract|||plant_extract|||11
 plumeria-alba-flower-extract|Plumeria Alba Flower Extract|||plant_extract|||3
 plumeria-rubra-flower-extract|Plumeria Rubra Flower Extract|||plant_extract|||1
@@ -1020,6 +1015,7 @@ polygonum-fagopyrum-seed-extract|Polygonum Fagopyrum Seed Extract|||plant_extrac
 polygonum-multiflorum-root-extract|Polygonum Multiflorum Root Extract|Fo-ti root extract||plant_extract|||25
 polymnia-sonchifolia-root-juice|Polymnia Sonchifolia Root Juice|Yacon root juice||plant_extract|||11
 polypodium-vulgare-rhizome-extract|Polypodium Vulgare Rhizome Extract|||plant_extract|||1
+polyporus-umbellatus-extract|Polyporus Umbellatus Extract|||plant_extract|||1
 poncirus-trifoliata-fruit-extract|Poncirus Trifoliata Fruit Extract|||plant_extract|||1
 pongamia-pinnata-seed-extract|Pongamia Pinnata Seed Extract|||plant_extract|||1
 populus-nigra-bud-extract|Populus Nigra Bud Extract|||plant_extract|||3
@@ -1043,11 +1039,9 @@ prunus-amygdalus-dulcis-seed-extract|Prunus Amygdalus Dulcis Seed Extract|Sweet 
 prunus-amygdalus-dulcis-seed-meal|Prunus Amygdalus Dulcis Seed Meal|Sweet almond seed meal||plant_extract|||1
 prunus-amygdalus-dulcis-seedcake-extract|Prunus Amygdalus Dulcis Seedcake Extract|Sweet almond seedcake extract||plant_extract|||8
 prunus-amygdalus-dulcis-shell-extract|Prunus Amygdalus Dulcis Shell Extract|Sweet almond shell extract||plant_extract|||1
-prunus-amygdalus-dulcis-shell-powder|Prunus Amygdalus Dulcis Shell Powder|Sweet almond shell powder||plant_extract|||1
 prunus-armeniaca-flower-extract|Prunus Armeniaca Flower Extract|Apricot flower extract||plant_extract|||1
 prunus-armeniaca-fruit-extract|Prunus Armeniaca Fruit Extract|Apricot fruit extract||plant_extract|||25
 prunus-armeniaca-kernel-extract|Prunus Armeniaca Kernel Extract|Apricot kernel extract||plant_extract|||3
-prunus-armeniaca-seed-powder|Prunus Armeniaca Seed Powder|Apricot seed powder||plant_extract|||3
 prunus-avium-fruit-extract|Prunus Avium Fruit Extract|Sweet cherry fruit extract||plant_extract|||1
 prunus-cerasifera-flower-extract|Prunus Cerasifera Flower Extract|||plant_extract|||1
 prunus-cerasus-extract|Prunus Cerasus Extract|Cherry extract||plant_extract|||3
@@ -1122,9 +1116,9 @@ ribes-nigrum-leaf-extract|Ribes Nigrum Leaf Extract|Black currant leaf extract||
 ribes-nigrum-leaf-water|Ribes Nigrum Leaf Water|Black currant leaf water||plant_extract|||1
 ribes-rubrum-fruit-extract|Ribes Rubrum Fruit Extract|||plant_extract|||1
 rosa-alba-flower-extract|Rosa Alba Flower Extract|||plant_extract|||1
-rosa-canina-flower-extract|Rosa Canina Flower Extract|Rosehip flower extract||plant_extract|||48
+rosa-canina-flower-extract|Rosa Canina Flower Extract|Dog rose flower extract||plant_extract|||48
 rosa-canina-fruit-extract|Rosa Canina Fruit Extract|Rosehip fruit extract||plant_extract|||31
-rosa-canina-leaf-extract|Rosa Canina Leaf Extract|Rosehip leaf extract||plant_extract|||1
+rosa-canina-leaf-extract|Rosa Canina Leaf Extract|Dog rose leaf extract||plant_extract|||1
 rosa-canina-seed-extract|Rosa Canina Seed Extract|Rosehip seed extract||plant_extract|||3
 rosa-canina-seed-powder|Rosa Canina Seed Powder|Rosehip seed powder||plant_extract|||1
 rosa-centifolia-flower-extract|Rosa Centifolia Flower Extract|Rose flower extract||plant_extract|||23
@@ -1174,6 +1168,7 @@ salix-alba-leaf-extract|Salix Alba Leaf Extract|Willow leaf extract||plant_extra
 salix-nigra-bark-extract|Salix Nigra Bark Extract|||plant_extract|||11
 salvadora-persica-bark-root-extract|Salvadora Persica Bark/Root Extract|||plant_extract|||1
 salvadora-persica-stem-extract|Salvadora Persica Stem Extract|||plant_extract|||1
+salvia-hispanica-seed|Salvia Hispanica Seed|||plant_extract|||1
 salvia-hispanica-seed-extract|Salvia Hispanica Seed Extract|Chia seed extract||plant_extract|||93
 salvia-miltiorrhiza-flower-leaf-root-extract|Salvia Miltiorrhiza Flower/Leaf/Root Extract|||plant_extract|||1
 salvia-miltiorrhiza-root-extract|Salvia Miltiorrhiza Root Extract|||plant_extract|||1
@@ -1301,7 +1296,6 @@ tilia-platyphyllos-flower-water|Tilia Platyphyllos Flower Water|||plant_extract|
 tilia-tomentosa-bud-extract|Tilia Tomentosa Bud Extract|Silver linden bud extract||plant_extract|||17
 tilia-tomentosa-extract|Tilia Tomentosa Extract|Silver linden extract||plant_extract|||8
 tilia-vulgaris-flower-water|Tilia Vulgaris Flower Water|||plant_extract|||3
-tosylamide-epoxy-resin|Tosylamide/Epoxy Resin|||plant_extract|||1
 trametes-versicolor-extract|Trametes Versicolor Extract|||plant_extract|||17
 tremella-fuciformis-extract|Tremella Fuciformis Extract|Snow mushroom extract||plant_extract|||3
 tremella-fuciformis-sporocarp-extract|Tremella Fuciformis Sporocarp Extract|||plant_extract|||6
@@ -1402,6 +1396,7 @@ yucca-schidigera-leaf-root-stem-extract|Yucca Schidigera Leaf/Root/Stem Extract|
 yucca-schidigera-root-extract|Yucca Schidigera Root Extract|Yucca root extract||plant_extract|||8
 yucca-schidigera-stem-extract|Yucca Schidigera Stem Extract|Yucca stem extract||plant_extract|||6
 yucca-vera-leaf-extract|Yucca Vera Leaf Extract|||plant_extract|||8
+yucca-vera-leaf-root-extract|Yucca Vera Leaf/Root Extract|||plant_extract|||1
 zanthoxylum-americanum-bark-extract|Zanthoxylum Americanum Bark Extract|||plant_extract|||1
 zanthoxylum-bungeanum-fruit-extract|Zanthoxylum Bungeanum Fruit Extract|||plant_extract|||6
 zanthoxylum-bungeanum-pericarp-extract|Zanthoxylum Bungeanum Pericarp Extract|||plant_extract|||1
@@ -1409,7 +1404,7 @@ zanthoxylum-piperitum-fruit-extract|Zanthoxylum Piperitum Fruit Extract|||plant_
 zanthoxylum-zanthoxyloides-bark-extract|Zanthoxylum Zanthoxyloides Bark Extract|||plant_extract|||3
 zea-mays-kernel-extract|Zea Mays Kernel Extract|Corn kernel extract||plant_extract|||1
 zea-mays-kernel-meal|Zea Mays Kernel Meal|Corn kernel meal||plant_extract|||1
-zea-mays-silk-extract|Zea Mays Silk Extract|||plant_extract|||23
+zea-mays-silk-extract|Zea Mays Silk Extract||Corn Silk|plant_extract|||23
 zingiber-officinale-extract|Zingiber Officinale Extract|Ginger extract||plant_extract|||6
 zingiber-officinale-leaf-cell-extract|Zingiber Officinale Leaf Cell Extract|||plant_extract|||3
 zingiber-officinale-rhizome-extract|Zingiber Officinale Rhizome Extract|Ginger rhizome extract||plant_extract|||6
@@ -1426,7 +1421,6 @@ bacillus-ferment-filtrate-extract|Bacillus Ferment Filtrate Extract|||ferment|||
 bifida-ferment-extract-filtrate|Bifida Ferment Extract Filtrate|||ferment|||1
 bifida-ferment-lysate|Bifida Ferment Lysate|||ferment|||23
 candida-bombicola-glucose-methyl-rapeseedate-ferment|Candida Bombicola/Glucose/Methyl Rapeseedate Ferment|||ferment|||3
-hydrogenated-starch-hydrolysate|Hydrogenated Starch Hydrolysate|||ferment|||42
 lactobacillus|Lactobacillus|||ferment|||11
 lactobacillus-arundinaria-gigantea-ferment-filtrate|Lactobacillus/Arundinaria Gigantea Ferment Filtrate|||ferment|||8
 lactobacillus-arundinaria-gigantea-leaf-ferment-filtrate|Lactobacillus/Arundinaria Gigantea Leaf Ferment Filtrate|||ferment|||11
@@ -1458,8 +1452,7 @@ pseudozyma-epicola-argania-spinosa-kernel-oil-ferment-filtrate|Pseudozyma Epicol
 pseudozyma-epicola-camellia-japonica-seed-oil-ferment-extract-filtrate|Pseudozyma Epicola/Camellia Japonica Seed Oil Ferment Extract Filtrate|||ferment|||1
 pseudozyma-epicola-camellia-sinensis-seed-oil-ferment-extract-filtrate|Pseudozyma Epicola/Camellia Sinensis Seed Oil Ferment Extract Filtrate|||ferment|||17
 pseudozyma-epicola-camellia-sinensis-seed-oil-glucose-malt-extract-soybean-flour-yeast-extract-ferme|Pseudozyma Epicola/Camellia Sinensis Seed Oil/Glucose/Malt Extract/Soybean Flour/Yeast Extract Ferment Filtrate|||ferment|||1
-rice-ferment-filtrate|Rice Ferment Filtrate|||ferment|||1
-saccharide-hydrolysate|Saccharide Hydrolysate|||ferment|||8
+rice-ferment-filtrate|Rice Ferment Filtrate||Fermented Rice Water|ferment|||1
 saccharomyces|Saccharomyces|||ferment|||6
 saccharomyces-barley-seed-ferment-extract|Saccharomyces/Barley Seed Ferment Extract|||ferment|||3
 saccharomyces-cerevisiae-extract|Saccharomyces Cerevisiae Extract|||ferment|||28

@@ -18,11 +18,12 @@ aloe-maculata-leaf-extract|Aloe Maculata Leaf Extract|||aloe|moisture||3
 aloe-vera-callus-extract|Aloe Vera Callus Extract|||aloe|moisture||3
 aloe-vera-leaf-extract|Aloe Vera Leaf Extract|||aloe|moisture||1
 2-3-butanediol|2,3-Butanediol|||humectant|humectant moisture||1
+acetamide-mea|Acetamide MEA|||humectant|humectant moisture||23
 alanyl-glutamine|Alanyl Glutamine|||humectant|humectant moisture||6
 amylose|Amylose|||humectant|humectant moisture||1
 anhydroxylitol|Anhydroxylitol|||humectant|humectant moisture||79
 arginine-pca|Arginine PCA|||humectant|humectant moisture||1
-betaine|Betaine|||humectant|humectant moisture||230
+betaine|Betaine||Glycine Betaine;Trimethylglycine|humectant|humectant moisture||230
 biosaccharide-gum-1|Biosaccharide Gum-1|||humectant|humectant moisture||45
 biosaccharide-gum-2|Biosaccharide Gum-2|||humectant|humectant moisture||1
 biosaccharide-gum-4|Biosaccharide Gum-4|||humectant|humectant moisture||8
@@ -42,7 +43,6 @@ fructose|Fructose|||humectant|humectant moisture||34
 galactose|Galactose|||humectant|humectant moisture||1
 glucose|Glucose||Dextrose|humectant|humectant moisture||110
 glucose-glutamate|Glucose Glutamate|||humectant|humectant moisture||3
-glucosyl-hesperidin|Glucosyl Hesperidin|||humectant|humectant moisture||1
 glycereth-18|Glycereth-18|||humectant|humectant moisture||1
 glycereth-20|Glycereth-20|||humectant|humectant moisture||1
 glycereth-26|Glycereth-26|||humectant|humectant moisture||62
@@ -51,10 +51,11 @@ glycerin|Glycerin||Glycerine;Glycerol;Glicerina;Glicerol;Glyzerin;Глицери
 glyceryl-acrylate-acrylic-acid-copolymer|Glyceryl Acrylate/Acrylic Acid Copolymer|||humectant|humectant moisture||3
 glyceryl-glucoside|Glyceryl Glucoside|||humectant|humectant moisture||8
 glycogen|Glycogen|||humectant|humectant moisture||6
-hexylglycerin|Hexylglycerin|||humectant|humectant moisture||1
-honey|Honey||Mel;Miel;Manuka Honey;Mirsalehi Honey|humectant|humectant moisture||270
+glycosyl-trehalose|Glycosyl Trehalose|||humectant|humectant moisture||1
+honey|Honey||Mel;Miel;Manuka Honey;Mirsalehi Honey;Leptospermum Scoparium Mel|humectant|humectant moisture||270
 honey-extract|Honey Extract||Mel Extract;Extrait de Miel|humectant|humectant moisture||100
 hyaluronic-acid|Hyaluronic Acid||Ácido Hialurônico;Acide Hyaluronique|humectant|humectant moisture||48
+hydrogenated-starch-hydrolysate|Hydrogenated Starch Hydrolysate|||humectant|humectant moisture||42
 hydrolyzed-glycosaminoglycans|Hydrolyzed Glycosaminoglycans|||humectant|humectant moisture||3
 hydrolyzed-hyaluronic-acid|Hydrolyzed Hyaluronic Acid|||humectant|humectant moisture||45
 hydrolyzed-sodium-hyaluronate|Hydrolyzed Sodium Hyaluronate|||humectant|humectant moisture||20
@@ -63,12 +64,13 @@ inositol|Inositol|||humectant|humectant moisture||20
 inulin|Inulin|||humectant|humectant moisture||180
 isomalt|Isomalt|||humectant|humectant moisture||11
 isopentyldiol|Isopentyldiol|||humectant|humectant moisture||34
+lactamide-mea|Lactamide MEA|||humectant|humectant moisture||11
 lactitol|Lactitol|||humectant|humectant moisture||8
 lactose|Lactose|||humectant|humectant moisture||8
-lauryl-pca|Lauryl PCA|||humectant|humectant moisture||6
 magnesium-lactate|Magnesium Lactate|||humectant|humectant moisture||1
 magnesium-pca|Magnesium PCA|||humectant|humectant moisture||14
 maltitol|Maltitol|||humectant|humectant moisture||20
+maltooligosyl-glucoside|Maltooligosyl Glucoside|||humectant|humectant moisture||23
 maltose|Maltose|||humectant|humectant moisture||3
 manganese-pca|Manganese PCA|||humectant|humectant moisture||17
 mannitol|Mannitol|||humectant|humectant moisture||34
@@ -76,11 +78,10 @@ mannose|Mannose|||humectant|humectant moisture||3
 methoxypropylgluconamide|Methoxypropylgluconamide|||humectant|humectant moisture||3
 methyl-gluceth-10|Methyl Gluceth-10|||humectant|humectant moisture||20
 methyl-gluceth-20|Methyl Gluceth-20|||humectant|humectant moisture||34
-methylheptylglycerin|Methylheptylglycerin|||humectant|humectant moisture||1
 methylpropanediol|Methylpropanediol|||humectant|humectant moisture||71
-octyldodecyl-citrate-crosspolymer|Octyldodecyl Citrate Crosspolymer|||humectant|humectant moisture||42
+molasses|Molasses|||humectant|humectant moisture||1
 opuntia-ficus-indica-stem|Opuntia Ficus-Indica Stem|||humectant|humectant moisture||1
-panthenol|Panthenol||D-Panthenol;DL-Panthenol;Dexpanthenol;Provitamin B5;Vitamin B5;Pantenol|humectant|humectant moisture||2900
+panthenol|Panthenol||D-Panthenol;DL-Panthenol;Dexpanthenol;Provitamin B5;Vitamin B5;Pantenol;Vit. B5|humectant|humectant moisture||2900
 panthenyl-ethyl-ether|Panthenyl Ethyl Ether|||humectant|humectant moisture||160
 pantolactone|Pantolactone|||humectant|humectant moisture||93
 pca|PCA|||humectant|humectant moisture||160
@@ -118,16 +119,14 @@ polyglycerin-10|Polyglycerin-10|||humectant|humectant moisture||8
 polyglycerin-3|Polyglycerin-3|||humectant|humectant moisture||51
 polyglycerin-4|Polyglycerin-4|||humectant|humectant moisture||1
 polyglycerin-6|Polyglycerin-6|||humectant|humectant moisture||1
-polyglyceryl-3-stearate-isostearate-dimer-dilinoleate-crosspolymer|Polyglyceryl-3 Stearate/Isostearate/Dimer Dilinoleate Crosspolymer|||humectant|humectant moisture||1
 potassium-hyaluronate|Potassium Hyaluronate|||humectant|humectant moisture||1
 potassium-lactate|Potassium Lactate|||humectant|humectant moisture||3
-potassium-olivoyl-pca|Potassium Olivoyl PCA|||humectant|humectant moisture||3
 propanediol|Propanediol||1,3-Propanediol|humectant|humectant moisture||840
 propylene-glycol|Propylene Glycol||Propilenoglicol;Propilenglicol;1,2-Propanediol;丙二醇|humectant|humectant moisture||2000
-propylene-glycol-butyl-ether|Propylene Glycol Butyl Ether|||humectant|humectant moisture||1
 raffinose|Raffinose|||humectant|humectant moisture||1
 rhamnose|Rhamnose|||humectant|humectant moisture||6
 ribose|Ribose|||humectant|humectant moisture||1
+saccharide-hydrolysate|Saccharide Hydrolysate|||humectant|humectant moisture||8
 saccharide-isomerate|Saccharide Isomerate|||humectant|humectant moisture||65
 schizophyllan|Schizophyllan|||humectant|humectant moisture||1
 sodium-acetylated-hyaluronate|Sodium Acetylated Hyaluronate|||humectant|humectant moisture||11
@@ -142,11 +141,10 @@ sodium-pca|Sodium PCA|||humectant|humectant moisture||450
 sodium-polyaspartate|Sodium Polyaspartate|||humectant|humectant moisture||8
 sodium-polyglutamate|Sodium Polyglutamate|||humectant|humectant moisture||1
 sorbitol|Sorbitol|||humectant|humectant moisture||220
-stearyl-octyldodecyl-citrate-crosspolymer|Stearyl/Octyldodecyl Citrate Crosspolymer|||humectant|humectant moisture||1
-sucrose|Sucrose|Sugar|Sucre|humectant|humectant moisture||73
+sucrose|Sucrose|Sugar|Sucre;Brown Sugar;Cane Sugar|humectant|humectant moisture||73
 tea-lactate|TEA-Lactate|||humectant|humectant moisture||3
 trehalose|Trehalose|||humectant|humectant moisture||210
-trimethylolpropane|Trimethylolpropane|||humectant|humectant moisture||3
+tremella-fuciformis-polysaccharide|Tremella Fuciformis Polysaccharide|||humectant|humectant moisture||1
 tripropylene-glycol|Tripropylene Glycol|||humectant|humectant moisture||2
 urea|Urea|||humectant|humectant moisture||87
 xylitol|Xylitol|||humectant|humectant moisture||170

@@ -1,5 +1,6 @@
 // id | INCI name | everyday name | aliases | role | tags | families | hair labels in 10,000
 export default `
+actinidia-chinensis-seed-oil|Actinidia Chinensis Seed Oil|||oil|emollient||1
 adansonia-digitata-oil|Adansonia Digitata Oil|||oil|emollient||17
 adansonia-digitata-seed-oil|Adansonia Digitata Seed Oil|Baobab oil||oil|emollient||150
 aleurites-moluccanus-seed-oil|Aleurites Moluccanus Seed Oil|Kukui oil||oil|emollient||45
@@ -25,6 +26,7 @@ brassica-napus-seed-oil|Brassica Napus Seed Oil|||oil|emollient||1
 brassica-oleracea-italica-seed-oil|Brassica Oleracea Italica Seed Oil|Broccoli seed oil||oil|emollient||25
 butyrospermum-parkii-oil|Butyrospermum Parkii Oil|Shea oil||oil|emollient|shea|31
 calendula-officinalis-flower-oil|Calendula Officinalis Flower Oil|Calendula oil||oil|emollient||1
+calendula-officinalis-seed-oil|Calendula Officinalis Seed Oil|||oil|emollient||1
 calophyllum-inophyllum-seed-oil|Calophyllum Inophyllum Seed Oil|Tamanu oil||oil|emollient||17
 camelina-sativa-seed-oil|Camelina Sativa Seed Oil|Camelina oil||oil|emollient||28
 camellia-japonica-seed-oil|Camellia Japonica Seed Oil|Tsubaki oil||oil|emollient||48
@@ -47,12 +49,13 @@ citrus-aurantium-dulcis-seed-oil|Citrus Aurantium Dulcis Seed Oil|Orange seed oi
 citrus-grandis-seed-oil|Citrus Grandis Seed Oil|Pomelo seed oil||oil|emollient||3
 citrus-limon-seed-oil|Citrus Limon Seed Oil|Lemon seed oil||oil|emollient||3
 citrus-paradisi-seed-oil|Citrus Paradisi Seed Oil|Grapefruit seed oil||oil|emollient||8
-cocos-nucifera-oil|Cocos Nucifera Oil|Coconut oil|Huile de Coco;Aceite de Coco;Óleo de Coco;Kokosöl;Fractionated Coconut Oil|oil|emollient|coconut|1500
+cocos-nucifera-oil|Cocos Nucifera Oil|Coconut oil|Huile de Coco;Aceite de Coco;Óleo de Coco;Kokosöl;Fractionated Coconut Oil;Huile de Noix de Coco|oil|emollient|coconut|1500
 cod-liver-oil|Cod Liver Oil|||oil|emollient||1
 coffea-arabica-seed-oil|Coffea Arabica Seed Oil|Coffee oil||oil|emollient||23
 corylus-americana-seed-oil|Corylus Americana Seed Oil|||oil|emollient||6
 corylus-avellana-seed-oil|Corylus Avellana Seed Oil|Hazelnut oil||oil|emollient||14
 crambe-abyssinica-seed-oil|Crambe Abyssinica Seed Oil|Abyssinian oil||oil|emollient||82
+cucumis-sativus-seed-oil|Cucumis Sativus Seed Oil|||oil|emollient||1
 cucurbita-pepo-seed-oil|Cucurbita Pepo Seed Oil|Pumpkin seed oil||oil|emollient||31
 cyperus-esculentus-root-oil|Cyperus Esculentus Root Oil|Tiger nut root oil||oil|emollient||23
 daucus-carota-sativa-seed-oil|Daucus Carota Sativa Seed Oil|Carrot seed oil||oil|emollient||39
@@ -106,6 +109,7 @@ macadamia-ternifolia-seed-oil|Macadamia Ternifolia Seed Oil|Macadamia oil||oil|e
 mangifera-indica-seed-oil|Mangifera Indica Seed Oil|Mango oil||oil|emollient||34
 mauritia-flexuosa-fruit-oil|Mauritia Flexuosa Fruit Oil|Buriti oil||oil|emollient||76
 melia-azadirachta-seed-oil|Melia Azadirachta Seed Oil|Neem oil||oil|emollient||62
+mink-oil|Mink Oil|||oil|emollient||1
 moringa-oleifera-seed-oil|Moringa Oleifera Seed Oil|Moringa oil||oil|emollient||160
 nigella-sativa-seed-oil|Nigella Sativa Seed Oil|Black seed oil||oil|emollient||51
 oenocarpus-bataua-fruit-oil|Oenocarpus Bataua Fruit Oil|Pataua oil||oil|emollient||31
@@ -118,6 +122,7 @@ orbignya-speciosa-kernel-oil|Orbignya Speciosa Kernel Oil|Babassu kernel oil||oi
 oryza-sativa-bran-oil|Oryza Sativa Bran Oil|Rice bran oil||oil|emollient||100
 oryza-sativa-germ-oil|Oryza Sativa Germ Oil|Rice germ oil||oil|emollient||6
 oryza-sativa-seed-oil|Oryza Sativa Seed Oil|Rice oil||oil|emollient||6
+ostrich-oil|Ostrich Oil|||oil|emollient||1
 oxidized-corn-oil|Oxidized Corn Oil|||oil|emollient||1
 oxycoccus-palustris-seed-oil|Oxycoccus Palustris Seed Oil|||oil|emollient||1
 ozonized-olive-oil|Ozonized Olive Oil|||oil|emollient||1
@@ -129,16 +134,15 @@ passiflora-edulis-seed-oil|Passiflora Edulis Seed Oil|Passion fruit oil||oil|emo
 passiflora-incarnata-seed-oil|Passiflora Incarnata Seed Oil|Passionflower oil||oil|emollient||28
 pentaclethra-macroloba-seed-oil|Pentaclethra Macroloba Seed Oil|Pracaxi oil||oil|emollient||25
 perilla-ocymoides-seed-oil|Perilla Ocymoides Seed Oil|Perilla oil||oil|emollient||1
-persea-gratissima-oil|Persea Gratissima Oil|Avocado oil||oil|emollient||600
+persea-gratissima-oil|Persea Gratissima Oil|Avocado oil|Huile d’Avocat;Aceite de Aguacate|oil|emollient||600
 phyllanthus-emblica-fruit-oil|Phyllanthus Emblica Fruit Oil|Amla oil|Emblica Officinalis Fruit Oil;Emblica Officinalis Oil|oil|emollient||11
 pinus-pentaphylla-seed-oil|Pinus Pentaphylla Seed Oil|||oil|emollient||1
 pistacia-vera-seed-oil|Pistacia Vera Seed Oil|Pistachio oil||oil|emollient||3
 plukenetia-volubilis-seed-oil|Plukenetia Volubilis Seed Oil|Sacha inchi oil||oil|emollient||48
-poly-linseed-oil|Poly(Linseed Oil)|||oil|emollient||28
 pongamia-glabra-seed-oil|Pongamia Glabra Seed Oil|Karanja oil||oil|emollient||1
 pouteria-sapota-seed-oil|Pouteria Sapota Seed Oil|||oil|emollient||3
 prunus-amygdalus-amara-kernel-oil|Prunus Amygdalus Amara Kernel Oil|||oil|emollient||1
-prunus-amygdalus-dulcis-oil|Prunus Amygdalus Dulcis Oil|Sweet almond oil|Huile d’Amande Douce|oil|emollient||520
+prunus-amygdalus-dulcis-oil|Prunus Amygdalus Dulcis Oil|Sweet almond oil|Huile d’Amande Douce;Aceite de Almendras|oil|emollient||520
 prunus-armeniaca-kernel-oil|Prunus Armeniaca Kernel Oil|Apricot oil||oil|emollient||180
 prunus-avium-seed-oil|Prunus Avium Seed Oil|Sweet cherry oil||oil|emollient||1
 prunus-domestica-seed-oil|Prunus Domestica Seed Oil|Plum oil||oil|emollient||6
@@ -163,7 +167,7 @@ schinziophyton-rautanenii-kernel-oil|Schinziophyton Rautanenii Kernel Oil|Mongon
 sclerocarya-birrea-seed-oil|Sclerocarya Birrea Seed Oil|Marula oil||oil|emollient||120
 sesamum-indicum-seed-oil|Sesamum Indicum Seed Oil|Sesame oil||oil|emollient||120
 silybum-marianum-seed-oil|Silybum Marianum Seed Oil|Milk thistle oil||oil|emollient||2
-simmondsia-chinensis-seed-oil|Simmondsia Chinensis Seed Oil|Jojoba oil|Huile de Jojoba|oil|emollient||720
+simmondsia-chinensis-seed-oil|Simmondsia Chinensis Seed Oil|Jojoba oil|Huile de Jojoba;Aceite de Jojoba|oil|emollient||720
 sisymbrium-irio-seed-oil|Sisymbrium Irio Seed Oil|||oil|emollient||14
 solanum-lycopersicum-seed-oil|Solanum Lycopersicum Seed Oil|Tomato seed oil||oil|emollient||6
 taraktogenos-kurzii-seed-oil|Taraktogenos Kurzii Seed Oil|||oil|emollient||3
@@ -171,6 +175,7 @@ terminalia-ferdinandiana-seed-oil|Terminalia Ferdinandiana Seed Oil|Kakadu plum 
 trichilia-emetica-seed-oil|Trichilia Emetica Seed Oil|Mafura oil||oil|emollient||11
 trigonella-foenum-graecum-seed-oil|Trigonella Foenum-Graecum Seed Oil|Fenugreek oil||oil|emollient||3
 triticum-vulgare-germ-oil|Triticum Vulgare Germ Oil|Wheat germ oil||oil|emollient||39
+vaccinium-corymbosum-seed-oil|Vaccinium Corymbosum Seed Oil|||oil|emollient||1
 vaccinium-macrocarpon-seed-oil|Vaccinium Macrocarpon Seed Oil|Cranberry seed oil||oil|emollient||11
 vaccinium-myrtillus-seed-oil|Vaccinium Myrtillus Seed Oil|Bilberry oil||oil|emollient||3
 vaccinium-vitis-idaea-seed-oil|Vaccinium Vitis-Idaea Seed Oil|||oil|emollient||1
@@ -179,6 +184,8 @@ vitis-vinifera-seed-oil|Vitis Vinifera Seed Oil|Grapeseed oil||oil|emollient||21
 ximenia-americana-seed-oil|Ximenia Americana Seed Oil|Ximenia oil||oil|emollient||14
 zea-mays-germ-oil|Zea Mays Germ Oil|Corn germ oil||oil|emollient||8
 zea-mays-oil|Zea Mays Oil|Corn oil||oil|emollient||25
+adeps-bovis|Adeps Bovis|||butter|emollient||1
+adeps-suillus|Adeps Suillus|||butter|emollient||1
 astrocaryum-murumuru-seed-butter|Astrocaryum Murumuru Seed Butter|Murumuru butter||butter|emollient||120
 astrocaryum-tucuma-seed-butter|Astrocaryum Tucuma Seed Butter|Tucuma butter||butter|emollient||3
 bassia-butyracea-seed-butter|Bassia Butyracea Seed Butter|||butter|emollient||6
@@ -187,7 +194,7 @@ cocos-nucifera-seed-butter|Cocos Nucifera Seed Butter|Coconut butter||butter|emo
 elaeis-guineensis-butter|Elaeis Guineensis Butter|Palm butter||butter|emollient||3
 garcinia-indica-seed-butter|Garcinia Indica Seed Butter|Kokum butter||butter|emollient||6
 irvingia-gabonensis-kernel-butter|Irvingia Gabonensis Kernel Butter|||butter|emollient||6
-mangifera-indica-seed-butter|Mangifera Indica Seed Butter|Mango butter||butter|emollient||160
+mangifera-indica-seed-butter|Mangifera Indica Seed Butter|Mango butter|Beurre de Mangue;Manteca de Mango|butter|emollient||160
 persea-gratissima-butter|Persea Gratissima Butter|Avocado butter||butter|emollient||17
 platonia-insignis-seed-butter|Platonia Insignis Seed Butter|||butter|emollient||1
 pouteria-sapota-seed-butter|Pouteria Sapota Seed Butter|||butter|emollient||1
@@ -195,7 +202,8 @@ sclerocarya-birrea-seed-butter|Sclerocarya Birrea Seed Butter|Marula butter||but
 shorea-robusta-seed-butter|Shorea Robusta Seed Butter|Sal butter||butter|emollient||6
 shorea-stenoptera-seed-butter|Shorea Stenoptera Seed Butter|Illipe butter||butter|emollient||6
 simmondsia-chinensis-butter|Simmondsia Chinensis Butter|Jojoba butter||butter|emollient||1
-theobroma-cacao-seed-butter|Theobroma Cacao Seed Butter|Cocoa butter||butter|emollient||160
+tallow|Tallow||Beef Tallow|butter|emollient||1
+theobroma-cacao-seed-butter|Theobroma Cacao Seed Butter|Cocoa butter|Beurre de Cacao;Manteca de Cacao|butter|emollient||160
 theobroma-grandiflorum-seed-butter|Theobroma Grandiflorum Seed Butter|Cupuaçu butter||butter|emollient||59
 trichilia-emetica-seed-butter|Trichilia Emetica Seed Butter|Mafura butter||butter|emollient||39
 acacia-decurrens-flower-wax|Acacia Decurrens Flower Wax||Acacia Decurrens Flower Cera|wax||waxes|3
@@ -209,8 +217,9 @@ helianthus-annuus-seed-wax|Helianthus Annuus Seed Wax|Sunflower wax|Helianthus A
 hydrogenated-microcrystalline-wax|Hydrogenated Microcrystalline Wax||Hydrogenated Microcrystalline Cera|wax||waxes|3
 hydrogenated-rice-bran-wax|Hydrogenated Rice Bran Wax|||wax||waxes|1
 hydrolyzed-beeswax|Hydrolyzed Beeswax|||wax||waxes|1
+lanolin|Lanolin||Lanoline;Adeps Lanae|wax|emollient|waxes|17
 lanolin-wax|Lanolin Wax||Lanolin Cera|wax||waxes|6
-microcrystalline-wax|Microcrystalline Wax||Cera Microcristallina;Cire Microcristalline|wax||waxes|25
+microcrystalline-wax|Microcrystalline Wax||Cera Microcristallina;Cire Microcristalline;Cera Microcrystalline|wax||waxes|25
 montan-cera|Montan Cera|||wax||waxes|1
 myrica-cerifera-fruit-wax|Myrica Cerifera Fruit Wax|Bayberry wax||wax||waxes|3
 myrica-pubescens-fruit-wax|Myrica Pubescens Fruit Wax||Myrica Pubescens Fruit Cera|wax||waxes|6
@@ -231,5 +240,5 @@ synthetic-japan-wax|Synthetic Japan Wax|||wax||waxes|1
 synthetic-wax|Synthetic Wax|||wax||waxes|3
 hydrogenated-mineral-oil|Hydrogenated Mineral Oil|||petroleum|emollient|mineral_oil|1
 mineral-oil|Mineral Oil||Paraffinum Liquidum;Huile Minérale;Liquid Paraffin;Paraffin Oil;Parafina Líquida;Aceite Mineral;Óleo Mineral;White Mineral Oil;Light Liquid Paraffin|petroleum|emollient|mineral_oil|260
-petrolatum|Petrolatum||Petroleum Jelly;White Petrolatum;Vaseline;Petrolato|petroleum|emollient|mineral_oil|73
+petrolatum|Petrolatum||Petroleum Jelly;White Petrolatum;Vaseline;Petrolato;Petroleum|petroleum|emollient|mineral_oil|73
 `;

@@ -17,6 +17,7 @@ Aloe Barbadensis|aloe;aloe vera;Aloe Barbadensis Miller
 Althaea Officinalis|marshmallow;Althea Officinalis
 Amaranthus Caudatus|amaranth
 Ananas Sativus|pineapple;Ananas Comosus
+Angelica Archangelica|angelica
 Aniba Rosaeodora|rosewood
 Anthemis Nobilis|Roman chamomile;chamomile
 Apium Graveolens|celery
@@ -54,7 +55,7 @@ Calophyllum Inophyllum|tamanu
 Camelina Sativa|camelina
 Camellia Japonica|tsubaki;camellia
 Camellia Oleifera|camellia;green tea
-Camellia Sinensis|green tea;white tea;tea;black tea
+Camellia Sinensis|green tea;white tea;tea;black tea;matcha
 Cananga Odorata|ylang ylang
 Cannabis Sativa|hemp
 Capsicum Annuum|chili pepper
@@ -140,6 +141,7 @@ Foeniculum Vulgare|fennel
 Fragaria Ananassa|strawberry
 Fragaria Vesca|strawberry
 Fucus Vesiculosus|bladderwrack
+Furcellaria Lumbricalis|red algae
 Ganoderma Lucidum|reishi;mushroom
 Garcinia Indica|kokum
 Garcinia Mangostana|mangosteen
@@ -178,6 +180,7 @@ Juglans Regia|walnut
 Juniperus Communis|juniper
 Juniperus Virginiana|cedarwood
 Laminaria Digitata|kelp
+Laminaria Japonica|kombu;seaweed
 Laminaria Saccharina|sugar kelp
 Lamium Album|white nettle
 Larix Europaea|larch
@@ -248,7 +251,7 @@ Paeonia Suffruticosa|tree peony
 Palmaria Palmata|dulse
 Panax Ginseng|ginseng
 Panicum Miliaceum|millet
-Passiflora Edulis|passion fruit;maracuja
+Passiflora Edulis|passion fruit;maracuja;passionflower
 Passiflora Incarnata|passionflower;passion fruit;maracuja
 Paullinia Cupana|guarana
 Pelargonium Graveolens|geranium;rose geranium
@@ -266,6 +269,7 @@ Plukenetia Volubilis|sacha inchi
 Pogostemon Cablin|patchouli
 Polygonum Multiflorum|fo-ti;he shou wu
 Polymnia Sonchifolia|yacon
+Polyporus Umbellatus|zhu ling;mushroom
 Pongamia Glabra|karanja
 Portulaca Oleracea|purslane
 Prunus Amygdalus Dulcis|sweet almond;almond;Prunus Dulcis
@@ -276,6 +280,7 @@ Prunus Domestica|plum
 Prunus Persica|peach
 Prunus Serotina|wild cherry
 Psidium Guajava|guava
+Psoralea Corylifolia|bakuchi
 Punica Granatum|pomegranate
 Pyrus Communis|pear
 Pyrus Cydonia|quince
@@ -308,7 +313,7 @@ Saponaria Officinalis|soapwort
 Schinziophyton Rautanenii|mongongo;manketti
 Sclerocarya Birrea|marula
 Scutellaria Baicalensis|skullcap
-Selaginella Lepidophylla|resurrection plant
+Selaginella Lepidophylla|resurrection plant;resurrection flower
 Serenoa Serrulata|saw palmetto;Serenoa Repens
 Sesamum Indicum|sesame
 Shorea Robusta|sal

@@ -1,5 +1,6 @@
 // id | INCI name | everyday name | aliases | role | tags | families | hair labels in 10,000
 export default `
+acrylates-acrylamide-copolymer|Acrylates/Acrylamide Copolymer|||fixative|hold||1
 acrylates-crosspolymer-3|Acrylates Crosspolymer-3|||fixative|hold||6
 acrylates-hydroxyesters-acrylates-copolymer|Acrylates/Hydroxyesters Acrylates Copolymer|||fixative|hold||20
 acrylates-methacrylamide-copolymer|Acrylates/Methacrylamide Copolymer|||fixative|hold||3
@@ -17,16 +18,17 @@ methacryloyl-ethyl-betaine-acrylates-copolymer|Methacryloyl Ethyl Betaine/Acryla
 octylacrylamide-acrylates-butylaminoethyl-methacrylate-copolymer|Octylacrylamide/Acrylates/Butylaminoethyl Methacrylate Copolymer|||fixative|hold||120
 polyacrylate-2-crosspolymer|Polyacrylate-2 Crosspolymer|||fixative|hold||11
 polyacrylate-32|Polyacrylate-32|||fixative|hold||8
+polyester-1|Polyester-1|||fixative|hold||1
 polyester-5|Polyester-5|||fixative|hold||3
 polyimide-1|Polyimide-1|||fixative|hold||39
-polyquaternium-11|Polyquaternium-11|||fixative|hold||250
+polyquaternium-11|Polyquaternium-11||Polyquat-11|fixative|hold||250
 polyquaternium-16|Polyquaternium-16|||fixative|hold||62
 polyquaternium-28|Polyquaternium-28|||fixative|hold||14
-polyquaternium-4|Polyquaternium-4|||fixative|hold||110
+polyquaternium-4|Polyquaternium-4||Polyquat-4|fixative|hold||110
 polyquaternium-46|Polyquaternium-46|||fixative|hold||6
 polyquaternium-55|Polyquaternium-55|||fixative|hold||56
 polyquaternium-68|Polyquaternium-68|||fixative|hold||23
-polyquaternium-69|Polyquaternium-69|||fixative|hold||25
+polyquaternium-69|Polyquaternium-69||Polyquat-69|fixative|hold||25
 polyquaternium-72|Polyquaternium-72|||fixative|hold||23
 polyurethane-1|Polyurethane-1|||fixative|hold||1
 polyurethane-10|Polyurethane-10|||fixative|hold||6
@@ -49,7 +51,6 @@ vp-dimethylaminoethylmethacrylate-copolymer|VP/Dimethylaminoethylmethacrylate Co
 vp-dmapa-acrylates-copolymer|VP/DMAPA Acrylates Copolymer|||fixative|hold||54
 vp-methacrylamide-vinyl-imidazole-copolymer|VP/Methacrylamide/Vinyl Imidazole Copolymer|||fixative|hold||45
 vp-va-copolymer|VP/VA Copolymer||PVP/VA Copolymer;PVP/VA|fixative|hold||330
-acrylates-acrylamide-copolymer|Acrylates/Acrylamide Copolymer|||film_former|||1
 acrylates-ammonium-methacrylate-copolymer|Acrylates/Ammonium Methacrylate Copolymer|||film_former|||1
 acrylates-c12-22-alkyl-methacrylate-copolymer|Acrylates/C12-22 Alkyl Methacrylate Copolymer|||film_former|||3
 acrylates-ethylhexyl-acrylate-copolymer|Acrylates/Ethylhexyl Acrylate Copolymer|||film_former|||1
@@ -73,7 +74,6 @@ chitosan-glycolate|Chitosan Glycolate|||film_former|||1
 chitosan-pca|Chitosan PCA|||film_former|||1
 chitosan-succinamide|Chitosan Succinamide|||film_former|||1
 colophonium|Colophonium|||film_former|||1
-dibutyl-lauroyl-glutamide|Dibutyl Lauroyl Glutamide|||film_former|||1
 dimethylaminoethyl-methacrylate|Dimethylaminoethyl Methacrylate|||film_former|||3
 ethyl-tosylamide|Ethyl Tosylamide|||film_former|||1
 ethylene-acrylic-acid-copolymer|Ethylene/Acrylic Acid Copolymer|||film_former|||1
@@ -85,14 +85,12 @@ galactoarabinan|Galactoarabinan|||film_former|||48
 glyceryl-hydrogenated-rosinate|Glyceryl Hydrogenated Rosinate|||film_former|||1
 glyceryl-polyacrylate|Glyceryl Polyacrylate|||film_former|||14
 glyceryl-rosinate|Glyceryl Rosinate|||film_former|||2
-glycosyl-trehalose|Glycosyl Trehalose|||film_former|||1
 hydrogenated-rosin|Hydrogenated Rosin|||film_former|||3
 hydrogenated-styrene-butadiene-copolymer|Hydrogenated Styrene/Butadiene Copolymer|||film_former|||8
 hydrogenated-styrene-methylstyrene-indene-copolymer|Hydrogenated Styrene/Methylstyrene/Indene Copolymer|||film_former|||1
 hydroxypropyl-methacrylate|Hydroxypropyl Methacrylate|||film_former|||3
-isomerized-linoleic-acid|Isomerized Linoleic Acid|||film_former|||2
+isobutylphenoxy-epoxy-resin|Isobutylphenoxy Epoxy Resin|||film_former|||1
 lauryl-methacrylate-glycol-dimethacrylate-crosspolymer|Lauryl Methacrylate/Glycol Dimethacrylate Crosspolymer|||film_former|||1
-maltooligosyl-glucoside|Maltooligosyl Glucoside|||film_former|||23
 mannan|Mannan|||film_former|||3
 methyl-hydrogenated-rosinate|Methyl Hydrogenated Rosinate|||film_former|||6
 methyl-methacrylate-crosspolymer|Methyl Methacrylate Crosspolymer|||film_former|||6
@@ -103,11 +101,11 @@ peg-8-smdi-copolymer|PEG-8/SMDI Copolymer|||film_former|||28
 phthalic-anhydride-glycerin-glycidyl-decanoate-copolymer|Phthalic Anhydride/Glycerin/Glycidyl Decanoate Copolymer|||film_former|||1
 phthalic-anhydride-trimellitic-anhydride-glycols-copolymer|Phthalic Anhydride/Trimellitic Anhydride/Glycols Copolymer|||film_former|||3
 poly-c20-28-olefin|Poly(C20-28 Olefin)|||film_former|||3
+poly-linseed-oil|Poly(Linseed Oil)|||film_former|||28
 polyacrylamidomethylpropane-sulfonic-acid|Polyacrylamidomethylpropane Sulfonic Acid|||film_former|||6
 polyalkylaminoester-1|Polyalkylaminoester-1|||film_former|||14
 polyamide-2|Polyamide-2|||film_former|||8
 polybutylene-terephthalate|Polybutylene Terephthalate|||film_former|||1
-polyester-1|Polyester-1|||film_former|||1
 polyester-11|Polyester-11|||film_former|||14
 polyester-36|Polyester-36|||film_former|||1
 polyester-37|Polyester-37|||film_former|||23
@@ -120,6 +118,7 @@ polyphosphorylcholine-glycol-acrylate|Polyphosphorylcholine Glycol Acrylate|||fi
 polystyrene|Polystyrene|||film_former|||1
 polyurethane-100|Polyurethane-100|||film_former|||1
 polyurethane-11|Polyurethane-11|||film_former|||6
+polyurethane-33|Polyurethane-33|||film_former|||1
 polyurethane-35|Polyurethane-35|||film_former|||1
 polyurethane-64|Polyurethane-64|||film_former|||1
 polyurethane-79|Polyurethane-79|||film_former|||3
@@ -131,12 +130,11 @@ ppg-51-smdi-copolymer|PPG-51/SMDI Copolymer|||film_former|||1
 pullulan|Pullulan|||film_former|||23
 sodium-laneth-40-maleate-styrene-sulfonate-copolymer|Sodium Laneth-40 Maleate/Styrene Sulfonate Copolymer|||film_former|||14
 sodium-polymethacrylate|Sodium Polymethacrylate|||film_former|||1
-steareth-10-allyl-ether-acrylates-copolymer|Steareth-10 Allyl Ether/Acrylates Copolymer|||film_former|||1
 styrene-acrylates-ammonium-methacrylate-copolymer|Styrene/Acrylates/Ammonium Methacrylate Copolymer|||film_former|||4
 styrene-isoprene-copolymer|Styrene/Isoprene Copolymer|||film_former|||1
 sucrose-acetate-isobutyrate|Sucrose Acetate Isobutyrate|||film_former|||1
 sucrose-benzoate|Sucrose Benzoate|||film_former|||1
-tremella-fuciformis-polysaccharide|Tremella Fuciformis Polysaccharide|||film_former|||1
+tosylamide-epoxy-resin|Tosylamide/Epoxy Resin|||film_former|||1
 triacontanyl-pvp|Triacontanyl PVP|||film_former|||3
 triethylene-glycol-rosinate|Triethylene Glycol Rosinate|||film_former|||1
 vp-eicosene-copolymer|VP/Eicosene Copolymer|||film_former|||9
@@ -161,10 +159,12 @@ acrylates-vinyl-neodecanoate-crosspolymer|Acrylates/Vinyl Neodecanoate Crosspoly
 acrylic-acid-vp-crosspolymer|Acrylic Acid/VP Crosspolymer|||thickener|||3
 adipic-acid-fumaric-acid-tricyclodecane-dimethanol-copolymer|Adipic Acid/Fumaric Acid/Tricyclodecane Dimethanol Copolymer|||thickener|||1
 agar|Agar|||thickener|||1
+alcaligenes-polysaccharides|Alcaligenes Polysaccharides|||thickener|||1
 algin|Algin|||thickener|||62
 alginic-acid|Alginic Acid|||thickener|||1
 allyl-methacrylates-crosspolymer|Allyl Methacrylates Crosspolymer|||thickener|||1
 aluminum-dimyristate|Aluminum Dimyristate|||thickener|||1
+aluminum-stearates|Aluminum Stearates|||thickener|||2
 ammonium-acryloyl-dimethyltaurate-carboxyethyl-acrylate-crosspolymer|Ammonium Acryloyl Dimethyltaurate/Carboxyethyl Acrylate Crosspolymer|||thickener|||3
 ammonium-acryloyldimethyltaurate-beheneth-25-methacrylate-crosspolymer|Ammonium Acryloyldimethyltaurate/Beheneth-25 Methacrylate Crosspolymer|||thickener|||3
 ammonium-acryloyldimethyltaurate-steareth-25-methacrylate-crosspolymer|Ammonium Acryloyldimethyltaurate/Steareth-25 Methacrylate Crosspolymer|||thickener|||1
@@ -175,10 +175,9 @@ boswellia-serrata-gum|Boswellia Serrata Gum|Frankincense gum||thickener|||3
 butylene-ethylene-styrene-copolymer|Butylene/Ethylene/Styrene Copolymer|||thickener|||8
 c12-22-alkyl-acrylate-hydroxyethylacrylate-copolymer|C12-22 Alkyl Acrylate/Hydroxyethylacrylate Copolymer|||thickener|||2
 c18-22-hydroxyalkyl-hydroxypropyl-guar|C18-22 Hydroxyalkyl Hydroxypropyl Guar|||thickener|||2
-c20-40-alkyl-stearate|C20-40 Alkyl Stearate|||thickener|||3
 caesalpinia-spinosa-gum|Caesalpinia Spinosa Gum|Tara gum||thickener|||54
 calcium-alginate|Calcium Alginate|||thickener|||1
-carbomer|Carbomer|||thickener|||860
+carbomer|Carbomer||Carbopol|thickener|||860
 carboxymethyl-hydroxyethylcellulose|Carboxymethyl Hydroxyethylcellulose|||thickener|||1
 carrageenan|Carrageenan|||thickener|||42
 cellulose-gum|Cellulose Gum||Sodium Carboxymethylcellulose;Carboxymethylcellulose|thickener|||62
@@ -190,13 +189,12 @@ cyamopsis-tetragonoloba-gum|Cyamopsis Tetragonoloba Gum|Guar gum||thickener|||25
 dehydroxanthan-gum|Dehydroxanthan Gum|||thickener|||17
 dextran|Dextran|||thickener|||37
 dextrin|Dextrin|||thickener|||28
+dibutyl-ethylhexanoyl-glutamide|Dibutyl Ethylhexanoyl Glutamide|||thickener|||1
+dibutyl-lauroyl-glutamide|Dibutyl Lauroyl Glutamide|||thickener|||1
 dimethylacrylamide-sodium-acryloyldimethyltaurate-crosspolymer|Dimethylacrylamide/Sodium Acryloyldimethyltaurate Crosspolymer|||thickener|||1
-dipentaerythrityl-hexahydroxystearate-hexastearate-hexarosinate|Dipentaerythrityl Hexahydroxystearate/Hexastearate/Hexarosinate|||thickener|||1
-disodium-flavine-adenine-dinucleotide|Disodium Flavine Adenine Dinucleotide|||thickener|||1
 distarch-phosphate|Distarch Phosphate|||thickener|||3
 disteardimonium-hectorite|Disteardimonium Hectorite|||thickener|||34
 diutan-gum|Diutan Gum|||thickener|||3
-ethyl-methacrylate|Ethyl Methacrylate|||thickener|||1
 ethylcellulose|Ethylcellulose|||thickener|||3
 ethylene-distearamide|Ethylene Distearamide|||thickener|||1
 ethylene-propylene-styrene-copolymer|Ethylene/Propylene/Styrene Copolymer|||thickener|||8
@@ -205,7 +203,6 @@ gellan-gum|Gellan Gum|||thickener|||3
 glucomannan|Glucomannan|||thickener|||1
 glyceryl-polymethacrylate|Glyceryl Polymethacrylate|||thickener|||2
 hectorite|Hectorite|||thickener|||8
-hydrogenated-castor-oil-isostearate|Hydrogenated Castor Oil Isostearate|||thickener|||1
 hydrogenated-styrene-isoprene-copolymer|Hydrogenated Styrene/Isoprene Copolymer|||thickener|||1
 hydrolyzed-caesalpinia-spinosa-gum|Hydrolyzed Caesalpinia Spinosa Gum|||thickener|||1
 hydrolyzed-rhizobian-gum|Hydrolyzed Rhizobian Gum|||thickener|||1
@@ -226,7 +223,6 @@ maltodextrin|Maltodextrin|||thickener|||310
 methoxy-peg-22-dodecyl-glycol-copolymer|Methoxy PEG-22/Dodecyl Glycol Copolymer|||thickener|||1
 methyl-dihydroabietate|Methyl Dihydroabietate|||thickener|||1
 methylcellulose|Methylcellulose|||thickener|||3
-methylsilanol-carboxymethyl-theophylline-alginate|Methylsilanol Carboxymethyl Theophylline Alginate|||thickener|||1
 methylstyrene-vinyltoluene-copolymer|Methylstyrene/Vinyltoluene Copolymer|||thickener|||1
 microcrystalline-cellulose|Microcrystalline Cellulose|||thickener|||23
 natto-gum|Natto Gum|||thickener|||1
@@ -254,7 +250,6 @@ peg-7m|PEG-7M|||thickener|||3
 peg-90m|PEG-90M|||thickener|||31
 peg-9m|PEG-9M|||thickener|||1
 peg-crosspolymer|PEG-Crosspolymer|||thickener|||11
-phytosteryl-isostearyl-cetyl-stearyl-behenyl-dimer-dilinoleate|Phytosteryl/Isostearyl/Cetyl/Stearyl/Behenyl Dimer Dilinoleate|||thickener|||1
 pistacia-lentiscus-gum|Pistacia Lentiscus Gum|||thickener|||1
 poly-c10-30-alkyl-acrylate|Poly C10-30 Alkyl Acrylate|||thickener|||2
 polyacrylamide|Polyacrylamide|||thickener|||56
@@ -277,7 +272,6 @@ potato-starch-modified|Potato Starch Modified|||thickener|||39
 prunus-persica-gum|Prunus Persica Gum|Peach gum||thickener|||3
 pvm-ma-decadiene-crosspolymer|PVM/MA Decadiene Crosspolymer|||thickener|||1
 quaternium-90-bentonite|Quaternium-90 Bentonite|||thickener|||1
-rayon|Rayon|||thickener|||1
 sclerotium-gum|Sclerotium Gum|||thickener|||48
 sodium-acrylate-acryloyldimethyltaurate-dimethylacrylamide-crosspolymer|Sodium Acrylate/Acryloyldimethyltaurate/Dimethylacrylamide Crosspolymer|||thickener|||1
 sodium-acrylate-sodium-acryloyldimethyl-taurate-copolymer|Sodium Acrylate/Sodium Acryloyldimethyl Taurate Copolymer|||thickener|||6
@@ -294,20 +288,17 @@ sodium-polyacrylate|Sodium Polyacrylate|||thickener|||45
 sodium-polyacrylate-starch|Sodium Polyacrylate Starch|||thickener|||1
 sodium-polyacryloyldimethyl-taurate|Sodium Polyacryloyldimethyl Taurate|||thickener|||3
 sodium-potassium-aluminum-silicate|Sodium Potassium Aluminum Silicate|||thickener|||1
-sodium-sarcosinate|Sodium Sarcosinate|||thickener|||23
 sorbitol-sebacic-acid-copolymer-behenate|Sorbitol/Sebacic Acid Copolymer Behenate|||thickener|||1
 stearalkonium-bentonite|Stearalkonium Bentonite|||thickener|||5
 stearalkonium-hectorite|Stearalkonium Hectorite|||thickener|||14
 stearamide-amp|Stearamide AMP|||thickener|||8
+stearamide-mea|Stearamide MEA|||thickener|||1
+steareth-10-allyl-ether-acrylates-copolymer|Steareth-10 Allyl Ether/Acrylates Copolymer|||thickener|||1
 steareth-100-peg-136-hdi-copolymer|Steareth-100/PEG-136/HDI Copolymer|||thickener|||3
 styrax-benzoin-gum|Styrax Benzoin Gum|Benzoin gum||thickener|||6
+succinoglycan|Succinoglycan|||thickener|||3
 tamarindus-indica-seed-gum|Tamarindus Indica Seed Gum|Tamarind seed gum||thickener|||6
-tourmaline|Tourmaline|||thickener|||6
 trihydroxystearin|Trihydroxystearin|||thickener|||25
-trilaurin|Trilaurin|||thickener|||1
-trilinolein|Trilinolein|||thickener|||1
-tripalmitin|Tripalmitin|||thickener|||1
 xanthan-gum|Xanthan Gum||Xantham Gum;Xanthan;Gomme Xanthane;Goma Xantana|thickener|||580
 zinc-laurate|Zinc Laurate|||thickener|||6
-zinc-neodecanoate|Zinc Neodecanoate|||thickener|||5
 `;

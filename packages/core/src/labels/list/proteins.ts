@@ -1,21 +1,24 @@
 // id | INCI name | everyday name | aliases | role | tags | families | hair labels in 10,000
 export default `
-albumen|Albumen|||protein|protein||6
+albumen|Albumen||Egg White;Egg Whites|protein|protein||6
 albumen-extract|Albumen Extract|||protein|protein||1
 amp-isostearoyl-hydrolyzed-wheat-protein|AMP-Isostearoyl Hydrolyzed Wheat Protein|||protein|protein||56
 atelocollagen|Atelocollagen|||protein|protein||1
 avena-sativa-kernel-protein|Avena Sativa Kernel Protein|Oat kernel protein||protein|protein||3
 avena-sativa-protein-extract|Avena Sativa Protein Extract|||protein|protein||1
 calcium-hydrolyzed-collagen|Calcium Hydrolyzed Collagen|||protein|protein||1
+casein|Casein|||protein|protein||1
 cetearamidoethyldiethonium-succinoyl-hydrolyzed-pea-protein|Cetearamidoethyldiethonium Succinoyl Hydrolyzed Pea Protein|||protein|protein||34
 chlorella-vulgaris-lupinus-albus-protein-ferment|Chlorella Vulgaris/Lupinus Albus Protein Ferment|||protein|protein||1
 cocodimonium-hydroxypropyl-hydrolyzed-keratin|Cocodimonium Hydroxypropyl Hydrolyzed Keratin|||protein|protein||34
 cocodimonium-hydroxypropyl-hydrolyzed-rice-protein|Cocodimonium Hydroxypropyl Hydrolyzed Rice Protein|||protein|protein||8
+cocodimonium-hydroxypropyl-hydrolyzed-silk|Cocodimonium Hydroxypropyl Hydrolyzed Silk|||protein|protein||1
+cocodimonium-hydroxypropyl-hydrolyzed-soy-protein|Cocodimonium Hydroxypropyl Hydrolyzed Soy Protein|||protein|protein||1
 cocodimonium-hydroxypropyl-hydrolyzed-wheat-protein|Cocodimonium Hydroxypropyl Hydrolyzed Wheat Protein|||protein|protein||20
 cocoyl-hydrolyzed-collagen|Cocoyl Hydrolyzed Collagen|||protein|protein||3
 cocoyl-hydrolyzed-keratin|Cocoyl Hydrolyzed Keratin|||protein|protein||17
 cocoyl-hydrolyzed-silk|Cocoyl Hydrolyzed Silk|||protein|protein||6
-collagen|Collagen|||protein|protein||23
+collagen|Collagen||Colágeno;Collagène|protein|protein||23
 desamido-collagen|Desamido Collagen|||protein|protein||1
 dried-egg-yolk|Dried Egg Yolk||Egg Yolk|protein|protein||8
 egg|Egg||Ovum;Eggs|protein|protein||17
@@ -29,34 +32,43 @@ gliadin|Gliadin|||protein|protein||3
 glycine-soja-protein|Glycine Soja Protein|Soybean protein||protein|protein||3
 glycoproteins|Glycoproteins|||protein|protein||3
 hydrolyzed-adansonia-digitata-extract|Hydrolyzed Adansonia Digitata Extract|||protein|protein||11
-hydrolyzed-adansonia-digitata-seed-extract|Hydrolyzed Adansonia Digitata Seed Extract|Baobab protein|Hydrolyzed Baobab Protein;Hydrolyzed Adansonia Digitata Seed Protein|protein|protein||45
+hydrolyzed-adansonia-digitata-seed-extract|Hydrolyzed Adansonia Digitata Seed Extract|Baobab protein|Hydrolyzed Baobab Protein;Hydrolyzed Adansonia Digitata Seed Protein;Hydrolyzed Adansonia Digitata (Baobab) Seed Protein|protein|protein||45
 hydrolyzed-amaranth-protein|Hydrolyzed Amaranth Protein|||protein|protein||6
 hydrolyzed-avocado-protein|Hydrolyzed Avocado Protein|||protein|protein||1
 hydrolyzed-barley-protein|Hydrolyzed Barley Protein|||protein|protein||3
 hydrolyzed-brazil-nut-protein|Hydrolyzed Brazil Nut Protein|||protein|protein||3
 hydrolyzed-carrot-protein|Hydrolyzed Carrot Protein|||protein|protein||14
+hydrolyzed-casein|Hydrolyzed Casein|||protein|protein||1
 hydrolyzed-cicer-seed-extract|Hydrolyzed Cicer Seed Extract|||protein|protein||6
-hydrolyzed-collagen|Hydrolyzed Collagen||Hydrolyzed Marine Collagen;Hydrolyzed Animal Protein|protein|protein||79
+hydrolyzed-collagen|Hydrolyzed Collagen||Hydrolyzed Marine Collagen;Hydrolyzed Animal Protein;Colágeno Hidrolizado;Collagène Hydrolysé|protein|protein||79
 hydrolyzed-collagen-pg-propyl-methylsilanediol|Hydrolyzed Collagen PG-Propyl Methylsilanediol|||protein|protein||3
 hydrolyzed-conchiolin-protein|Hydrolyzed Conchiolin Protein|||protein|protein||3
 hydrolyzed-corn-protein|Hydrolyzed Corn Protein|||protein|protein||140
 hydrolyzed-cottonseed-protein|Hydrolyzed Cottonseed Protein|||protein|protein||8
+hydrolyzed-egg-protein|Hydrolyzed Egg Protein|||protein|protein||1
 hydrolyzed-elastin|Hydrolyzed Elastin|||protein|protein||34
+hydrolyzed-fibroin|Hydrolyzed Fibroin|||protein|protein||1
+hydrolyzed-gelatin|Hydrolyzed Gelatin|||protein|protein||1
 hydrolyzed-hazelnut-protein|Hydrolyzed Hazelnut Protein|||protein|protein||1
+hydrolyzed-hemp-seed-protein|Hydrolyzed Hemp Seed Protein|||protein|protein||1
 hydrolyzed-jojoba-protein|Hydrolyzed Jojoba Protein|||protein|protein||20
 hydrolyzed-kale-protein|Hydrolyzed Kale Protein|||protein|protein||14
-hydrolyzed-keratin|Hydrolyzed Keratin||Hydrolyzed Keratin Protein;Queratina Hidrolisada;Kératine Hydrolysée;水解角蛋白|protein|protein||450
+hydrolyzed-keratin|Hydrolyzed Keratin||Hydrolyzed Keratin Protein;Queratina Hidrolisada;Kératine Hydrolysée;水解角蛋白;Queratina Hidrolizada|protein|protein||450
 hydrolyzed-lemon-protein|Hydrolyzed Lemon Protein|||protein|protein||14
 hydrolyzed-lupine-protein|Hydrolyzed Lupine Protein|||protein|protein||8
 hydrolyzed-lupine-protein-octenylsuccinate|Hydrolyzed Lupine Protein Octenylsuccinate|||protein|protein||1
 hydrolyzed-milk-protein|Hydrolyzed Milk Protein|||protein|protein||28
+hydrolyzed-oat-flour|Hydrolyzed Oat Flour|||protein|protein||1
 hydrolyzed-oat-protein|Hydrolyzed Oat Protein|||protein|protein||17
 hydrolyzed-oats|Hydrolyzed Oats|||protein|protein||1
 hydrolyzed-pea-protein|Hydrolyzed Pea Protein|||protein|protein||39
 hydrolyzed-pea-protein-pg-propyl-silanetriol|Hydrolyzed Pea Protein PG-Propyl Silanetriol|||protein|protein||17
+hydrolyzed-potato-protein|Hydrolyzed Potato Protein|||protein|protein||1
 hydrolyzed-quinoa|Hydrolyzed Quinoa||Hydrolyzed Quinoa Protein;Quinoa Protein|protein|protein||290
 hydrolyzed-rice-bran-protein|Hydrolyzed Rice Bran Protein|||protein|protein||6
 hydrolyzed-rice-protein|Hydrolyzed Rice Protein|||protein|protein||270
+hydrolyzed-sericin|Hydrolyzed Sericin|||protein|protein||1
+hydrolyzed-sesame-protein|Hydrolyzed Sesame Protein|||protein|protein||1
 hydrolyzed-sesame-protein-pg-propyl-methylsilanediol|Hydrolyzed Sesame Protein PG-Propyl Methylsilanediol|||protein|protein||1
 hydrolyzed-silk|Hydrolyzed Silk||Hydrolyzed Silk Protein|protein|protein||130
 hydrolyzed-soy|Hydrolyzed Soy|||protein|protein||6
@@ -71,11 +83,16 @@ hydrolyzed-wheat-protein|Hydrolyzed Wheat Protein||Hydrolized Wheat Protein;Prot
 hydrolyzed-wheat-protein-pg-propyl-methylsilanediol|Hydrolyzed Wheat Protein PG-Propyl Methylsilanediol|||protein|protein||3
 hydrolyzed-wheat-protein-pg-propyl-silanetriol|Hydrolyzed Wheat Protein PG-Propyl Silanetriol|||protein|protein||39
 hydrolyzed-wheat-protein-pvp-crosspolymer|Hydrolyzed Wheat Protein/PVP Crosspolymer|||protein|protein hold||3
+hydrolyzed-whey-protein|Hydrolyzed Whey Protein|||protein|protein||1
 hydrolyzed-wool|Hydrolyzed Wool|||protein|protein||3
 hydrolyzed-yeast-protein|Hydrolyzed Yeast Protein|||protein|protein||14
 hydrolyzed-yogurt-protein|Hydrolyzed Yogurt Protein|||protein|protein||1
 hydroxypropyltrimonium-hydrolyzed-casein|Hydroxypropyltrimonium Hydrolyzed Casein|||protein|protein||3
+hydroxypropyltrimonium-hydrolyzed-collagen|Hydroxypropyltrimonium Hydrolyzed Collagen|||protein|protein||1
+hydroxypropyltrimonium-hydrolyzed-keratin|Hydroxypropyltrimonium Hydrolyzed Keratin|||protein|protein||1
 hydroxypropyltrimonium-hydrolyzed-rice-protein-siloxysilicate|Hydroxypropyltrimonium Hydrolyzed Rice Protein/Siloxysilicate|||protein|protein buildup_silicone|silicones|6
+hydroxypropyltrimonium-hydrolyzed-silk|Hydroxypropyltrimonium Hydrolyzed Silk|||protein|protein||1
+hydroxypropyltrimonium-hydrolyzed-soy-protein|Hydroxypropyltrimonium Hydrolyzed Soy Protein|||protein|protein||1
 hydroxypropyltrimonium-hydrolyzed-wheat-protein|Hydroxypropyltrimonium Hydrolyzed Wheat Protein|||protein|protein||140
 hydroxypropyltrimonium-lemon-protein|Hydroxypropyltrimonium Lemon Protein|||protein|protein||39
 isostearoyl-hydrolyzed-silk|Isostearoyl Hydrolyzed Silk|||protein|protein||1
@@ -85,15 +102,17 @@ lactoglobulin|Lactoglobulin|||protein|protein||1
 laurdimonium-hydroxypropyl-hydrolyzed-collagen|Laurdimonium Hydroxypropyl Hydrolyzed Collagen|||protein|protein||3
 laurdimonium-hydroxypropyl-hydrolyzed-keratin|Laurdimonium Hydroxypropyl Hydrolyzed Keratin|||protein|protein||28
 laurdimonium-hydroxypropyl-hydrolyzed-wheat-protein|Laurdimonium Hydroxypropyl Hydrolyzed Wheat Protein|||protein|protein||23
+luteum-ovi-powder|Luteum Ovi Powder|||protein|protein||3
 milk-protein|Milk Protein||Lactis Proteinum|protein|protein||3
 oryza-sativa-seed-protein|Oryza Sativa Seed Protein|Rice seed protein||protein|protein||68
+placental-protein|Placental Protein|||protein|protein||1
 potassium-cocoyl-hydrolyzed-collagen|Potassium Cocoyl Hydrolyzed Collagen|||protein|protein||3
 potassium-palmitoyl-hydrolyzed-oat-protein|Potassium Palmitoyl Hydrolyzed Oat Protein|||protein|protein||1
 potassium-palmitoyl-hydrolyzed-wheat-protein|Potassium Palmitoyl Hydrolyzed Wheat Protein|||protein|protein||1
 prunus-amygdalus-dulcis-protein|Prunus Amygdalus Dulcis Protein|Sweet almond protein||protein|protein||11
 rahnella-soy-protein-ferment|Rahnella/Soy Protein Ferment|||protein|protein||1
 sericin|Sericin|||protein|protein||17
-silk|Silk||Serica;Silk Protein|protein|protein||6
+silk|Silk||Serica;Silk Protein;Proteína de Seda;Protéines de Soie|protein|protein||6
 silk-extract|Silk Extract||Serica Extract|protein|protein||1
 silk-powder|Silk Powder||Serica Powder;Poudre de Soie|protein|protein||14
 sodium-caseinate|Sodium Caseinate|||protein|protein||6
@@ -152,6 +171,7 @@ decapeptide-22|Decapeptide-22|||amino_acid|||3
 dipeptide-15|Dipeptide-15|||amino_acid|||1
 dipeptide-2|Dipeptide-2|||amino_acid|||1
 dipeptide-diaminobutyroyl-benzylamide-diacetate|Dipeptide Diaminobutyroyl Benzylamide Diacetate|||amino_acid|||11
+elastin-amino-acids|Elastin Amino Acids|||amino_acid|||1
 gelatin-keratin-amino-acids-lysine-hydroxypropyltrimonium-chloride|Gelatin/Keratin Amino Acids/Lysine Hydroxypropyltrimonium Chloride|||amino_acid|||3
 glutamic-acid|Glutamic Acid|||amino_acid|||190
 glutamine|Glutamine|||amino_acid|||1
@@ -167,10 +187,11 @@ histidine|Histidine|||amino_acid|||310
 histidine-hcl|Histidine HCl|||amino_acid|||17
 hydroxyproline|Hydroxyproline|||amino_acid|||6
 isoleucine|Isoleucine|||amino_acid|||170
+jojoba-amino-acids|Jojoba Amino Acids|||amino_acid|||1
 keratin-amino-acids|Keratin Amino Acids|||amino_acid|||51
 leucine|Leucine|||amino_acid|||8
 lysine|Lysine|||amino_acid|||14
-lysine-hcl|Lysine HCl||Lysine Hydrochloride;Lysine HCI|amino_acid|||99
+lysine-hcl|Lysine HCl||Lysine Hydrochloride;Lysine HCI;Lysine Monohydrochloride|amino_acid|||99
 methionine|Methionine|||amino_acid|||8
 milk-amino-acids|Milk Amino Acids|||amino_acid|||1
 myristoyl-nonapeptide-3|Myristoyl Nonapeptide-3|||amino_acid|||1
@@ -179,6 +200,7 @@ nicotiana-benthamiana-hexapeptide-40-sh-polypeptide-2|Nicotiana Benthamiana Hexa
 nicotiana-benthamiana-hexapeptide-40-sh-polypeptide-86|Nicotiana Benthamiana Hexapeptide-40 sh-Polypeptide-86|||amino_acid|||3
 nicotiana-benthamiana-hexapeptide-40-sh-polypeptide-9|Nicotiana Benthamiana Hexapeptide-40 sh-Polypeptide-9|||amino_acid|||3
 nicotiana-benthamiana-octapeptide-30-sh-oligopeptide-2|Nicotiana Benthamiana Octapeptide-30 sh-Oligopeptide-2|||amino_acid|||3
+oat-amino-acids|Oat Amino Acids|||amino_acid|||1
 oleoyl-dipeptide-15|Oleoyl Dipeptide-15|||amino_acid|||1
 oleoyl-tetrapeptide-31|Oleoyl Tetrapeptide-31|||amino_acid|||1
 oligopeptide-1|Oligopeptide-1|||amino_acid|||1
@@ -224,8 +246,8 @@ sh-polypeptide-9|sh-Polypeptide-9|||amino_acid|||1
 silk-amino-acids|Silk Amino Acids|||amino_acid|||87
 sodium-glutamate|Sodium Glutamate|||amino_acid|||3
 soy-amino-acids|Soy Amino Acids|||amino_acid|||25
-sr-spider-polypeptide-1|Sr-Spider Polypeptide-1|||amino_acid|||11
-sr-wasp-spider-polypeptide-1-oligopeptide-178|Sr-(Wasp Spider Polypeptide-1 Oligopeptide-178)|||amino_acid|||6
+sr-spider-polypeptide-1|sr-Spider Polypeptide-1|||amino_acid|||11
+sr-wasp-spider-polypeptide-1-oligopeptide-178|sr-(Wasp Spider Polypeptide-1 Oligopeptide-178)|||amino_acid|||6
 taurine|Taurine|||amino_acid|||54
 threonine|Threonine|||amino_acid|||180
 trifluoroacetyl-tripeptide-2|Trifluoroacetyl Tripeptide-2|||amino_acid|||1

@@ -1,6 +1,6 @@
 // id | INCI name | everyday name | aliases | role | tags | families | hair labels in 10,000
 export default `
-2-6-dimethyl-7-octen-2-ol|2,6-Dimethyl-7-Octen-2-Ol|||fragrance||fragrance|1
+2-6-dimethyl-7-octen-2-ol|2,6-Dimethyl-7-Octen-2-ol|||fragrance||fragrance|1
 2-benzylheptanol|2-Benzylheptanol|||fragrance||fragrance|1
 2-t-butylcyclohexyloxybutanol|2-t-Butylcyclohexyloxybutanol|||fragrance||fragrance|1
 4-terpineol|4-Terpineol|||fragrance||fragrance|1
@@ -28,7 +28,9 @@ butylphenyl-methylpropional|Butylphenyl Methylpropional||Lilial|fragrance||fragr
 camphene|Camphene|||fragrance||fragrance|1
 canarium-luzonicum-gum-nonvolatiles|Canarium Luzonicum Gum Nonvolatiles|||fragrance||fragrance|3
 carvone|Carvone|||fragrance||fragrance|14
+cedrol|Cedrol|||fragrance||fragrance|1
 cedrol-methyl-ether|Cedrol Methyl Ether|||fragrance||fragrance|1
+cineole|Cineole|||fragrance||fragrance|1
 cinnamal|Cinnamal|||fragrance||fragrance|17
 cinnamic-acid|Cinnamic Acid|||fragrance||fragrance|8
 cinnamyl-alcohol|Cinnamyl Alcohol|||fragrance||fragrance|31
@@ -41,6 +43,7 @@ coumarin|Coumarin||Cumarina;Coumarine|fragrance||fragrance|1100
 cyclohexylethanol|Cyclohexylethanol|||fragrance||fragrance|1
 d-pulegone|D-Pulegone|||fragrance||fragrance|3
 diethyl-malonate|Diethyl Malonate|||fragrance||fragrance|1
+dimethyl-heptenal|Dimethyl Heptenal|||fragrance||fragrance|3
 dimethyl-phenethyl-acetate|Dimethyl Phenethyl Acetate|||fragrance||fragrance|3
 dimethyl-phenylbutanol|Dimethyl Phenylbutanol|||fragrance||fragrance|1
 dimethyl-phenylpropanol|Dimethyl Phenylpropanol|||fragrance||fragrance|1
@@ -60,7 +63,6 @@ gamma-octalactone|Gamma-Octalactone|||fragrance||fragrance|1
 geranial|Geranial|||fragrance||fragrance|3
 geraniol|Geraniol|||fragrance||fragrance|1300
 geranyl-acetate|Geranyl Acetate|||fragrance||fragrance|11
-guaiazulene|Guaiazulene|||fragrance||fragrance|1
 heliotropine|Heliotropine|||fragrance||fragrance|8
 heptanol|Heptanol|||fragrance||fragrance|1
 hexadecanolactone|Hexadecanolactone|||fragrance||fragrance|1
@@ -86,7 +88,6 @@ linalool|Linalool||Linalol|fragrance||fragrance|4400
 linalyl-acetate|Linalyl Acetate|||fragrance||fragrance|45
 maltol|Maltol|||fragrance||fragrance|6
 menthone|Menthone|||fragrance||fragrance|3
-methoxyisopropanol|Methoxyisopropanol|||fragrance||fragrance|1
 methyl-2-octynoate|Methyl 2-Octynoate|||fragrance||fragrance|3
 methyl-ionones|Methyl Ionones|||fragrance||fragrance|8
 methyl-phenylbutanol|Methyl Phenylbutanol|||fragrance||fragrance|1
@@ -100,28 +101,22 @@ pentadecalactone|Pentadecalactone|||fragrance||fragrance|3
 phenethyl-acetate|Phenethyl Acetate|||fragrance||fragrance|1
 phenyl-salicylate|Phenyl Salicylate|||fragrance||fragrance|3
 pinene|Pinene|||fragrance||fragrance|25
-propyl-acetate|Propyl Acetate|||fragrance||fragrance|1
 rose-ketone-3|Rose Ketone-3|||fragrance||fragrance|1
 rose-ketones|Rose Ketones|||fragrance||fragrance|2
 salicylaldehyde|Salicylaldehyde|||fragrance||fragrance|1
 santalol|Santalol|||fragrance||fragrance|6
 sclareolide|Sclareolide|||fragrance||fragrance|6
-stevioside|Stevioside|||fragrance||fragrance|1
 terpineol|Terpineol|||fragrance||fragrance|20
 terpinolene|Terpinolene|||fragrance||fragrance|3
 tetrahydrolinalool|Tetrahydrolinalool|||fragrance||fragrance|1
 tetramethyl-acetyloctahydronaphthalenes|Tetramethyl Acetyloctahydronaphthalenes|||fragrance||fragrance|42
 thymol|Thymol|||fragrance||fragrance|9
-tribenzoin|Tribenzoin|||fragrance||fragrance|1
-tricaprylin|Tricaprylin|||fragrance||fragrance|1
 trimethylbenzenepropanol|Trimethylbenzenepropanol|||fragrance||fragrance|1
 trimethylbicyclo-2-heptanone|Trimethylbicyclo-2-Heptanone|||fragrance||fragrance|1
 trimethylcyclopentenyl-methylisopentenol|Trimethylcyclopentenyl Methylisopentenol|||fragrance||fragrance|1
 turpentine|Turpentine|||fragrance||fragrance|1
 undecylenal|Undecylenal|||fragrance||fragrance|1
-ursolic-acid|Ursolic Acid|||fragrance||fragrance|1
 vanillin|Vanillin|||fragrance||fragrance|51
-vanillyl-butyl-ether|Vanillyl Butyl Ether|||fragrance||fragrance|6
 abies-balsamea-needle-oil|Abies Balsamea Needle Oil|||essential_oil|||3
 abies-sibirica-needle-oil|Abies Sibirica Needle Oil|||essential_oil|||1
 abies-sibirica-oil|Abies Sibirica Oil|||essential_oil|||6
@@ -294,7 +289,7 @@ pistacia-lentiscus-gum-oil|Pistacia Lentiscus Gum Oil|||essential_oil|||1
 pogostemon-cablin-leaf-oil|Pogostemon Cablin Leaf Oil|Patchouli leaf oil||essential_oil|||17
 pogostemon-cablin-oil|Pogostemon Cablin Oil|Patchouli oil||essential_oil|||51
 pseudotsuga-menziesii-branch-leaf-oil|Pseudotsuga Menziesii Branch/Leaf Oil|||essential_oil|||1
-rosa-canina-flower-oil|Rosa Canina Flower Oil|Rosehip flower oil||essential_oil|||1
+rosa-canina-flower-oil|Rosa Canina Flower Oil|Dog rose flower oil||essential_oil|||1
 rosa-centifolia-flower-oil|Rosa Centifolia Flower Oil|||essential_oil|||1
 rosa-damascena-flower-oil|Rosa Damascena Flower Oil|Rose oil||essential_oil|||8
 rose-flower-oil|Rose Flower Oil|||essential_oil|||8

@@ -91,6 +91,7 @@ potassium-dimethicone-peg-7-panthenyl-phosphate|Potassium Dimethicone PEG-7 Pant
 ppg-12-dimethicone|PPG-12 Dimethicone|||silicone|buildup_silicone|silicones|20
 ppg-2-dimethicone|PPG-2 Dimethicone|||silicone|buildup_silicone|silicones|1
 propoxytetramethyl-piperidinyl-dimethicone|Propoxytetramethyl Piperidinyl Dimethicone|||silicone|buildup_silicone|silicones|56
+quaternium-80|Quaternium-80|||silicone|buildup_silicone|silicones|190
 silicone-quaternium-16|Silicone Quaternium-16|||silicone|buildup_silicone|silicones|48
 silicone-quaternium-16-glycidoxy-dimethicone-crosspolymer|Silicone Quaternium-16/Glycidoxy Dimethicone Crosspolymer|||silicone|buildup_silicone|silicones|8
 silicone-quaternium-17|Silicone Quaternium-17|||silicone|buildup_silicone|silicones|17
@@ -127,6 +128,7 @@ bis-diisopropanolamino-pg-propyl-dimethicone-bis-isobutyl-peg-14-copolymer|Bis-D
 bis-isobutyl-peg-ppg-20-35-amodimethicone-copolymer|Bis-Isobutyl PEG/PPG-20/35/Amodimethicone Copolymer|||soluble_silicone||silicones|3
 bis-peg-12-dimethicone|Bis-PEG-12 Dimethicone|||soluble_silicone||silicones|3
 bis-peg-15-methyl-ether-dimethicone|Bis-PEG-15 Methyl Ether Dimethicone|||soluble_silicone||silicones|1
+bis-peg-18-methyl-ether-dimethyl-silane|Bis-PEG-18 Methyl Ether Dimethyl Silane|||soluble_silicone||silicones|8
 bis-peg-8-dimethicone|Bis-PEG-8 Dimethicone|||soluble_silicone||silicones|1
 bis-peg-ppg-14-14-dimethicone|Bis-PEG/PPG-14/14 Dimethicone|||soluble_silicone||silicones|6
 bis-peg-ppg-16-16-peg-ppg-16-16-dimethicone|Bis-PEG/PPG-16/16 PEG/PPG-16/16 Dimethicone|||soluble_silicone||silicones|3
