@@ -38,13 +38,21 @@ export const isWaryOfProtein = ({ proteinSensitive, porosity }: FitProfile): boo
 function flagsOf(label: Label, profile: FitProfile): Flag[] {
   const whyDisliked = watchFor(profile);
   const flags: Flag[] = [];
+  const raise = (item: LabelItem, code: FlagCode, reason: string) =>
+    flags.push({
+      code,
+      position: item.position,
+      item,
+      name: itemName(item),
+      reason,
+      looksLike: item.match === 'class',
+    });
+
   for (const item of label.items) {
     const { position, tags } = item;
-    const raise = (code: FlagCode, reason: string) =>
-      flags.push({ code, position, item, name: itemName(item), reason, looksLike: item.match === 'class' });
-
     if (tags.includes('protein') && isWaryOfProtein(profile)) {
       raise(
+        item,
         'protein',
         profile.proteinSensitive === 'yes'
           ? 'Your hair is protein sensitive, so this can leave it stiff or brittle.'
@@ -52,13 +60,17 @@ function flagsOf(label: Label, profile: FitProfile): Flag[] {
       );
     }
     if (tags.includes('drying_alcohol') && position <= LAST_DRYING_POSITION) {
-      raise('drying_alcohol', 'This high on the label, a drying alcohol can pull moisture from your hair.');
+      raise(
+        item,
+        'drying_alcohol',
+        'This high on the label, a drying alcohol can pull moisture from your hair.',
+      );
     }
     if (tags.includes('buildup_silicone')) {
-      raise('buildup', 'This silicone builds up over time, so you’ll need a clarifying wash.');
+      raise(item, 'buildup', 'This silicone builds up over time, so you’ll need a clarifying wash.');
     }
     const dislike = whyDisliked(item);
-    if (dislike) raise('disliked', dislike);
+    if (dislike) raise(item, 'disliked', dislike);
   }
   return flags;
 }

@@ -75,11 +75,22 @@ describe('dislikes', () => {
     ['Oats', 'Avena Sativa Kernel Extract', 'Sodium Benzoate'],
     ['PEG-8', 'PEG-8', 'PEG-80 Sorbitan Laurate'],
     ['ethylparaben', 'Ethylparaben', 'Methylparaben'],
+    ['soy', 'Glycine Soja Oil', 'Water'],
+    ['honey', 'Mel, Hydroxypropyltrimonium Honey', 'Lonicera Japonica (Honeysuckle) Flower Extract'],
+    ['phthalates', 'Diethyl Phthalate', 'Phthalate-Free Fragrance, Parfum (no phthalates)'],
+    ['protein', 'Keratin', 'Arginine'],
     ['polyquat', 'Polyquaternium-7', 'Water'],
     ['glycerine', 'Glycerin', 'Water'],
     ['chébé', 'Chebe Powder', 'Water'],
   ])('finds her word %j', (word, members, others) => {
     expect(disliked(`${members}, ${others}`, { dislikedWords: [word, '?!'] })).toBe(members);
+  });
+
+  it('finds an ingredient under its other official names', () => {
+    const profile = { dislikedIngredientIds: ['alcohol-denat', 'aloe-barbadensis-leaf-juice'] };
+    expect(disliked('SD Alcohol 40-B, Aloe Leaf Extract, Cetyl Alcohol', profile)).toBe(
+      'SD Alcohol 40-B, Aloe Leaf Extract',
+    );
   });
 });
 
@@ -124,5 +135,6 @@ describe('notes', () => {
 
   it('never praise what she dislikes', () => {
     expect(titles(BUTTER, 'cream', { dislikedFamilies: ['shea'] })).toEqual([]);
+    expect(titles('Water, SLS, Coco-Betaine', 'shampoo', { dislikedFamilies: ['sulfates'] })).toEqual([]);
   });
 });

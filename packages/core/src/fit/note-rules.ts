@@ -44,7 +44,8 @@ export const NOTE_RULES: readonly NoteRule[] = [
     topic: 'processing',
     tone: 'watch',
     uses: CONDITIONS,
-    finds: role('processing'),
+    // Sodium hydroxide is left out: a trace of it comes third in many a gel.
+    finds: (item) => role('processing')(item) || oneOf('calcium-hydroxide', 'lithium-hydroxide')(item),
     within: 5,
     title: 'A chemical treatment',
     text: (names) => `${names} can change your texture or color for good, and leave the strand more porous.`,
@@ -139,6 +140,7 @@ export const NOTE_RULES: readonly NoteRule[] = [
     tone: 'helps',
     uses: ['cleanses'],
     finds: tag('clarifying'),
+    within: 10,
     title: 'Clears buildup',
     text: (names) => `${names} can lift silicones, butters and gel when your hair needs a reset.`,
   },
@@ -199,7 +201,7 @@ export const NOTE_RULES: readonly NoteRule[] = [
     finds: role('oil', 'butter', 'petroleum', 'silicone', 'light_silicone'),
     within: 1,
     title: 'Seals more than it moisturizes',
-    text: (names) => `${names} comes first here. Put water or a leave-in under it.`,
+    text: (names) => `With ${names} first on the label, this needs water or a leave-in under it.`,
   },
   {
     topic: 'humidity',

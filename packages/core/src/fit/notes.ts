@@ -25,9 +25,9 @@ const USES: Record<Exclude<Category, 'other'>, Use> = {
 
 const MOST_NAMES = 3;
 
-/** Without the capitals of a label, but for those of PVP or PEG-8. */
+/** Without the capitals of a label, but for those of places, PVP or PEG-8. */
 const nameInSentence = (item: LabelItem) =>
-  itemName(item).replace(/\b[A-Z](?=[a-z]{2})/g, (first) => first.toLowerCase());
+  itemName(item).replace(/\b(?!Abyssinian|African|Brazil)[A-Z](?=[a-z]{2})/g, (first) => first.toLowerCase());
 
 const isMainCleanser = ({ position, ingredient }: LabelItem) =>
   position <= 4 && ['strong_cleanser', 'mild_cleanser', 'soap'].includes(ingredient?.role ?? '');
@@ -42,19 +42,21 @@ function howUsed(label: Label, category: Category): Use {
 export function fitNotes(label: Label, profile: Profile, category: Category): FitNote[] {
   const use = howUsed(label, category);
   const whyDisliked = watchFor(profile);
-  // Nothing that her hair dislikes is ever praised.
-  const items = { watch: label.items, helps: label.items.filter((item) => !whyDisliked(item)) };
-  const notes = new Map<string, FitNote>();
+  const settled = new Set<string>();
+  const notes: FitNote[] = [];
   for (const { topic, tone, title, text, uses, when, finds, within = Infinity } of NOTE_RULES) {
-    if (notes.has(topic) || uses?.includes(use) === false || when?.(profile) === false) continue;
-    const found = items[tone].filter((item) => item.position <= within && finds(item));
-    const names = [...new Set(found.map(nameInSentence))].slice(0, MOST_NAMES);
+    if (settled.has(topic) || uses?.includes(use) === false || when?.(profile) === false) continue;
+    const found = label.items.filter((item) => item.position <= within && finds(item));
+    if (found.length > 0) settled.add(topic);
+    // What her hair dislikes is never praised, but it settles the topic: a sulfate shampoo is no gentle wash.
+    const named = tone === 'helps' ? found.filter((item) => !whyDisliked(item)) : found;
+    const names = [...new Set(named.map(nameInSentence))].slice(0, MOST_NAMES);
     if (names.length > 0)
-      notes.set(topic, {
+      notes.push({
         tone,
         title,
         text: text(listOf(names)).replace(/^[a-z]/, (first) => first.toUpperCase()),
       });
   }
-  return [...notes.values()];
+  return notes;
 }
