@@ -26,7 +26,8 @@ const CLASSES: readonly ChemicalClass[] = [
   {
     tag: 'protein',
     is: /(?:k|qu)eratin|coll?agen|elastin|fibronectin|spongin|sericin|fibroin|casein|gelatine?\b|album[ei]n|gluten|globulin|conchiolin|\b(?:zein|whey|serica)\b|(?:^|ed ?)silk\b|\bsilk(?:$| powder| extract)/,
-    except: /amino(?: ?acid|$)|peptide|(?:keratin|collagen)ase|(?:corn|mays|oat) silk|silk tree/,
+    except:
+      /(?:am|arn)[il1]n[o0](?: ?ac|$)|acids$|peptide|(?:keratin|collagen)ase|(?:corn|mays|oat) silk|silk tree/,
   },
   {
     // These are sold as proteins, though their names don't say so.

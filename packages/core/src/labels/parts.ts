@@ -2,13 +2,14 @@ import { maskBrackets } from './brackets';
 import { hasClass } from './classes';
 import { clean } from './clean';
 import { cover, type Stretch } from './cover';
-import { entriesOf, type Entry, type Opener } from './entries';
+import { entriesOf, type Entry } from './entries';
 import { createGuesser } from './guess';
 import { wordsOf } from './key';
 import { createMemberReader, isNamed, isSurelyNamed, type Member } from './members';
 import { createNames, type Names } from './names';
 import type { Reference } from './reference';
 import { splitRunOn } from './run-on';
+import type { Opener } from './separators';
 import { isCode, isProse, withoutQualifiers } from './words';
 
 /** What takes one position on a label: a name, a blend of names, or text that we can't name. */
