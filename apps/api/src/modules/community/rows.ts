@@ -7,8 +7,8 @@ import type { Caller } from '../auth/authenticate';
 import { postAlbum, signPhoto } from '../media';
 import type { StoredImage } from './tables';
 
-export const PAGE_SIZE = 20;
-const EXCERPT_LENGTH = 240;
+export const PAGE_SIZE = 10;
+const EXCERPT_LENGTH = 220;
 
 /** A timestamp column as milliseconds, which spares the driver from parsing a date. */
 export const milliseconds = (column: string) => `round(date_part('epoch', ${column}) * 1000)`;
@@ -55,15 +55,17 @@ export function toWriting({ member }: Caller, row: WritingRow): Writing {
 }
 
 /** The links name her sign-in rather than her, so they end with it and a copied one identifies nobody. */
-export const signImages = (
+export function signImages(
   context: Context,
   { signInId }: Caller,
   post: Pick<PostRow, 'id' | 'images'>,
-): PostImage[] =>
-  post.images.map((image) => ({
-    ...image,
-    ...signPhoto(context, { ...postAlbum(post.id), id: image.id }, signInId),
-  }));
+): PostImage[] {
+  const { album, albumId } = postAlbum(post.id);
+  return post.images.map(({ id, width, height }) => {
+    const { thumb, full } = signPhoto(context, { album, albumId, id }, signInId);
+    return { id, width, height, thumb, full };
+  });
+}
 
 export function toPost(context: Context, caller: Caller, row: PostRow): Post {
   const { topic, title, replyCount, answered } = row;

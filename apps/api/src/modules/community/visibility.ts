@@ -1,9 +1,13 @@
-import type { Member } from '@hair/core/accounts';
+import type { Role } from '@hair/core/accounts';
 import type { Target } from '@hair/core/community';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { notFound } from '../../http';
 
-export type Viewer = Pick<Member, 'id' | 'role'>;
+export interface Viewer {
+  /** Her id, or a prepared statement's placeholder for it. */
+  id: string | RawBuilder<unknown>;
+  role: Role;
+}
 
 export const isPublished = (table: Target['kind']) =>
   sql<boolean>`${sql.raw(table)}.status in ('visible', 'reported')`;

@@ -24,7 +24,7 @@ export function Byline({ writing, children }: Props) {
       <Row style={styles.who}>
         <View style={[styles.avatar, mine && styles.own]}>
           {author ? (
-            <CurlDrawing pattern={author.curlPattern} height={30} color={mine ? 'gold' : 'primary'} />
+            <CurlDrawing pattern={author.curlPattern} height={84} color={mine ? 'gold' : 'primary'} />
           ) : (
             <Icon shape={UserRound} color="quiet" />
           )}
@@ -45,7 +45,9 @@ export function Byline({ writing, children }: Props) {
 
 const useStyles = themed(({ colors, textScale }) => ({
   who: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale },
+  // A close-up, cropped by the disc. Drawn whole at this size, a tight coil is a smudge.
   avatar: {
+    overflow: 'hidden',
     width: 44,
     height: 44,
     borderRadius: 22,

@@ -52,6 +52,15 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
     onClose('changed');
   });
 
+  function edit() {
+    if (kind === 'replies') {
+      setStep('edit');
+    } else {
+      onClose();
+      nav.navigate('EditPost', { id: postId });
+    }
+  }
+
   async function remove() {
     const message =
       kind === 'posts' ? 'Its photos and replies go with it, for good.' : 'This can’t be undone.';
@@ -98,17 +107,7 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
       {step === 'report' && <ReportForm target={params} onSent={() => onClose('changed')} />}
       {step === 'menu' && writing.mine && (
         <RowGroup>
-          {writing.status !== 'hidden' && (
-            <ListRow
-              icon={Pencil}
-              title={`Edit ${noun}`}
-              onPress={() => {
-                if (kind === 'replies') return setStep('edit');
-                onClose();
-                nav.navigate('EditPost', { id: postId });
-              }}
-            />
-          )}
+          {writing.status !== 'hidden' && <ListRow icon={Pencil} title={`Edit ${noun}`} onPress={edit} />}
           <ListRow danger icon={Trash} title={`Delete ${noun}`} onPress={remove} />
         </RowGroup>
       )}

@@ -23,7 +23,7 @@ export function useWritingGate() {
 
   /** False if she backs out. */
   async function mayWrite(): Promise<boolean> {
-    const { rulesAccepted, contactEmail } = await queries.ensureQueryData(standing);
+    const { rulesAccepted, contactEmail } = await queries.query({ ...standing, staleTime: 'static' });
     const steps: Asking['steps'] = [];
     if (!rulesAccepted) steps.push('rules');
     if (!account.member.get().emailConfirmed) steps.push('email');
