@@ -1,5 +1,6 @@
 import { communityRoutes } from '@hair/core/community';
 import { inCommunity, join, picture, reportBy } from '../community/helpers';
+import { daysAgo, sample } from '../support/samples';
 import { button, expect, field, openTab, seen, signIn, test } from './support/fixtures';
 import { addPhoto } from './support/photos';
 
@@ -125,6 +126,23 @@ test('her first post outlasts a restart and a lost reply, and is posted once', a
   await openTab(page, 'Community');
   await expect(button(page, 'New post')).toBeVisible();
   expect(await nia.myPosts()).toEqual([]);
+});
+
+test('a growth comparison is posted as a length check, with a copy of its picture', async ({
+  page,
+  newMember,
+}) => {
+  const records = [sample('growthEntry', { date: daysAgo(90), lengthCm: 20 }), sample('growthEntry')];
+  const imani = await arrive(page, newMember, { records });
+  await page.goto('/growth/compare');
+  await button(page, 'Post as a length check').click();
+  await field(page, 'Your post').fill('Three months of twists.');
+  await expect(page).toHaveURL('/community/new');
+  await button(page, 'Post').click();
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  expect(await imani.myPosts()).toMatchObject([
+    { topic: 'length_check', title: expect.stringContaining('3 cm') },
+  ]);
 });
 
 test('replies arrive live, markup stays text, and a block can be undone', async ({

@@ -76,7 +76,9 @@ export function createThread(account: Account, { timer, onWake, openSocket }: Th
       if (stopped) return;
       const opened = (socket = openSocket(api.baseUrl.replace(/^http/, 'ws') + LIVE_PATH));
       let worked = false;
-      opened.onopen = () => opened.send(subscribeMessage(id, token, cursor()));
+      opened.onopen = () => {
+        if (socket === opened) opened.send(subscribeMessage(id, token, cursor()));
+      };
       opened.onmessage = ({ data }) => {
         if (socket !== opened) return;
         const message = liveMessageSchema.parse(JSON.parse(data as string));

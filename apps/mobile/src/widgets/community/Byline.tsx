@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTime } from '../../services/time';
 import { Icon, Row, Stack, Text, themed } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { CurlDrawing } from '../CurlDrawing';
 
 export const nameOf = ({ author }: Pick<Writing, 'author'>): string => author?.displayName ?? DELETED_MEMBER;
@@ -21,7 +22,7 @@ export function Byline({ writing, children }: Props) {
   const age = useTime((now) => formatAge(createdAt, now));
   return (
     <Row wrap spread gap={8}>
-      <Row style={styles.who}>
+      <Row style={[styles.who, { flexBasis: 170 * useTextScale() }]}>
         <View style={[styles.avatar, mine && styles.own]}>
           {author ? (
             <CurlDrawing pattern={author.curlPattern} height={84} color={mine ? 'gold' : 'primary'} />
@@ -43,8 +44,8 @@ export function Byline({ writing, children }: Props) {
   );
 }
 
-const useStyles = themed(({ colors, textScale }) => ({
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale },
+const useStyles = themed(({ colors }) => ({
+  who: { flexGrow: 1, flexShrink: 1 },
   // A close-up, cropped by the disc. Drawn whole at this size, a tight coil is a smudge.
   avatar: {
     overflow: 'hidden',
