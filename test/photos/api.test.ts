@@ -12,7 +12,6 @@ import { namesOf, onDisk } from './helpers';
 import { fromCamera, metadataIn, plain, sizeOf } from './pictures';
 
 let api: TestApi, jpeg: Buffer;
-let edits = 0;
 
 beforeAll(async () => {
   [api, jpeg] = await Promise.all([startTestApi(), plain()]);
@@ -20,13 +19,14 @@ beforeAll(async () => {
 afterEach(() => vi.restoreAllMocks());
 afterAll(() => api.close());
 
-const show = (member, photoIds) =>
-  member.call(syncRoute, {
-    body: {
-      cursor: 0,
-      changes: [{ kind: 'style', id: 'twists', stamp: stamp(++edits), data: style({ photoIds }) }],
-    },
-  });
+/** Replaces her style with a new one that shows these photos. */
+function show(member, photoIds) {
+  const version = (id, data) => ({ kind: 'style', id, stamp: stamp(1), data });
+  const gone = version(member.styleId ?? 'none', null);
+  member.styleId = randomUUID();
+  const changes = [gone, version(member.styleId, style({ photoIds }))];
+  return member.call(syncRoute, { body: { cursor: 0, changes } });
+}
 const upload = (member, id, body = jpeg, type = 'image/jpeg') =>
   member.call(photoRoutes.upload, { params: { id }, body, headers: { 'content-type': type } });
 const linksTo = async (member, id) => (await member.call(photoRoutes.links, { params: { id } })).links;

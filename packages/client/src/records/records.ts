@@ -2,6 +2,7 @@ import type { Clock } from '@hair/core/calendar';
 import {
   checkData,
   MALFORMED_RECORD,
+  notingRemovedPhotos,
   type DataOf,
   type Kind,
   type RecordData,
@@ -32,7 +33,8 @@ interface Write extends Address {
 
 function checked(kind: Kind, input: RecordData, held: RecordData | undefined): RecordData | ReadableError {
   const result = checkData(kind, input, held);
-  return result.ok ? result.data : new ReadableError(result.reason);
+  if (!result.ok) return new ReadableError(result.reason);
+  return held ? notingRemovedPhotos(kind, held, result.data) : result.data;
 }
 
 /** What she sees is the stored rows with her unstored writes laid over them, so undoing one is dropping it. */

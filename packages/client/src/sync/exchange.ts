@@ -1,10 +1,11 @@
 import type { ResponseOf } from '@hair/core/api';
 import type { Clock } from '@hair/core/calendar';
+import { reunitePhotos } from '@hair/core/records';
 import { MAX_PUSH_RECORDS, supersedes, syncRoute, type SyncRecord } from '@hair/core/sync';
 import type { AccountState } from '../account/roster';
 import { UnreachableError } from '../errors';
 import type { Draft, Rows } from '../records/rows';
-import type { Row } from '../records/shards';
+import { dirty, type Row } from '../records/shards';
 import { sameJson } from '../sameJson';
 import type { Api } from '../types';
 
@@ -37,7 +38,10 @@ function mergeReply(draft: Draft, changes: readonly SyncRecord[], { results, rec
   });
   for (const record of records) {
     const held = draft.get(record);
-    if (!held || !supersedes(held, record)) draft.set({ ...record, answeredIn });
+    if (held && supersedes(held, record)) continue;
+    // An edit of photos is sent even though it has lost. The server answers with a version that takes it in.
+    const hasPhotoNews = held && reunitePhotos(record.kind, record.data, held.data);
+    draft.set(hasPhotoNews ? dirty(held) : { ...record, answeredIn });
   }
 }
 

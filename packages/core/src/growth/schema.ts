@@ -18,6 +18,7 @@ export const growthEntrySchema = z
   .object({
     date: daySchema,
     photoId: photoIdSchema.nullable(),
+    removedPhotoIds: z.array(photoIdSchema).optional(),
     blurred: z.boolean(),
     lengthCm: lengthCmSchema.nullable(),
     point: z.enum(MEASURING_POINTS).nullable(),
@@ -31,3 +32,16 @@ export const growthEntrySchema = z
 export type GrowthEntry = z.infer<typeof growthEntrySchema>;
 export type Measured = GrowthEntry['measured'];
 export type MeasuringPoint = (typeof MEASURING_POINTS)[number];
+
+/** A second entry for the same day, to hold a photo that its own entry no longer has room for. */
+export const photoAlone = ({ date, photoId, blurred, measured, createdAt }: GrowthEntry): GrowthEntry => ({
+  date,
+  photoId,
+  blurred,
+  lengthCm: null,
+  point: null,
+  measured,
+  trimmed: false,
+  note: '',
+  createdAt,
+});

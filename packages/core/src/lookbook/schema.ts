@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { daySchema } from '../calendar';
 import { photoIdSchema, ratingSchema, requiredText, text } from '../text';
 
+/** How many she can add. A style holds more when several devices each added some while apart. */
 export const MAX_STYLE_PHOTOS = 8;
 
 export const styleSchema = z
@@ -12,7 +13,8 @@ export const styleSchema = z
     plannedTakedownDate: daySchema.nullable(),
     /** No wash is due while the style is in, up to its planned takedown. */
     pausesWashDay: z.boolean(),
-    photoIds: z.array(photoIdSchema).max(MAX_STYLE_PHOTOS),
+    photoIds: z.array(photoIdSchema).max(MAX_STYLE_PHOTOS * 8),
+    removedPhotoIds: z.array(photoIdSchema).optional(),
     notes: text(2000),
     keepRating: ratingSchema,
   })

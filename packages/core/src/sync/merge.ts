@@ -12,6 +12,10 @@ export function nextStamp(now: number, replaced: string | undefined, randomHex: 
   return time.toString(16).padStart(TIME_DIGITS, '0') + randomHex.slice(0, TIE_DIGITS);
 }
 
+/** The least stamp that beats this one, and so beats no edit made on top of it. */
+export const stampJustAfter = (stamp: string): string =>
+  (BigInt(`0x${stamp}`) + BigInt(1)).toString(16).padStart(stamp.length, '0');
+
 interface Version {
   stamp: string;
   /** Null once the record is deleted. */

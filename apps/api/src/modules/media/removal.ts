@@ -17,7 +17,7 @@ export const removeFiles: Job<Removal> = {
   run: ({ transaction, files }, { userId, ids, ...album }) =>
     transaction(async (tx) => {
       await lockMember(tx, userId);
-      // An edit from another device can bring a photo back, and it may have been uploaded again by now.
+      // A record that arrived since may show the same photo, which may have been uploaded again by now.
       const kept = new Set((await rowsOf(tx, album).execute()).map(({ id }) => id));
       if (album.album === 'posts' && kept.size === 0) return files.remove(folderOf(album));
       for (const id of ids.filter((each) => !kept.has(each))) {

@@ -1,5 +1,13 @@
-import { checkData, MALFORMED_RECORD, photoIdsOf } from '@hair/core/records';
-import { isStamp, recordKey, supersedes, type PushResult, type SyncRecord } from '@hair/core/sync';
+import { randomUUID } from 'node:crypto';
+import { checkData, MALFORMED_RECORD, photoIdsOf, reunitePhotos } from '@hair/core/records';
+import {
+  isStamp,
+  recordKey,
+  stampJustAfter,
+  supersedes,
+  type PushResult,
+  type SyncRecord,
+} from '@hair/core/sync';
 import { idSchema } from '@hair/core/text';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
@@ -36,27 +44,45 @@ function photosMoved(before: SyncRecord | undefined, after: SyncRecord): string[
   return [...had, ...has].filter((id) => had.includes(id) !== has.includes(id));
 }
 
+/** What to store for a change: itself if it wins, or a new version if the winner would undo an edit of photos. */
+function versionsFor(change: Checked, held: StoredRecord | undefined): (Checked | Refused)[] {
+  if (!held) return [change];
+  const [winner, loser] = supersedes(change, held) ? [change, held] : [held, change];
+  const reunited = reunitePhotos(change.kind, winner.data, loser.data);
+  if (!reunited) return winner === change ? [change] : [];
+  const { data, overflow } = reunited;
+  const version = { kind: change.kind, id: change.id, stamp: stampJustAfter(winner.stamp), data };
+  return [version, ...(overflow ? [{ ...version, id: randomUUID(), data: overflow }] : [])].map(check);
+}
+
 /** Decides each change in turn, on top of those before it. */
 function merge(changes: (Checked | Refused)[], stored: Map<string, StoredRecord>, totalsBefore: Totals) {
   const winners = new Map<string, StoredRecord>();
+  const heldFor = (record: SyncRecord) => winners.get(recordKey(record)) ?? stored.get(recordKey(record));
   let totals = totalsBefore;
+  let rewrote = false;
   const results = changes.map((change): PushResult => {
     if ('status' in change) return change;
-    const key = recordKey(change);
-    const held = winners.get(key) ?? stored.get(key);
-    if (supersedes(change, held)) {
-      const growth = change.size - (held?.size ?? 0);
-      if (!held && totals.count >= MAX_COUNT) return refused(TOO_MANY);
-      if (growth > 0 && totals.size + growth > MAX_SIZE) return refused(NO_ROOM);
-      totals = { seq: totals.seq + 1, count: totals.count + (held ? 0 : 1), size: totals.size + growth };
-      winners.set(key, { ...change, seq: totals.seq });
+    const accepted: StoredRecord[] = [];
+    let next = totals;
+    for (const version of versionsFor(change, heldFor(change))) {
+      if ('status' in version) return version;
+      const held = heldFor(version);
+      const growth = version.size - (held?.size ?? 0);
+      if (!held && next.count >= MAX_COUNT) return refused(TOO_MANY);
+      if (growth > 0 && next.size + growth > MAX_SIZE) return refused(NO_ROOM);
+      next = { seq: next.seq + 1, count: next.count + (held ? 0 : 1), size: next.size + growth };
+      accepted.push({ ...version, seq: next.seq });
+      rewrote ||= version !== change;
     }
+    totals = next;
+    for (const version of accepted) winners.set(recordKey(version), version);
     return { status: 'accepted' };
   });
-  return { results, winners: [...winners.values()], totals };
+  return { results, winners: [...winners.values()], totals, rewrote };
 }
 
-/** Resolves to a result for each change, and her counter before and after them. */
+/** Resolves to a result for each change, her counter before and after, and whether any was stored altered. */
 export async function push(context: Context, tx: Db, userId: string, changes: SyncRecord[]) {
   const checked = changes.map(check);
 
@@ -75,11 +101,11 @@ export async function push(context: Context, tx: Db, userId: string, changes: Sy
     userId,
     checked.filter((change) => 'stamp' in change),
   );
-  const { results, winners, totals } = merge(checked, stored, before);
+  const { results, winners, totals, rewrote } = merge(checked, stored, before);
   if (winners.length > 0) {
     await writeRecords(tx, userId, winners, totals);
     const moved = winners.flatMap((winner) => photosMoved(stored.get(recordKey(winner)), winner));
     await announcePhotos(context, tx, userId, new Set(moved));
   }
-  return { results, seqBefore: before.seq, seq: totals.seq };
+  return { results, seqBefore: before.seq, seq: totals.seq, rewrote };
 }

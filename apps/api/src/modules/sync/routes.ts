@@ -18,8 +18,8 @@ export const routes = (context: Context): Endpoint[] => [
         }
 
         // The device is not sent back what it has just pushed.
-        const { results, seqBefore, seq } = await push(context, tx, member.id, changes);
-        if (cursor === seqBefore) return { results, member, ...upToDate(seq) };
+        const { results, seqBefore, seq, rewrote } = await push(context, tx, member.id, changes);
+        if (cursor === seqBefore && !rewrote) return { results, member, ...upToDate(seq) };
         const page = await pull(tx, member.id, cursor, seq);
         const pushed = new Set(changes.map(versionOf));
         return {
