@@ -6,14 +6,14 @@ import { useAccount, useService } from '../../services/account';
 import { useObserved, usePlatform } from '../../services/app';
 import { alertService, useReminderSwitch } from '../../services/reminders';
 import { useToday } from '../../services/time';
-import { Card, PickerField, Row, SwitchRow, TARGET, Text, TextButton, useFeedback } from '../../ui';
+import { Card, PickerField, Row, SwitchRow, Text, TextButton, useFeedback } from '../../ui';
 
 /** `idle` is for when the reminder is on and has nothing to wait for. */
 const WORDS: Record<ReminderType, { title: string; detail: string; idle: string }> = {
   wash_day: {
     title: 'Wash day',
     detail: 'On the day your next wash is due',
-    idle: 'Starts once you finish or log a wash.',
+    idle: 'Finish or log a wash to set the next one.',
   },
   progress_photo: { title: 'Progress photo', detail: 'Monthly, counted from your last entry', idle: '' },
   habit: {
@@ -54,8 +54,8 @@ export function ReminderCard({ type, offerCalendar }: { type: ReminderType; offe
             value={time}
             onChange={(picked) => void setTime(picked).catch(fail)}
           />
-          <Row spread wrap gap={0} style={{ minHeight: TARGET }}>
-            <Text variant="small" color="quiet">
+          <Row spread wrap gap={0}>
+            <Text variant="small" color="quiet" style={{ paddingVertical: 12 }}>
               {next ? `Next: ${formatNearDay(dayOf(next.at), today)}, ${formatTimeOfDay(time)}` : idle}
             </Text>
             {next && offerCalendar && (

@@ -7,7 +7,7 @@ import { Button, Notice } from '../../ui';
 interface Props {
   /** What would not reach her. */
   of: 'reminders' | 'timers';
-  /** She has one running. Until then, only a refusal is worth telling her about. */
+  /** She has one running. Until then, she is not pressed for a permission that she has never been asked. */
   inUse: boolean;
 }
 
@@ -17,7 +17,7 @@ export function PermissionNotice({ of, inUse }: Props) {
   const alerts = useService(alertService);
   const permission = useObserved(alerts.permission);
   if (permission === undefined || permission === 'granted') return null;
-  if (!inUse && permission !== 'denied') return null;
+  if (!inUse && permission === 'unasked') return null;
 
   const ask = (label: string) => ({ label, onPress: () => alerts.ask() });
   const settings = openSettings && { label: 'Open settings', onPress: () => openSettings(permission) };

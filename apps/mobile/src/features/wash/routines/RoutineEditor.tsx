@@ -1,7 +1,7 @@
 import { newId } from '@hair/client';
 import { MAX_STEPS, namedProducts, routineSchema, type Routine } from '@hair/core/wash';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
 import { useLazy } from '../../../services/lazy';
@@ -37,7 +37,8 @@ interface Props {
 export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
   const goBack = useGoBack();
   const { confirm, toast } = useFeedback();
-  const code = useLazy(dragging);
+  // The list is slow to mount, so the frame is painted first.
+  const code = useDeferredValue(useLazy(dragging) ?? null, null);
   const shelf = useRecords('product');
   const form = useZodForm(routineSchema, opened);
   const { control } = form;

@@ -51,11 +51,12 @@ export function UndoButton({ run, onMove }: Props) {
   return (
     <TapCover tappedAt={tappedAt(run, 'undo')}>
       <TextButton
-        label={last ? UNDO[last.left] : 'Undo'}
+        label="Undo"
+        aria-label={last && UNDO[last.left]}
         icon={Undo2}
         disabled={!last}
         onPress={() => onMove({ type: 'undo' })}
-        style={styles.large}
+        style={styles.undo}
       />
     </TapCover>
   );
@@ -63,5 +64,6 @@ export function UndoButton({ run, onMove }: Props) {
 
 const styles = StyleSheet.create({
   third: { flexGrow: 1, minWidth: '30%' },
+  undo: { paddingHorizontal: 12 },
   large: { minHeight: 56, paddingHorizontal: 8 },
 });

@@ -100,7 +100,12 @@ function Running({ run }: { run: Run }) {
 
   return (
     <Screen
-      action={<TimeSoFar run={run} />}
+      action={
+        <>
+          <UndoButton run={run} onMove={move} />
+          <TimeSoFar run={run} />
+        </>
+      }
       footer={
         <>
           <StepButtons run={run} onMove={move} onAdd={addStep} />
@@ -132,7 +137,7 @@ function Running({ run }: { run: Run }) {
         <>
           <Stack gap={0}>
             <StepTimer run={run} />
-            <Row wrap gap={0} style={styles.links}>
+            <Row wrap gap={8} style={styles.links}>
               <TextButton
                 label="Restart timer"
                 icon={RotateCcw}
@@ -154,12 +159,11 @@ function Running({ run }: { run: Run }) {
       ) : (
         <EmptyState title="Ready when you are" message="Finish to save this wash day, or add another step." />
       )}
-      <Row wrap gap={0} style={[styles.links, styles.end]}>
-        <UndoButton run={run} onMove={move} />
+      {timed && <PermissionNotice of="timers" inUse />}
+      <Row wrap gap={8} style={[styles.links, styles.end]}>
         {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run)} />}
         <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack)} />
       </Row>
-      {timed && <PermissionNotice of="timers" inUse />}
       {sheet === 'step' && (
         <StepSheet
           onSave={(draft) => move({ type: 'add', step: { ...draft, stepId: newId() } })}
@@ -180,6 +184,6 @@ function Running({ run }: { run: Run }) {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: 8 },
-  links: { justifyContent: 'center', columnGap: 24 },
+  links: { justifyContent: 'space-evenly' },
   end: { marginTop: 'auto' },
 });

@@ -8,6 +8,7 @@ import { alertService } from '../../../services/reminders';
 import { useRun } from '../../../services/wash';
 import { useClock } from '../../../services/time';
 import { Button, ChipChoice, EmptyState, Screen, Section, Text, TextButton } from '../../../ui';
+import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { StepList } from '../steps/StepList';
 import { describeStep } from '../words';
 import { useAbandon } from './useAbandon';
@@ -24,10 +25,11 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
   const [picked, pick] = useState<string>();
   const [starting, setStarting] = useState(false);
   const chosen = points.find(({ value }) => value === picked) ?? points[0];
+  const timed = chosen?.plan.stepsDone.some(({ targetMinutes }) => targetMinutes !== null);
 
   async function start({ plan, template }: StartingPoint) {
     // Asked now, while her hands are dry, and not awaited: the wash starts whatever she answers.
-    if (plan.stepsDone.some(({ targetMinutes }) => targetMinutes !== null)) alerts.ask().catch(console.error);
+    if (timed) alerts.ask().catch(console.error);
     setStarting(true);
     try {
       const routineId = template ? await account.records.create('routine', template) : plan.routineId;
@@ -70,6 +72,7 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
           <StepList steps={chosen.plan.stepsDone} describe={describeStep} />
         </Section>
       )}
+      {timed && <PermissionNotice of="timers" inUse={false} />}
     </Screen>
   );
 }
