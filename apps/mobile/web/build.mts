@@ -10,18 +10,13 @@ const resolve = {
   extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions],
 };
 
-// Without this, a drag silently does nothing.
+// Without this, a drag silently does nothing: it tells Reanimated which values each of the list's callbacks
+// reads. A browser has one thread, so Reanimated's and Gesture Handler's own files run as they are.
 const worklets = () =>
   babel({
-    include:
-      /node_modules[\\/]react-native-(reanimated|worklets|gesture-handler|draggable-flatlist)[\\/].*\.[jt]sx?$/,
+    include: /node_modules[\\/]react-native-draggable-flatlist[\\/].*\.[jt]sx?$/,
     exclude: [],
-    presets: [
-      {
-        preset: () => ({ plugins: ['react-native-worklets/plugin'] }),
-        rolldown: { filter: { code: /worklet|useAnimated|useDerivedValue|Gesture\.|with(Spring|Timing)/ } },
-      },
-    ],
+    plugins: ['react-native-worklets/plugin'],
   });
 
 const head: Plugin = {
