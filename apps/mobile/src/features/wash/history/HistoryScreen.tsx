@@ -1,12 +1,30 @@
 import { formatDay, formatMonth, formatWeekday } from '@hair/core/calendar';
+import type { Saved } from '@hair/core/records';
 import { count } from '@hair/core/text';
-import { newestWashFirst, washName } from '@hair/core/wash';
+import { newestWashFirst, washName, type Wash } from '@hair/core/wash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useNav } from '../../../services/navigation';
 import { useRecords } from '../../../services/records';
 import { Button, Card, EmptyState, Icon, ListScreen, Row, RowText, Section, Stars } from '../../../ui';
 import { describeWash } from '../words';
+
+const WashRow = memo(function WashRow({ wash }: { wash: Saved<Wash> }) {
+  const nav = useNav();
+  const { id, date, result } = wash;
+  return (
+    <Card onPress={() => nav.navigate('Wash', { id })}>
+      <Row>
+        <RowText
+          title={`${formatWeekday(date)}, ${formatDay(date, date)}`}
+          detail={[washName(wash), describeWash(wash)].filter(Boolean).join(' · ')}
+        />
+        <Icon shape={ChevronRight} color="quiet" />
+      </Row>
+      {result !== null && <Stars value={result} />}
+    </Card>
+  );
+});
 
 export default function HistoryScreen() {
   const nav = useNav();
@@ -18,21 +36,9 @@ export default function HistoryScreen() {
       subtitle={washes.length > 0 ? count(washes.length, 'wash day') : undefined}
       items={washes}
       renderItem={(wash, index) => {
-        const { id, date, result } = wash;
-        const card = (
-          <Card onPress={() => nav.navigate('Wash', { id })}>
-            <Row>
-              <RowText
-                title={`${formatWeekday(date)}, ${formatDay(date, date)}`}
-                detail={[washName(wash), describeWash(wash)].filter(Boolean).join(' · ')}
-              />
-              <Icon shape={ChevronRight} color="quiet" />
-            </Row>
-            {result !== null && <Stars value={result} />}
-          </Card>
-        );
-        const [month, newer] = [formatMonth(date), washes[index - 1]];
-        return newer && formatMonth(newer.date) === month ? card : <Section title={month}>{card}</Section>;
+        const [month, newer] = [formatMonth(wash.date), washes[index - 1]];
+        const row = <WashRow wash={wash} />;
+        return newer && formatMonth(newer.date) === month ? row : <Section title={month}>{row}</Section>;
       }}
       empty={
         <EmptyState

@@ -83,10 +83,9 @@ function Running({ run }: { run: Run }) {
     if (latest) stored.set(applyMove(latest, made, clock.now())).catch(fail);
   }
 
-  function onward() {
-    if (upNext) return move({ type: 'next' });
+  async function finishLastStep() {
     const now = clock.now();
-    return isDoubleTap(run, 'next', now) ? undefined : finish(applyMove(run, { type: 'next' }, now));
+    if (!isDoubleTap(run, 'next', now)) await finish(applyMove(run, { type: 'next' }, now));
   }
 
   function closeSheet() {
@@ -110,11 +109,11 @@ function Running({ run }: { run: Run }) {
         <>
           <StepButtons run={run} onMove={move} onAdd={addStep} />
           <TapCover tappedAt={Math.max(tappedAt(run, 'next'), sheetClosedAt)}>
-            <Button
-              size="large"
-              label={upNext ? `Next: ${upNext.title}` : 'Finish wash day'}
-              onPress={onward}
-            />
+            {upNext ? (
+              <Button size="large" label={`Next: ${upNext.title}`} onPress={() => move({ type: 'next' })} />
+            ) : (
+              <Button size="large" label="Finish wash day" onPress={finishLastStep} />
+            )}
           </TapCover>
         </>
       }
