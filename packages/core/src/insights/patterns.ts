@@ -1,0 +1,121 @@
+import { chanceAmong } from './chance';
+import { comparisonsOf, FEWEST_WASHES, type Comparison, type Factor } from './comparisons';
+import { averageResult, fileUnder, type Diary, type LabelOf } from './diary';
+import { strengthBeside, type Column } from './rivals';
+
+export interface Pattern extends Omit<Comparison, 'among'> {
+  id: string;
+  better: boolean;
+  /** The washes without it. */
+  others: Diary;
+  /** Products that come and go with it so often that they would explain the results about as well. */
+  tangled: Factor[];
+  /** Its washes fall in a stretch when her results were moving the same way. */
+  duringDrift: boolean;
+}
+
+/** The chance, over all comparisons together, of showing a pattern to someone who has none. */
+const FALSE_ALARMS = 0.04;
+
+/** How the kinds share that chance. Products get most, since they are what she can best act on. */
+const SHARES: Record<Factor['kind'], number> = { product: 0.75, family: 0.17, gap: 0.08 };
+
+/** In stars. Years of washes can prove a difference too small to be worth her attention. */
+const SMALLEST_DIFFERENCE = 0.3;
+
+/** The t statistics at which something is a possible explanation, and at which it holds up beside others. */
+const POSSIBLE = 2;
+const HOLDS = 2.5;
+
+const resultsOf = (washes: Diary) => washes.map(({ result }) => result);
+
+/** Each comparison with its chance, and the most that it may be: Bonferroni's correction, weighted by kind. */
+function tested(comparisons: readonly Comparison[]) {
+  const kinds = fileUnder(comparisons, ({ lead }) => [lead.kind]);
+  const shared = [...kinds.keys()].reduce((sum, kind) => sum + SHARES[kind], 0);
+  return [...fileUnder(comparisons, ({ among }) => [among])].flatMap(([among, those]) => {
+    const chanceOf = chanceAmong(resultsOf(among));
+    return those.map((comparison) => {
+      const { kind } = comparison.lead;
+      const allowed = (FALSE_ALARMS * SHARES[kind]) / shared / (kinds.get(kind)?.length ?? 1);
+      return { comparison, allowed, chance: chanceOf(resultsOf(comparison.washes)) };
+    });
+  });
+}
+
+function columnOf({ washes, among }: Comparison, diary: Diary): Column {
+  const [inside, known] = [new Set(washes), among === diary ? undefined : new Set(among)];
+  const neutral = washes.length / among.length;
+  return diary.map((wash) => (known && !known.has(wash) ? neutral : Number(inside.has(wash))));
+}
+
+/** How many washes there are to tell two splits apart by. */
+function washesApart(a: Column, b: Column): number {
+  const differing = a.filter((value, at) => value !== b[at]).length;
+  return Math.min(differing, a.length - differing);
+}
+
+/** Of two products that she strictly swaps, the one that goes with better results leads. */
+function patternOf({ among, ...comparison }: Comparison): Omit<Pattern, 'tangled' | 'duringDrift'> {
+  const { lead, same, washes } = comparison;
+  const inside = new Set(washes);
+  const others = among.filter((wash) => !inside.has(wash));
+  const better = averageResult(washes) > averageResult(others);
+  const [rival, ...company] = comparison.opposite;
+  return !better && rival?.kind === lead.kind
+    ? patternOf({ lead: rival, same: company, opposite: [lead, ...same], washes: others, among })
+    : { ...comparison, id: lead.id, better, others };
+}
+
+/** What goes with better or worse results, strongest first. docs/insights.md gives the method. */
+export function findPatterns(diary: Diary, labelOf: LabelOf): Pattern[] {
+  const results = resultsOf(diary);
+  const scored = tested(comparisonsOf(diary, labelOf));
+  const candidates = scored
+    .filter(({ chance }) => chance <= FALSE_ALARMS)
+    .map(({ comparison, chance, allowed }) => {
+      const column = columnOf(comparison, diary);
+      const strength = strengthBeside(results, column, []);
+      const beside = (rivals: Column[]) => Math.sign(strength) * strengthBeside(results, column, rivals);
+      const tangled: Factor[] = [];
+      return { comparison, column, strength: Math.abs(strength), beside, passes: chance <= allowed, tangled };
+    })
+    .sort((a, b) => b.strength - a.strength);
+  type Candidate = (typeof candidates)[number];
+
+  const isSlight = ({ comparison }: Candidate) => {
+    const { washes, others } = patternOf(comparison);
+    return Math.abs(averageResult(washes) - averageResult(others)) < SMALLEST_DIFFERENCE;
+  };
+
+  const products = candidates.filter(({ comparison }) => comparison.lead.kind === 'product');
+  const mirrorsProduct = ({ comparison, column, beside }: Candidate) =>
+    comparison.lead.kind === 'family' &&
+    products.some(
+      (product) => washesApart(column, product.column) < FEWEST_WASHES || beside([product.column]) < HOLDS,
+    );
+
+  // When her results climb or sink steadily, whatever she bought last would otherwise get the credit.
+  const time = diary.map((_, index) => index);
+  const drift = Math.abs(strengthBeside(results, time, []));
+  const followsTime = ({ strength, beside }: Candidate) =>
+    drift >= POSSIBLE && beside([time]) < (drift > strength ? HOLDS : POSSIBLE / 2);
+
+  const kept: Candidate[] = [];
+  for (const candidate of candidates) {
+    if (!candidate.passes || [isSlight, mirrorsProduct, followsTime].some((is) => is(candidate))) continue;
+    if (kept.length === 0 || candidate.beside(kept.map(({ column }) => column)) >= HOLDS) {
+      kept.push(candidate);
+    } else if (products.includes(candidate)) {
+      const { lead, same } = candidate.comparison;
+      kept
+        .find(({ beside }) => beside([candidate.column]) < POSSIBLE)
+        ?.tangled.push(lead, ...same.filter(({ kind }) => kind === 'product'));
+    }
+  }
+  return kept.map(({ comparison, tangled, beside }) => ({
+    ...patternOf(comparison),
+    tangled,
+    duringDrift: drift >= POSSIBLE && beside([time]) < HOLDS,
+  }));
+}
