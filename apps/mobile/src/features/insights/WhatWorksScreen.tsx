@@ -1,0 +1,82 @@
+import { whatToLogNext, type Diary } from '@hair/core/insights';
+import { latestWash } from '@hair/core/wash';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Share from 'lucide-react-native/icons/share';
+import { useDiary, useFindings } from '../../services/insights';
+import { useNav } from '../../services/navigation';
+import { useRecords } from '../../services/records';
+import { Button, EmptyState, Loading, Notice, Screen, Section, Text, TextButton } from '../../ui';
+import { Later } from '../../ui/Later';
+import { PatternCard } from '../../widgets/insights/PatternCard';
+import { Averages } from './Averages';
+import { BestWashes } from './BestWashes';
+import { ResultsCard } from './ResultsCard';
+import { ShelfCluesSection } from './ShelfCluesSection';
+
+/** The quickest way to one more rated wash: rating the last, if she has not, or else logging another. */
+function useNextRating() {
+  const nav = useNav();
+  const last = latestWash(useRecords('wash'));
+  return last?.result === null
+    ? { label: 'Rate your last wash', onPress: () => nav.navigate('Wash', { id: last.id }) }
+    : { label: 'Log past wash day', onPress: () => nav.navigate('LogWash') };
+}
+
+export default function WhatWorksScreen() {
+  const nav = useNav();
+  const diary = useDiary();
+  const nextRating = useNextRating();
+  return (
+    <Screen
+      title="What works"
+      subtitle="From your own wash days and your own shelf."
+      action={
+        <TextButton label="For your stylist" icon={Share} onPress={() => nav.navigate('StylistSummary')} />
+      }
+    >
+      {diary.length > 0 ? (
+        <ResultsCard diary={diary} />
+      ) : (
+        <EmptyState
+          title="It starts with one rated wash"
+          message="Note the products you use and how each wash turns out. In time you’ll see what goes with your best hair days."
+        >
+          <Button {...nextRating} />
+        </EmptyState>
+      )}
+      <Later>
+        <Averages diary={diary} />
+        <BestWashes diary={diary} />
+        <Findings diary={diary} />
+      </Later>
+    </Screen>
+  );
+}
+
+function Findings({ diary }: { diary: Diary }) {
+  const findings = useFindings();
+  const nextRating = useNextRating();
+  if (!findings) return <Loading label="Reading your labels" />;
+  const { patterns, clues } = findings;
+  return (
+    <>
+      {diary.length > 0 && (
+        <Section title="Patterns">
+          {patterns.length > 0 ? (
+            <Text variant="small" color="quiet">
+              Only differences that luck would rarely give. They show what goes with your results, not why.
+            </Text>
+          ) : (
+            <Notice icon={NotebookPen} title="No clear pattern yet" message={whatToLogNext(diary)}>
+              <TextButton {...nextRating} />
+            </Notice>
+          )}
+          {patterns.map((pattern) => (
+            <PatternCard key={pattern.id} pattern={pattern} />
+          ))}
+        </Section>
+      )}
+      <ShelfCluesSection clues={clues} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Work that pauses at each `yield`, and is done once however many screens ask for it. */
+export interface Sliced<T> {
+  outcome?: { value: T } | { error: unknown };
+  /** Does one slice of it. */
+  advance(): void;
+}
+
+/** Half a frame, which leaves the other half for her taps and scrolling. */
+const SLICE_MS = 8;
+
+export function sliced<T>(steps: Iterator<unknown, T>): Sliced<T> {
+  const work: Sliced<T> = {
+    advance() {
+      const until = performance.now() + SLICE_MS;
+      try {
+        while (!work.outcome && performance.now() < until) {
+          const step = steps.next();
+          if (step.done) work.outcome = { value: step.value };
+        }
+      } catch (error) {
+        work.outcome = { error };
+      }
+    },
+  };
+  return work;
+}
+
+/** The work's result, or undefined until it is done. None of it runs before the screen is drawn. */
+export function useSliced<T>(work: Sliced<T> | undefined): T | undefined {
+  const [, setFinished] = useState<Sliced<T>>();
+  const outcome = work?.outcome;
+
+  useEffect(() => {
+    if (!work || outcome) return;
+    let timer = setTimeout(function turn() {
+      work.advance();
+      if (work.outcome) startTransition(() => setFinished(work));
+      else timer = setTimeout(turn, 0);
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [work, outcome]);
+
+  if (outcome && 'error' in outcome) throw outcome.error;
+  return outcome?.value;
+}
