@@ -85,6 +85,18 @@ test('escapes are undone, and a stray quotation mark swallows nothing', async ()
   ]);
 });
 
+test.each(['\n', '\r\n', '\r'])('lines may end in %j', async (ending) => {
+  const { outcomes } = await importFile(exportOf([row(), row()]).replaceAll('\n', ending));
+  expect(outcomes).toEqual({ added: 2 });
+});
+
+test('an import notes the names that it did not recognize', async () => {
+  const code = newBarcode();
+  await importRows(row({ code, list: `${LIST}, Zorblax, Honey` }));
+  const stored = api.db.selectFrom('catalogProducts').select('unrecognized').where('barcode', '=', code);
+  expect(await stored.execute()).toEqual([{ unrecognized: ['Zorblax'] }]);
+});
+
 test.each([
   ['a scrap', 'Curl Shampoo', 'Aqua', false],
   ['directions', 'Curl Shampoo', 'Massage into wet hair, lather, rinse well.', false],

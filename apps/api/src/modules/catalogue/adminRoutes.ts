@@ -15,7 +15,7 @@ export function adminRoutes(context: Context): Endpoint[] {
     handle(editorRoutes.queue, ({ query }) => readQueue(db, query.offset)),
     handle(editorRoutes.products, ({ query }) => searchProducts(db, query)),
     handle(editorRoutes.product, async ({ params }) => ({ product: await readProduct(db, params.id) })),
-    handle(editorRoutes.unrecognized, async () => ({ names: await unrecognizedNames(db) })),
+    handle(editorRoutes.unrecognized, async () => ({ names: await unrecognizedNames(context) })),
 
     handle(editorRoutes.addProduct, ({ params, body }) => save((tx) => addProduct(tx, params.id, body))),
     handle(editorRoutes.correctProduct, ({ params, body }) =>

@@ -1,41 +1,53 @@
-import { MAX_INGREDIENT_NAME, type UnrecognizedName } from '@hair/core/catalogue/editing';
+import { setImmediate } from 'node:timers/promises';
+import { ingredientNameSchema, type UnrecognizedName } from '@hair/core/catalogue/editing';
 import type { Reader } from '@hair/core/labels';
 import { searchable } from '@hair/core/text';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../database';
 import { currentReader } from './ingredients';
 
 const MOST_NAMES = 200;
 const BATCH_SIZE = 200;
 
-const couldBeAName = (text: string) => text.length <= MAX_INGREDIENT_NAME && /[a-z]{3}/i.test(text);
+const likelyName = ingredientNameSchema.regex(/[a-z]{3}/i);
 
 /** What members keep on their shelves is private, so only what they offered to the catalogue is here. */
 const sharedProducts = (db: Db) => db.selectFrom('catalogProducts').where('status', '<>', 'rejected');
 
-/** Reading a whole catalogue takes seconds, so what each label gave is kept with its product. */
-async function readNewLabels(db: Db, reader: Reader): Promise<void> {
-  const batch = await sharedProducts(db)
+/** Resolves to whether there may be more. It passes over rows that a writer holds, so the two cannot deadlock. */
+async function readBatch(tx: Db, reader: Reader): Promise<boolean> {
+  const batch = await sharedProducts(tx)
     .select(['id', 'ingredientText'])
     .where('unrecognized', 'is', null)
     .where('ingredientText', '<>', '')
     .limit(BATCH_SIZE)
+    .forUpdate()
+    .skipLocked()
     .execute();
+  const read = [];
   for (const { id, ingredientText } of batch) {
     const unknown = reader.read(ingredientText).items.filter((item) => !item.ingredient);
-    await db
-      .updateTable('catalogProducts')
-      .set({ unrecognized: unknown.map(({ text }) => text).filter(couldBeAName) })
-      .where('id', '=', id)
-      .where('ingredientText', '=', ingredientText)
-      .execute();
+    read.push({ id, names: unknown.flatMap(({ text }) => likelyName.safeParse(text).data ?? []) });
+    // Members' requests are served between labels.
+    await setImmediate();
   }
-  if (batch.length === BATCH_SIZE) await readNewLabels(db, reader);
+  await sql`
+    update catalog_products set unrecognized = read.names
+    from json_to_recordset(${JSON.stringify(read)}) as read (id text, names text[])
+    where catalog_products.id = read.id`.execute(tx);
+  return batch.length === BATCH_SIZE;
 }
 
-export async function unrecognizedNames(db: Db): Promise<UnrecognizedName[]> {
+/** Reading a whole catalogue takes seconds, so what each label gave is kept with its product. */
+export async function readNewLabels({ transaction }: Context, reader: Reader): Promise<void> {
+  while (await transaction((tx) => readBatch(tx, reader)));
+}
+
+export async function unrecognizedNames(context: Context): Promise<UnrecognizedName[]> {
+  const { db } = context;
   const reader = await currentReader(db);
-  await readNewLabels(db, reader);
+  await readNewLabels(context, reader);
   const products = await sharedProducts(db)
     .select(['id', 'name', 'brand', 'unrecognized'])
     .where(sql`cardinality(unrecognized)`, '>', 0)

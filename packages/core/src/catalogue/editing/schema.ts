@@ -37,7 +37,7 @@ export const blankIngredient = (id: string): Ingredient => ({
   families: [],
 });
 
-export const MAX_INGREDIENT_NAME = 200;
+const MAX_INGREDIENT_NAME = 200;
 
 export const ingredientNameSchema = text(MAX_INGREDIENT_NAME).regex(
   /[a-z]/i,

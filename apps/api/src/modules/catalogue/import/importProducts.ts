@@ -2,6 +2,7 @@ import type { CatalogProduct } from '@hair/core/catalogue';
 import type { Context } from '../../../context';
 import { currentReader } from '../ingredients';
 import { revise } from '../revisions';
+import { readNewLabels } from '../unrecognized';
 import { convert, type Unusable } from './convert';
 import { readExport } from './exportFile';
 import { storeBatch, type Stored } from './store';
@@ -56,5 +57,7 @@ export async function importProducts(
     onProgress(share, ++report.rows);
   }
   if (waiting.length > 0) await storeWaiting();
+  // Here, so that no editor has to wait for it.
+  await readNewLabels(context, await currentReader(context.db));
   return report;
 }
