@@ -138,6 +138,7 @@ test('a catalogue product is found by name, and her own bottle overrules its lis
   await openScan(page, 'Paste');
   await button(page, 'Find by name').click();
   await field(page, 'Product name or brand').fill(`${brand} ${name}`);
+  await expect(seen(page, 'Open Beauty Facts')).toBeVisible();
   await row(page, name).first().click();
   await expect(seen(page, 'You retired this one')).toBeVisible();
   await expect(seen(page, 'Formulas change')).toBeVisible();

@@ -13,5 +13,5 @@ export const OPEN_BEAUTY_FACTS_CREDIT =
   'Product details from Open Beauty Facts (openbeautyfacts.org), available under the Open Database License.';
 
 /** The credit to show beside a catalogue product, or beside a scan or shelf product that came from one. */
-export const creditFor = (catalogId: string | null): string | null =>
+export const creditFor = (catalogId: string | null | undefined): string | null =>
   catalogId?.startsWith(ID_PREFIX) ? OPEN_BEAUTY_FACTS_CREDIT : null;

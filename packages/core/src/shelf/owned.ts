@@ -15,12 +15,20 @@ const OPENING = 24;
 const letters = (text: string) => searchable(text).replace(/^ingredients?|\W/g, '');
 
 /** A test for the same list, heading, case, spacing and punctuation aside. */
-export function sameListAs(text: string): (other: string) => boolean {
+function sameListAs(text: string): (other: string) => boolean {
   const wanted = letters(text);
   // Most lists differ in their first words, which spares comparing a whole shelf of them in full.
   return (other) =>
     wanted !== '' && wanted.startsWith(letters(other.slice(0, OPENING))) && letters(other) === wanted;
 }
+
+/** Whether a scan of a product that she has holds a list, or a correction, that her shelf lacks. */
+export const isNewsTo = (product: Bottle, scan: Bottle): boolean =>
+  !sameListAs(scan.ingredientText)(product.ingredientText) ||
+  scan.corrections.some(
+    ({ text, ingredientId }) =>
+      !product.corrections.some((known) => known.text === text && known.ingredientId === ingredientId),
+  );
 
 function sameProductAs({ barcode, catalogId, ...bottle }: Bottle): (other: Bottle) => boolean {
   const name = searchable(bottle.name);

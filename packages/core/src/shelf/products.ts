@@ -41,6 +41,14 @@ export const withCorrection = (
   ...(ingredientId === undefined ? [] : [{ text, ingredientId }]),
 ];
 
+/** Both sets of corrections. On an item that both speak of, the newer has the last word. */
+export const mergeCorrections = (older: readonly Correction[], newer: readonly Correction[]): Correction[] =>
+  newer.reduce((all, { text, ingredientId }) => withCorrection(all, text, ingredientId), [...older]);
+
+/** She saved its barcode by name alone, so the editors have no list for it either. */
+export const awaitsList = ({ barcode, ingredientText }: Bottle): boolean =>
+  barcode !== null && ingredientText === '';
+
 /** Those whose name, brand and category hold every word of the query. */
 export function searchBottles<B extends Bottle>(bottles: readonly B[], query: string): readonly B[] {
   if (query.trim() === '') return bottles;

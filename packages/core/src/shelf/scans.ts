@@ -1,4 +1,5 @@
-import type { Bottle, Scan } from './schema';
+import { filterShelf, mergeCorrections } from './products';
+import type { Bottle, Product, Scan } from './schema';
 
 export const MAX_RECENT_SCANS = 30;
 
@@ -24,3 +25,22 @@ export const findRepeat = <S extends Scan>(bottle: Bottle, scans: readonly S[]):
   scans.find((scan) =>
     (['ingredientText', 'name', 'brand', 'barcode'] as const).every((field) => scan[field] === bottle[field]),
   );
+
+/** What a repeated check adds to the earlier one. */
+export const changesOnRepeat = (earlier: Scan, { category, corrections }: Bottle): Partial<Scan> => ({
+  category: category === 'other' ? earlier.category : category,
+  corrections: mergeCorrections(earlier.corrections, corrections),
+});
+
+/** Her own list for a barcode: of the bottle in use, else of one that she read lately, else of one that she had. */
+export function ownBottle(
+  code: string,
+  products: readonly Product[],
+  scans: readonly Scan[],
+): Bottle | undefined {
+  return [
+    ...filterShelf(products, 'in_use'),
+    ...latestScans(scans).filter((scan) => !isFromCatalogue(scan)),
+    ...filterShelf(products, 'all'),
+  ].find(({ barcode, ingredientText }) => barcode === code && ingredientText !== '');
+}

@@ -3,6 +3,7 @@ import { createReader } from '../labels';
 import {
   betterFit,
   bottleOf,
+  changesOnRepeat,
   completeEntry,
   filterShelf,
   findOwned,
@@ -10,6 +11,7 @@ import {
   newProduct,
   overallRating,
   overlap,
+  ownBottle,
   searchBottles,
   withCorrection,
 } from '.';
@@ -35,6 +37,23 @@ test.each(['aunt jackies', 'CREME jackie’s', 'cowash', 'co-wash', ' '])(
     expect(searchBottles([hers], `${query} gel`)).toEqual([]);
   },
 );
+
+test('a barcode is answered by her bottle in use, then one she read lately, then one she had', () => {
+  const bottle = bottleOf({ barcode: '0012345678905', ingredientText: 'Water' });
+  const [inUse, retired] = ['in_use', 'retired'].map((status) => product({ ...bottle, status }));
+  const [read, looked] = ['label', 'barcode'].map((source) => ({ ...bottle, source, createdAt: 1 }));
+  const nameOnly = { ...inUse, ingredientText: '' };
+  expect(ownBottle(bottle.barcode, [retired, inUse], [read])).toBe(inUse);
+  expect(ownBottle(bottle.barcode, [retired, nameOnly], [looked, read])).toBe(read);
+  expect(ownBottle(bottle.barcode, [retired], [looked])).toBe(retired);
+  expect(ownBottle('0412345678903', [inUse], [read])).toBeUndefined();
+});
+
+test('a repeated check takes a newly chosen category, and loses nothing that she said before', () => {
+  const said = { category: 'gel', corrections: [{ text: 'Qzx', ingredientId: 'water' }] };
+  expect(changesOnRepeat(said, bottleOf({}))).toEqual(said);
+  expect(changesOnRepeat(said, bottleOf({ category: 'shampoo' })).category).toBe('shampoo');
+});
 
 describe('a product that she owns', () => {
   const list = 'Water, Shea Butter, Glycerin, Cetearyl Alcohol';

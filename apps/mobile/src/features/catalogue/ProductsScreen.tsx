@@ -14,6 +14,7 @@ import {
   Text,
   TextButton,
 } from '../../ui';
+import { Credit } from '../../widgets/products/Credit';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
 import { NoItems, OutOfDate } from './listStates';
 import { useProducts } from './queries';
@@ -50,6 +51,7 @@ export default function ProductsScreen() {
       items={items}
       renderItem={(product) => <Product product={product} />}
       onEndReached={loadMore}
+      end={<Credit catalogIds={items.map(({ id }) => id)} />}
       empty={
         <NoItems query={query}>
           <EmptyState

@@ -9,6 +9,7 @@ import { useNav } from '../../services/navigation';
 import { useReader } from '../../services/reader';
 import { Badge, Button, Card, Icon, Row, RowText, Stack, Text, TextButton, themed } from '../../ui';
 import { CategoryTile } from '../../widgets/products/CategoryDrawing';
+import { Credit } from '../../widgets/products/Credit';
 import { brandAndCategory } from '../../widgets/products/ProductRow';
 import { Recognition } from './Recognition';
 import { useReview } from './useReview';
@@ -126,6 +127,7 @@ export const QueueCard = memo(function QueueCard({ group }: { group: QueueGroup 
           <Version key={product.id} product={product} label={labels[index]} all={labels} />
         ))}
       </Row>
+      <Credit catalogIds={[current?.id]} />
     </Card>
   );
 });

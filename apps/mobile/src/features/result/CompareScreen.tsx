@@ -9,6 +9,7 @@ import { useRecords } from '../../services/records';
 import { Button, Card, EmptyState, Icon, Screen, Stack, Text } from '../../ui';
 import { useTextScale } from '../../ui/useTextScale';
 import { CategoryTile } from '../../widgets/products/CategoryDrawing';
+import { Credit } from '../../widgets/products/Credit';
 import { VerdictBadge } from '../../widgets/products/VerdictBadge';
 import { BottlePicker } from './BottlePicker';
 import { Comparison } from './Comparison';
@@ -96,6 +97,7 @@ export default function CompareScreen(ids: Partial<Record<Side, string>>) {
           Pick any two from your shelf or your recent scans.
         </Text>
       )}
+      <Credit catalogIds={[first?.catalogId, second?.catalogId]} />
       {picking && (
         <BottlePicker
           candidates={candidates.filter((each) => each !== first && each !== second)}

@@ -2,7 +2,8 @@ import { latestScans, MAX_RECENT_SCANS, scanName } from '@hair/core/shelf';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { useToday } from '../../services/time';
-import { Button, EmptyState, ListScreen, Text } from '../../ui';
+import { Button, EmptyState, ListScreen, Stack, Text } from '../../ui';
+import { Credit } from '../../widgets/products/Credit';
 import { ProductRow } from '../../widgets/products/ProductRow';
 import { scanDetail } from './scanDetail';
 
@@ -31,9 +32,12 @@ export default function RecentScansScreen() {
       }
       end={
         scans.length > 0 ? (
-          <Text variant="small" color="quiet" center>
-            Your last {MAX_RECENT_SCANS} checks are kept.
-          </Text>
+          <Stack>
+            <Text variant="small" color="quiet" center>
+              Your last {MAX_RECENT_SCANS} checks are kept.
+            </Text>
+            <Credit catalogIds={scans.map(({ catalogId }) => catalogId)} />
+          </Stack>
         ) : undefined
       }
     />

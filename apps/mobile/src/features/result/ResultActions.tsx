@@ -1,9 +1,20 @@
 import type { Saved } from '@hair/core/records';
-import { sameListAs, type Owned, type Product, type ProductForm, type Scan } from '@hair/core/shelf';
+import {
+  awaitsList,
+  isFromCatalogue,
+  isNewsTo,
+  mergeCorrections,
+  type Owned,
+  type Product,
+  type ProductForm,
+  type Scan,
+} from '@hair/core/shelf';
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useNav } from '../../services/navigation';
 import { Button, Row, useFeedback, useGoBack } from '../../ui';
+import { SharedWithEditors } from '../../widgets/products/ProductFields';
+import { useProductUpdate } from '../../widgets/products/useProductUpdate';
 import { useShelving } from '../../widgets/products/useShelving';
 import { AddSheet } from './AddSheet';
 
@@ -18,9 +29,11 @@ export function ResultActions({ scan, owned }: Props) {
   const { records } = useAccount();
   const { toast } = useFeedback();
   const { full, shelve } = useShelving();
+  const update = useProductUpdate();
   const [asking, setAsking] = useState(false);
   const share = scan.barcode !== null && scan.catalogId === null && owned?.by !== 'identity';
   const inUse = owned?.by === 'identity' && owned.product.status === 'in_use' ? owned.product : undefined;
+  const sharesList = inUse !== undefined && awaitsList(inUse) && !isFromCatalogue(scan);
 
   const toShelf = () => nav.popTo('Home', { screen: 'Shelf' });
 
@@ -34,11 +47,17 @@ export function ResultActions({ scan, owned }: Props) {
     toast('Added to your shelf', { label: 'Rate it', onPress: () => nav.navigate('Product', { id }) });
   }
 
-  async function relabel({ id, ingredientText, corrections }: Saved<Product>) {
-    await records.update('product', id, {
-      ingredientText: scan.ingredientText,
-      corrections: scan.corrections,
-    });
+  async function relabel(product: Saved<Product>) {
+    const { id, ingredientText, corrections } = product;
+    await update(
+      product,
+      {
+        ingredientText: scan.ingredientText,
+        corrections: mergeCorrections(corrections, scan.corrections),
+        catalogId: product.catalogId ?? scan.catalogId,
+      },
+      { share: sharesList },
+    );
     toast('Your shelf has this list now', {
       label: 'Undo',
       onPress: () => records.update('product', id, { ingredientText, corrections }),
@@ -60,15 +79,18 @@ export function ResultActions({ scan, owned }: Props) {
       const ready = scan.name !== '' && !share && !full;
       return { label: 'Add to shelf', onPress: () => (ready ? add() : setAsking(true)) };
     }
-    return sameListAs(scan.ingredientText)(inUse.ingredientText)
-      ? { label: 'Go to shelf', onPress: toShelf }
-      : { label: 'Update my shelf', onPress: () => relabel(inUse) };
+    return isNewsTo(inUse, scan)
+      ? { label: 'Update my shelf', onPress: () => relabel(inUse) }
+      : { label: 'Go to shelf', onPress: toShelf };
   }
 
   return (
-    <Row wrap>
-      <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
-      <Button grow {...mainAction()} />
+    <>
+      {sharesList && <SharedWithEditors />}
+      <Row wrap>
+        <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
+        <Button grow {...mainAction()} />
+      </Row>
       <AddSheet
         open={asking}
         scan={scan}
@@ -77,6 +99,6 @@ export function ResultActions({ scan, owned }: Props) {
         onAdd={add}
         onClose={() => setAsking(false)}
       />
-    </Row>
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { useRecord } from '../../services/records';
 import { FormButton, Screen } from '../../ui';
 import { Missing } from '../../widgets/Missing';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
+import { useListEntry } from '../../widgets/products/entry/useListEntry';
 
 export default function EditScanScreen({ id }: { id: string }) {
   const scan = useRecord('scan', id);
@@ -20,7 +21,8 @@ function Editor({ scan }: { scan: Saved<Scan> }) {
   const { records } = useAccount();
   const [afresh] = useState(isFromCatalogue(scan));
   const form = useZodForm(labelFormSchema, { ingredientText: afresh ? '' : scan.ingredientText });
-  const release = useLeaveGuard(form.formState.isDirty);
+  const entry = useListEntry(form.control);
+  const release = useLeaveGuard(form.formState.isDirty || entry.reading);
 
   const check = submitter(form, async ({ ingredientText }) => {
     await records.update('scan', id, { ingredientText, source: afresh ? 'label' : undefined });
@@ -32,9 +34,9 @@ function Editor({ scan }: { scan: Saved<Scan> }) {
     <Screen
       title={afresh ? 'Read your bottle' : 'Edit the list'}
       subtitle={scanName(scan)}
-      footer={<FormButton control={form.control} label="Check ingredients" onPress={check} />}
+      footer={<FormButton control={form.control} label="Check ingredients" onPress={entry.onceRead(check)} />}
     >
-      <IngredientsField leading control={form.control} />
+      <IngredientsField leading entry={entry} />
     </Screen>
   );
 }

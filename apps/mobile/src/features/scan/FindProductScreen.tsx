@@ -3,7 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useCatalogue } from '../../services/catalogue';
 import { useNav } from '../../services/navigation';
-import { Button, EmptyState, ListScreen, Loading, SearchField } from '../../ui';
+import { Button, EmptyState, ListScreen, Loading, SearchField, Stack } from '../../ui';
+import { Credit } from '../../widgets/products/Credit';
 import { ProductRow } from '../../widgets/products/ProductRow';
 import { useOpenCatalogProduct } from './useBarcodeLookup';
 
@@ -52,7 +53,14 @@ export default function FindProductScreen() {
       items={found}
       renderItem={(product) => <ProductRow product={bottleOf(product)} onPress={() => open(product)} />}
       empty={empty()}
-      end={found.length > 0 ? readLabel : undefined}
+      end={
+        found.length > 0 ? (
+          <Stack>
+            {readLabel}
+            <Credit catalogIds={found.map(({ id }) => id)} />
+          </Stack>
+        ) : undefined
+      }
     >
       <SearchField autoFocus label="Product name or brand" value={query} onChangeText={setQuery} />
     </ListScreen>

@@ -27,29 +27,22 @@ export function LabelMode({ entry, otherWays }: { entry: ListEntry; otherWays: R
       <Card style={styles.guide}>
         <LabelDrawing />
         <Text variant="heading" level={2} center>
-          Photograph the ingredients
+          {entry.reading ? 'Got it' : 'Photograph the ingredients'}
         </Text>
         <Text variant="small" color="quiet" center>
-          Get close, and tilt the bottle away from glare. The photo is read on this device and goes nowhere
-          else.
+          {!entry.reading && 'Get close, and tilt the bottle away from glare. '}
+          The photo is read on this device and goes nowhere else.
         </Text>
       </Card>
     </>
   );
 }
 
-export function PhotoButtons({ entry: { photograph, progress } }: { entry: ListEntry }) {
-  const disabled = progress !== null;
+export function PhotoButtons({ entry: { photograph, reading } }: { entry: ListEntry }) {
   return (
     <Row wrap>
-      <Button label="Gallery" variant="soft" disabled={disabled} onPress={() => photograph('gallery')} />
-      <Button
-        grow
-        label="Take photo"
-        icon={Camera}
-        disabled={disabled}
-        onPress={() => photograph('camera')}
-      />
+      <Button label="Gallery" variant="soft" disabled={reading} onPress={() => photograph('gallery')} />
+      <Button grow label="Take photo" icon={Camera} disabled={reading} onPress={() => photograph('camera')} />
     </Row>
   );
 }

@@ -7,7 +7,9 @@ import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useNav, type Routes } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { Button, FieldError, FormText, Row, Screen, useFeedback } from '../../ui';
+import { Credit } from '../../widgets/products/Credit';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
+import { useListEntry } from '../../widgets/products/entry/useListEntry';
 import { ProductFields, SharedWithEditors } from '../../widgets/products/ProductFields';
 import { ShelfFull } from '../../widgets/products/ShelfFull';
 import { useShelving } from '../../widgets/products/useShelving';
@@ -23,6 +25,7 @@ export default function NewProductScreen({
   name = '',
   brand = '',
   category,
+  catalogId,
 }: Routes['NewProduct']) {
   const nav = useNav();
   const { toast } = useFeedback();
@@ -41,7 +44,8 @@ export default function NewProductScreen({
     ingredientText: '',
     barcode,
   });
-  const release = useLeaveGuard(form.formState.isDirty);
+  const entry = useListEntry(form.control);
+  const release = useLeaveGuard(form.formState.isDirty || entry.reading);
   const hasBarcode = useWatch({ control: form.control, name: 'barcode' }) !== '';
   const canSave = !full && !owned;
 
@@ -80,15 +84,15 @@ export default function NewProductScreen({
               grow
               label={canSave ? 'Just check' : 'Check ingredients'}
               variant={canSave ? 'soft' : 'primary'}
-              onPress={check}
+              onPress={entry.onceRead(check)}
             />
-            {canSave && <Button grow label="Save to shelf" onPress={save} />}
+            {canSave && <Button grow label="Save to shelf" onPress={entry.onceRead(save)} />}
           </Row>
         </>
       }
     >
       <FormProvider {...form}>
-        <IngredientsField leading control={form.control} />
+        <IngredientsField leading entry={entry} />
         <FormText
           control={form.control}
           name="barcode"
@@ -99,6 +103,7 @@ export default function NewProductScreen({
         <ProductFields />
       </FormProvider>
       {full && !owned && <ShelfFull />}
+      <Credit catalogIds={[catalogId]} />
     </Screen>
   );
 }

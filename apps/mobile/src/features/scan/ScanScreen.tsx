@@ -33,7 +33,7 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
 
   const [last, setLast] = useState<{ id: string; text: string }>();
   const checked = useRecord('scan', last?.id);
-  useLeaveGuard(!['', last?.text].includes(entry.text.trim()));
+  useLeaveGuard(entry.reading || !['', last?.text].includes(entry.text.trim()));
 
   // Back from the result finds her text as she left it. Discard makes way for the next product.
   const discarded = checked ? undefined : last?.text;
@@ -61,7 +61,9 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
       <TextButton label="Type the list" onPress={() => choose('type')} />
     </>
   );
-  const checkButton = <FormButton control={form.control} label="Check ingredients" onPress={check} />;
+  const checkButton = (
+    <FormButton control={form.control} label="Check ingredients" onPress={entry.onceRead(check)} />
+  );
 
   const { body, footer } = {
     barcode: {

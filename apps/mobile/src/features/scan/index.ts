@@ -8,7 +8,7 @@ declare module '../../services/navigation' {
     Scan: { mode?: ScanMode } | undefined;
     FindProduct: undefined;
     /** The form for a product with no known list, filled in with what is known. */
-    NewProduct: { barcode?: string; name?: string; brand?: string; category?: string };
+    NewProduct: { barcode?: string; name?: string; brand?: string; category?: string; catalogId?: string };
     /** Edits a scan's list, or replaces the catalogue's with the one on her bottle. */
     EditScan: { id: string };
   }

@@ -1,9 +1,9 @@
 import { formatBarcode } from '@hair/core/barcodes';
 import type { CatalogProduct } from '@hair/core/catalogue';
-import { filterShelf, isFromCatalogue, latestScans, type Bottle } from '@hair/core/shelf';
+import { ownBottle } from '@hair/core/shelf';
 import { useRef, useState } from 'react';
-import { useAccount } from '../../services/account';
-import { useCatalogue } from '../../services/catalogue';
+import { useAccount, useService } from '../../services/account';
+import { catalogueService } from '../../services/catalogue';
 import { useNav } from '../../services/navigation';
 import { useSaveScan } from './useSaveScan';
 
@@ -19,6 +19,7 @@ export function useOpenCatalogProduct(source: 'barcode' | 'search') {
         name,
         brand,
         category,
+        catalogId: id,
       });
     } else {
       nav.navigate('Result', { id: await saveScan({ ...product, catalogId: id }, source) });
@@ -35,7 +36,7 @@ export interface BarcodeLookup {
 export function useBarcodeLookup(): BarcodeLookup {
   const nav = useNav();
   const { records } = useAccount();
-  const { lookup } = useCatalogue();
+  const { lookup } = useService(catalogueService);
   const saveScan = useSaveScan();
   const openProduct = useOpenCatalogProduct('barcode');
   const [busy, setBusy] = useState(false);
@@ -44,10 +45,7 @@ export function useBarcodeLookup(): BarcodeLookup {
 
   async function follow(code: string) {
     // What she read off her own bottle answers at once, and is in no catalogue until an editor approves it.
-    const hasList = ({ barcode, ingredientText }: Bottle) => barcode === code && ingredientText !== '';
-    const hers =
-      latestScans(records.observe('scan').get()).find((scan) => hasList(scan) && !isFromCatalogue(scan)) ??
-      filterShelf(records.observe('product').get(), 'all').find(hasList);
+    const hers = ownBottle(code, records.observe('product').get(), records.observe('scan').get());
     if (hers) {
       nav.navigate('Result', { id: await saveScan(hers, 'barcode') });
       return;

@@ -1,5 +1,6 @@
 import {
   bottleOf,
+  changesOnRepeat,
   findRepeat,
   latestScans,
   MAX_RECENT_SCANS,
@@ -21,7 +22,7 @@ export function useSaveScan() {
 
     const repeat = findRepeat(bottle, earlier);
     if (repeat) {
-      await records.update('scan', repeat.id, { createdAt });
+      await records.update('scan', repeat.id, { ...changesOnRepeat(repeat, bottle), createdAt });
       return repeat.id;
     }
     const [id] = await Promise.all([

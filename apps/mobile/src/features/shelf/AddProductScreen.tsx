@@ -5,7 +5,9 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useCatalogue } from '../../services/catalogue';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { Field, FormButton, Screen, useFeedback, useGoBack } from '../../ui';
+import { Credit } from '../../widgets/products/Credit';
 import { IngredientsField } from '../../widgets/products/entry/IngredientsField';
+import { useListEntry } from '../../widgets/products/entry/useListEntry';
 import { ProductFields } from '../../widgets/products/ProductFields';
 import { ProductRow } from '../../widgets/products/ProductRow';
 import { ShelfFull } from '../../widgets/products/ShelfFull';
@@ -27,6 +29,7 @@ function Suggestions({ picked, onPick }: SuggestionProps) {
       {found.map((product) => (
         <ProductRow key={product.id} product={bottleOf(product)} onPress={() => onPick(product)} />
       ))}
+      <Credit catalogIds={found.map(({ id }) => id)} />
     </Field>
   );
 }
@@ -36,7 +39,8 @@ export default function AddProductScreen() {
   const { toast } = useFeedback();
   const { full, shelve } = useShelving();
   const form = useZodForm(productFormSchema, bottleOf({}));
-  const release = useLeaveGuard(form.formState.isDirty);
+  const entry = useListEntry(form.control);
+  const release = useLeaveGuard(form.formState.isDirty || entry.reading);
   const [picked, setPicked] = useState<CatalogProduct>();
 
   function pick(product: CatalogProduct) {
@@ -60,7 +64,9 @@ export default function AddProductScreen() {
     <Screen
       title="Add a product"
       subtitle="A name is enough. The rest can wait."
-      footer={!full && <FormButton control={form.control} label="Save to shelf" onPress={save} />}
+      footer={
+        !full && <FormButton control={form.control} label="Save to shelf" onPress={entry.onceRead(save)} />
+      }
     >
       {full && <ShelfFull />}
       <FormProvider {...form}>
@@ -68,7 +74,8 @@ export default function AddProductScreen() {
           <Suggestions picked={picked} onPick={pick} />
         </ProductFields>
       </FormProvider>
-      <IngredientsField control={form.control} />
+      <IngredientsField entry={entry} />
+      <Credit catalogIds={[picked?.id]} />
     </Screen>
   );
 }

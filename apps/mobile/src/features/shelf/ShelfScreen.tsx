@@ -96,7 +96,7 @@ export default function ShelfScreen() {
       items={rows}
       renderItem={(product) => <ShelfRow product={product} />}
       empty={shown.length === 0 ? empty : undefined}
-      end={rows.length > 0 ? <ShelfTally size={products.length} /> : undefined}
+      end={rows.length > 0 ? <ShelfTally products={products} /> : undefined}
     >
       {stocked && (
         <>

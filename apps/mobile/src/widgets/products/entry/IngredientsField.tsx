@@ -1,17 +1,15 @@
-import type { Control } from 'react-hook-form';
 import { ListText } from './ListText';
 import { PhotoActions, PhotoStatus } from './photo';
-import { useListEntry, type ListValues } from './useListEntry';
+import type { ListEntry } from './useListEntry';
 
-interface Props<Values extends ListValues> {
-  control: Control<Values, unknown, Values>;
+interface Props {
+  entry: ListEntry;
   /** Makes the photo the first thing to do on the screen. */
   leading?: boolean;
 }
 
 /** The ingredient list in a product's form. */
-export function IngredientsField<Values extends ListValues>({ control, leading }: Props<Values>) {
-  const entry = useListEntry(control);
+export function IngredientsField({ entry, leading }: Props) {
   const photo = (
     <>
       <PhotoStatus entry={entry} />

@@ -13,7 +13,7 @@ interface Props extends Pick<TextFieldProps, 'hint' | 'placeholder' | 'autoFocus
 }
 
 export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
-  const { text, setText, error, attach, progress } = entry;
+  const { text, setText, error, attach, reading } = entry;
   const { toast } = useFeedback();
 
   function clear() {
@@ -25,7 +25,7 @@ export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
     <Stack gap={0}>
       <Row spread gap={0} style={{ minHeight: TARGET, marginTop: -8 }}>
         <Text variant="label">Ingredients</Text>
-        {text !== '' && progress === null && <TextButton label="Clear" icon={X} onPress={clear} />}
+        {text !== '' && !reading && <TextButton label="Clear" icon={X} onPress={clear} />}
       </Row>
       <TextField
         hideLabel
@@ -37,7 +37,7 @@ export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
         value={text}
         onChangeText={setText}
         error={error}
-        readOnly={progress !== null}
+        readOnly={reading}
         lines={lines}
         autoCapitalize="none"
         autoComplete="off"

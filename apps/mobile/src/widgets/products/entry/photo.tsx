@@ -53,13 +53,13 @@ export function PhotoStatus({ entry, otherWays }: { entry: ListEntry; otherWays?
 }
 
 export function PhotoActions({
-  entry: { text, progress, photograph },
+  entry: { text, reading, photograph },
   leading,
 }: {
   entry: ListEntry;
   leading?: boolean;
 }) {
-  if (progress !== null) return null;
+  if (reading) return null;
   const main = leading && text === '';
   return (
     <Row wrap gap={0} style={{ columnGap: 16, justifyContent: 'center' }}>

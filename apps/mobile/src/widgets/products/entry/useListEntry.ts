@@ -7,11 +7,11 @@ import { usePlatform } from '../../../services/app';
 import { readerService } from '../../../services/reader';
 import { useLabelPhoto, type LabelPhoto } from '../../photos/useLabelPhoto';
 
-export interface ListValues {
+interface ListValues {
   ingredientText: string;
 }
 
-export type PhotoProblem = 'denied' | 'blank' | 'failed';
+type PhotoProblem = 'denied' | 'blank' | 'failed';
 
 /** A form's ingredient list, which she can type or fill from photos. Render `editor` anywhere in the screen. */
 export function useListEntry<Values extends ListValues>(control: Control<Values, unknown, Values>) {
@@ -25,6 +25,7 @@ export function useListEntry<Values extends ListValues>(control: Control<Values,
   const [progress, setProgress] = useState<number | null>(null);
   const [problem, setProblem] = useState<PhotoProblem>();
   const job = useRef<AbortController>(null);
+  const outcome = useRef<Promise<boolean>>(null);
   const photographed = useRef('');
   const text: string = field.value;
   const setText: (text: string) => void = field.onChange;
@@ -32,8 +33,8 @@ export function useListEntry<Values extends ListValues>(control: Control<Values,
   const stop = () => job.current?.abort();
   useEffect(() => stop, []);
 
-  // The field is read-only meanwhile, so `text` is still what she sees when the reading ends.
-  async function read(photo: LabelPhoto) {
+  /** Resolves to whether the list grew. It is read-only meanwhile, so `text` is still what she sees by then. */
+  async function read(photo: LabelPhoto): Promise<boolean> {
     job.current = new AbortController();
     const { signal } = job.current;
     setProgress(0);
@@ -48,9 +49,12 @@ export function useListEntry<Values extends ListValues>(control: Control<Values,
       // A line break, not a comma: the reader rejoins a name that the edge of a photo cut in two.
       if (more) setText(`${text}\n${more}`.trim());
       else setProblem('blank');
+      return more !== '';
     } catch {
       if (!signal.aborted) setProblem('failed');
+      return false;
     } finally {
+      outcome.current = null;
       photo.release();
       setProgress(null);
     }
@@ -60,15 +64,32 @@ export function useListEntry<Values extends ListValues>(control: Control<Values,
     setProblem(undefined);
     try {
       const photo = await pick(source);
-      if (photo) void read(photo);
+      if (photo) outcome.current = read(photo);
     } catch (error) {
       if (!(error instanceof CameraDeniedError)) throw error;
       setProblem('denied');
     }
   }
 
+  /** Holds a form's action until the photo is read. If that fails she stays, to see why. */
+  const onceRead = (action: () => Promise<void>) => async () => {
+    if (!outcome.current || (await outcome.current)) await action();
+  };
+
   const error = fieldState.error?.message;
-  return { text, setText, error, attach: field.ref, photograph, progress, problem, stop, editor };
+  return {
+    text,
+    setText,
+    error,
+    attach: field.ref,
+    photograph,
+    progress,
+    reading: progress !== null,
+    onceRead,
+    problem,
+    stop,
+    editor,
+  };
 }
 
 export type ListEntry = ReturnType<typeof useListEntry>;
