@@ -31,7 +31,11 @@ async function newPhone() {
   const open = () =>
     createCatalogue(device.account, {
       clock: { now: () => phone.elapsed },
-      timer: (run) => ((phone.timeOut = run), () => {}),
+      timer(run, delay) {
+        if (delay === 0) run();
+        else phone.timeOut = run;
+        return () => {};
+      },
       onWake: () => () => {},
     });
   const phone = Object.assign(device, {

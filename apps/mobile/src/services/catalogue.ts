@@ -1,16 +1,16 @@
 import { createCatalogue } from '@hair/client/catalogue';
-import { indexProducts } from '@hair/core/catalogue';
-import { useEffect, useMemo } from 'react';
+import type { ProductIndex } from '@hair/core/catalogue';
+import { useEffect } from 'react';
 import { accountService, useService } from './account';
 import { useObserved } from './app';
 
 export const catalogueService = accountService((account, { client }) => createCatalogue(account, client));
 
-const NOT_LOADED = indexProducts([]);
+const NOT_LOADED: Omit<ProductIndex, 'withBarcode'> = { search: () => [], products: () => [] };
 
 /**
  * The catalogue for a screen, which also loads it and looks for changes. `search` and `products` answer at
- * once, and find nothing until `ready`. The result keeps its identity until the products change.
+ * once, and find nothing until `ready`. They keep their identity until the products change.
  */
 export function useCatalogue() {
   const catalogue = useService(catalogueService);
@@ -22,9 +22,6 @@ export function useCatalogue() {
     void catalogue.refresh();
   }, [catalogue]);
 
-  return useMemo(() => {
-    const { lookup, lookUpLater, submit } = catalogue;
-    const { search, products } = index ?? NOT_LOADED;
-    return { lookup, lookUpLater, submit, search, products, ready: index !== undefined };
-  }, [catalogue, index]);
+  const { search, products } = index ?? NOT_LOADED;
+  return { search, products, ready: index !== undefined };
 }

@@ -40,7 +40,7 @@ export function createCatalogue(
   { clock, timer, onWake }: Pick<ClientPorts, 'clock' | 'timer' | 'onWake'>,
 ): Catalogue {
   const { api, records } = account;
-  const copy = createCopy(account, clock);
+  const copy = createCopy(account, { clock, timer });
   account.closed.addEventListener(
     'abort',
     onWake(() => void copy.refresh()),

@@ -1,6 +1,6 @@
-import type { Clock } from '@hair/core/calendar';
 import { catalogChangesRoute, indexProducts, type CatalogProduct } from '@hair/core/catalogue';
 import type { Ingredient } from '@hair/core/ingredients';
+import type { ClientPorts } from '../ports';
 import { createQueue } from '../queue';
 import type { Account } from '../types';
 import { createTable } from './table';
@@ -8,7 +8,7 @@ import { createTable } from './table';
 const FRESH_FOR_MS = 15 * 60_000;
 
 /** What the app ships with, overlaid by the changes that it pulls. */
-export function createCopy(account: Account, clock: Clock) {
+export function createCopy(account: Account, { clock, timer }: Pick<ClientPorts, 'clock' | 'timer'>) {
   // Null marks a removed product, which the starter file may still hold.
   const products = createTable<CatalogProduct | null>(account, 'catalogue.products');
   const ingredients = createTable<Ingredient>(account, 'catalogue.ingredients');
@@ -53,7 +53,10 @@ export function createCopy(account: Account, clock: Clock) {
     index: products.derive(async (pulled) => {
       const { starterProducts } = await import('@hair/core/catalogue/starter');
       const all = new Map([...starterProducts().map((product) => [product.id, product] as const), ...pulled]);
-      return indexProducts([...all.values()].filter((product) => product !== null));
+      return indexProducts(
+        [...all.values()].filter((product) => product !== null),
+        () => new Promise((resolve) => timer(resolve, 0)),
+      );
     }),
 
     reader: ingredients.derive(async (edits) => {

@@ -1,20 +1,23 @@
 import { expect, test } from 'vitest';
 import { indexProducts } from './productIndex';
 
-const index = indexProducts(
+const index = await indexProducts(
   [
+    { brand: 'Maui Moisture', name: 'Shea Co-Wash' },
     { brand: 'Aunt Jackie’s', name: 'Coil Custard', barcode: '0042100005264' },
     { brand: 'Dark & Lovely', name: 'Amla Oil', ingredientText: '' },
     { brand: 'Shea Moisture', name: 'Crème with Argan Oil' },
     { brand: 'SheaMoisture', name: 'Curl & Shine' },
   ].map((product) => ({ id: product.name, barcode: null, ingredientText: 'Water', ...product })),
+  async () => {},
 );
 
 test.each([
   ['custard aunt jackies', ['Coil Custard']],
   ['CREME', ['Crème with Argan Oil']],
   ['sheamoisture', ['Crème with Argan Oil', 'Curl & Shine']],
-  ['shea moisture', ['Crème with Argan Oil', 'Curl & Shine']],
+  ['shea moisture', ['Crème with Argan Oil', 'Curl & Shine', 'Shea Co-Wash']],
+  ['cowash', ['Shea Co-Wash']],
   ['dark and lovely', ['Amla Oil']],
   ['curl & shine', ['Curl & Shine']],
   ['0 425261 4', ['Coil Custard']],

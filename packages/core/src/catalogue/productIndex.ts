@@ -11,19 +11,31 @@ export interface ProductIndex {
   search: (query: string, limit: number) => CatalogProduct[];
 }
 
-/** What a search looks through. Brands are also typed as one word, and "&" as "and". */
+/** What a search looks through. It ends with the brand as one word, since brands are typed both ways. */
 export function searchTextOf({ brand, name }: Pick<ProductFacts, 'brand' | 'name'>): string {
   const maker = searchable(brand.replace(/&/g, ' and '));
   return ` ${maker} ${searchable(name.replace(/&/g, ' and '))} ${maker.replace(/ /g, '')}`;
 }
 
-export function indexProducts(all: readonly CatalogProduct[]): ProductIndex {
+/** As many as a slow phone indexes between two frames. */
+const SLICE = 500;
+
+/** It awaits `pause` between slices, so that a large catalogue holds up no tap. */
+export async function indexProducts(
+  all: readonly CatalogProduct[],
+  pause: () => Promise<void>,
+): Promise<ProductIndex> {
   const products = [
     ...all.filter((each) => each.ingredientText),
     ...all.filter((each) => !each.ingredientText),
   ];
   const byBarcode = new Map(all.map((product) => [product.barcode, product]));
-  const entries = products.map((product) => ({ product, text: searchTextOf(product) }));
+  const entries: { product: CatalogProduct; text: string; maker: string }[] = [];
+  for (const product of products) {
+    const text = searchTextOf(product);
+    entries.push({ product, text, maker: text.slice(text.lastIndexOf(' ') + 1) });
+    if (entries.length % SLICE === 0) await pause();
+  }
 
   function withBarcode(barcode: string) {
     const parsed = parseBarcode(barcode);
@@ -33,19 +45,21 @@ export function indexProducts(all: readonly CatalogProduct[]): ProductIndex {
   function search(query: string, limit: number) {
     const scanned = withBarcode(query);
     if (scanned) return [scanned];
-    const words = searchable(query).split(' ').filter(Boolean);
+    const words = searchable(query).replace('cowash', 'co wash').split(' ').filter(Boolean);
     if (words.length === 0) return [];
 
-    // "oil" finds oils before it finds "coil".
+    // "shea moisture" finds that brand before another's shea butter, and "oil" finds oils before "coil".
+    const joined = words.join('');
     const starts = words.map((word) => ` ${word}`);
-    const best: CatalogProduct[] = [];
+    const byMaker: CatalogProduct[] = [];
+    const byStarts: CatalogProduct[] = [];
     const rest: CatalogProduct[] = [];
-    for (const { product, text } of entries) {
-      if (best.length >= limit) break;
+    for (const { product, text, maker } of entries) {
       if (!words.every((word) => text.includes(word))) continue;
-      (starts.every((start) => text.includes(start)) ? best : rest).push(product);
+      if (maker !== '' && joined.includes(maker)) byMaker.push(product);
+      else (starts.every((start) => text.includes(start)) ? byStarts : rest).push(product);
     }
-    return best.concat(rest).slice(0, limit);
+    return byMaker.concat(byStarts, rest).slice(0, limit);
   }
 
   return { products: () => products, withBarcode, search };
