@@ -49,17 +49,20 @@ function mentions(names: string, word: string): boolean {
 
 /** A function that says why an item is one of her dislikes, or nothing when it isn't. */
 export function watchFor(dislikes: Dislikes): (item: LabelItem) => string | undefined {
-  const words = dislikes.dislikedWords.map((typed) => ({ typed, word: comparable(typed) }));
-  const kin = ONE_THING.filter((ids) => dislikes.dislikedIngredientIds.some((id) => ids.test(id)));
+  const { dislikedIngredientIds, dislikedFamilies, dislikedWords } = dislikes;
+  if (dislikedIngredientIds.length + dislikedFamilies.length + dislikedWords.length === 0)
+    return () => undefined;
+  const words = dislikedWords.map((typed) => ({ typed, word: comparable(typed) }));
+  const kin = ONE_THING.filter((ids) => dislikedIngredientIds.some((id) => ids.test(id)));
 
   return ({ ingredient, families, tags, text }) => {
-    if (ingredient && dislikes.dislikedIngredientIds.includes(ingredient.id)) {
+    if (ingredient && dislikedIngredientIds.includes(ingredient.id)) {
       return 'It’s on the list of things your hair dislikes.';
     }
     if (ingredient && kin.some((ids) => ids.test(ingredient.id))) {
       return 'It’s another form of something your hair dislikes.';
     }
-    const family = families.find((each) => dislikes.dislikedFamilies.includes(each));
+    const family = families.find((each) => dislikedFamilies.includes(each));
     if (family) return `You said your hair dislikes ${FAMILY_NAMES[family].toLowerCase()}.`;
     if (words.length === 0) return undefined;
 

@@ -67,7 +67,9 @@ function split(text: string, names: Names): Piece[] {
 
 const LONGEST_NAME = 150;
 const MOST_WORDS_ASTRIDE = 3;
-const ALCOHOL = /^(?:a[li1][cek]|.{0,3}[o0]h[o0]|propan)/;
+const ALCOHOL = /^(?:a[li1][cek]|.{0,3}[o0]h[o0]|propa.[o0])/;
+/** "(Sunflower) Helianthus Annuus Seed Oil" translates nothing before it. */
+const BEGINS_IN_BRACKETS = /^\([^()]*\) ?\w/;
 
 /** A bracket or a slash ties a translation to its name. */
 const isLinked = (before: string, after: string) => /^\s*[(/]/.test(after) || before.trimEnd().endsWith('/');
@@ -76,20 +78,24 @@ const isLinked = (before: string, after: string) => /^\s*[(/]/.test(after) || be
 function isOneName(last: Entry, { text, opener, exact: second }: Entry, names: Names): boolean {
   const first = last.exact;
   if (first && second)
-    return opener === 'line' && (isLinked(last.text, text) || names.isLikelierJoined(last.text, text));
+    return (
+      opener === 'line' &&
+      ((isLinked(last.text, text) && !BEGINS_IN_BRACKETS.test(text)) ||
+        names.isLikelierJoined(last.text, text))
+    );
   if (OPENERS.indexOf(opener) > OPENERS.indexOf('colon')) return false;
   const before = last.text.slice(-LONGEST_NAME);
   const head = wordsOf(before);
   const tail = wordsOf(text);
   if (names.isListed([...head, ...tail])) return true;
-  if (opener === 'comma' || opener === 'colon') return false;
+  if (opener === 'colon' || (opener === 'comma' && second)) return false;
 
   // Even an unknown "…yl" is the first half of an alcohol's name.
   if (!first && ALCOHOL.test(tail[0] ?? '') && /(?:[yv][li1t]?|ul)$/.test(head[head.length - 1] ?? ''))
     return true;
-  if (opener !== 'sentence' && isLinked(before, text)) return true;
-  if (!first && !second && opener !== 'sentence' && names.exact(`${before} ${text}`)) return true;
-  if (opener === 'sentence') return false;
+  if (opener === 'comma' || opener === 'sentence') return false;
+  if (isLinked(before, text)) return true;
+  if (!first && !second && names.exact(`${before} ${text}`)) return true;
   for (let back = 1; back <= Math.min(head.length, MOST_WORDS_ASTRIDE); back++) {
     for (let on = 1; on <= Math.min(tail.length, MOST_WORDS_ASTRIDE); on++) {
       if ((first && back < head.length) || (second && on < tail.length)) continue;

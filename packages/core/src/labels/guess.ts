@@ -142,7 +142,10 @@ export function createGuesser(reference: Reference): Guesser {
       const letters = printed.join('');
       const suspect = suspectLetters(printed);
       if (suspect === 0 || letters.length < 6 || letters.length > LONGEST_NAME) return undefined;
-      const candidates = resembling(letters).flatMap((key) => {
+      // Measuring a distance is the costly part, so keys that lack one of the sound words go first.
+      const sound = printed.filter(isKnown);
+      const possible = resembling(letters).filter((key) => sound.every((word) => key.includes(word)));
+      const candidates = possible.flatMap((key) => {
         const slips = distance(letters, key);
         if (slips > key.length * MOST_DAMAGE || !['', numberIn(letters)].includes(numberIn(key))) return [];
         return slips <= 1 + suspect * 0.4 || key.includes(letters) ? { key, cost: slips * SLIP } : [];

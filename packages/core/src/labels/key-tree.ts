@@ -51,10 +51,9 @@ export function twigsOf(parent: Branch): Branch[] {
   return (parent.twigs = twigs);
 }
 
-/** False only if there is no such step. */
-export function mayStep(from: Branch, code: number): boolean {
-  if (!from.twigs) twigsOf(from);
-  return (from.codes & (1 << code)) !== 0;
+export function codesOf(parent: Branch): number {
+  if (!parent.twigs) twigsOf(parent);
+  return parent.codes;
 }
 
 export function step(from: Branch, code: number): Branch | undefined {

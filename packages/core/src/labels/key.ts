@@ -14,7 +14,7 @@ const USUAL: Record<string, string> = {
 const VARIANT = new RegExp(Object.keys(USUAL).join('|'), 'g');
 const NEEDS_CARE = new RegExp(`[À-\u036f]|${VARIANT.source}`);
 
-export function wordsOf(text: string): string[] {
+function splitWords(text: string): string[] {
   const lower = text.toLowerCase();
   const plain = NEEDS_CARE.test(lower)
     ? fold(text).replace(VARIANT, (variant) => USUAL[variant] ?? variant)
@@ -22,5 +22,13 @@ export function wordsOf(text: string): string[] {
   return plain.match(WORD) ?? [];
 }
 
+let last = { text: '', words: splitWords('') };
+
+/** One step after another asks for the words of the same entry, so the last answer is kept. */
+export function wordsOf(text: string): readonly string[] {
+  if (text !== last.text) last = { text, words: splitWords(text) };
+  return last.words;
+}
+
 /** A name as the reader compares it. Spaces and punctuation are the first things that print and photos lose. */
-export const keyOf = (text: string): string => wordsOf(text).join('');
+export const keyOf = (text: string): string => splitWords(text).join('');

@@ -27,7 +27,7 @@ export interface Names {
   guess: (text: string, reach: keyof Guesser) => Named | undefined;
 }
 
-type LookUp = (words: string[]) => Named | undefined;
+type LookUp = (words: readonly string[]) => Named | undefined;
 
 const DECORATION =
   /(?:less than )?\d[\d.,-]{0,8}\s?%|^\W{0,4}(?:dl?|l)-(?=[a-z]{4})|\b[wv]\/[wv]\b|\b(?:f\s?)?d\s?&\s?c\b|\bno\b\.?(?=\s?\d)|^\W{0,4}\w{1,20}[-\s]free\s(?=\w)/gi;
@@ -55,7 +55,7 @@ export function createNames(reference: Reference, guesser: Guesser): Names {
       : undefined;
   };
 
-  function guessed(words: string[], reach: keyof Guesser): Named | undefined {
+  function guessed(words: readonly string[], reach: keyof Guesser): Named | undefined {
     const plain = withoutQualifiers(words);
     return asGuess(
       guesser[reach](words) ?? (plain.length < words.length ? guesser[reach](plain) : undefined),

@@ -146,9 +146,9 @@ function withLastApart(parts: Part[]): Part[] {
 
 /** Cuts prose off both ends of the list. An unknown name keeps its place. */
 function trimmed(parts: Part[]): Part[] {
-  const isKnown = parts.map(isIngredient);
-  let start = Math.max(isKnown.indexOf(true), 0);
-  let end = isKnown.lastIndexOf(true) + 1;
+  let start = Math.max(parts.findIndex(isIngredient), 0);
+  const fromEnd = [...parts].reverse().findIndex(isIngredient);
+  let end = fromEnd < 0 ? 0 : parts.length - fromEnd;
   const isName = (part?: Part) => part !== undefined && !isSentence(part);
   // Water comes first, so whatever runs into it without a comma is the front of the pack.
   while (isName(parts[start - 1]) && !(isWater(parts[start]) && parts[start]?.opener === 'pause')) start--;
@@ -158,8 +158,12 @@ function trimmed(parts: Part[]): Part[] {
 
 /** Claims and stray codes are not items, though anything that she set between commas is. */
 function takesAPlace(part: Part, index: number, parts: Part[]): boolean {
-  if (kindOf(part) !== 'mark') return !isClaim(part);
-  const isSetOff = (index === 0 || part.opener === 'comma') && parts[index + 1]?.opener === 'comma';
+  const kind = kindOf(part);
+  if (kind !== 'mark') return kind !== 'claim';
+  // A formula number before the list would push everything down a place.
+  const isSetOff =
+    (index === 0 ? !/\d{6}/.test(part.text) : part.opener === 'comma') &&
+    parts[index + 1]?.opener === 'comma';
   return isSetOff && parts.slice(index, index + 10).some(isNamed);
 }
 

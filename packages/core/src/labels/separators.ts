@@ -69,7 +69,6 @@ const SEPARATOR = new RegExp(
 );
 
 function openerOf(found: RegExpExecArray): Opener {
-  if (found[0] === ',') return 'comma';
   // The one group that DENIAL captures comes after all the separators' own.
   if (found[SEPARATORS.length + 1]) return 'freeOf';
   return SEPARATORS.find((_, index) => found[index + 1] !== undefined)?.[0] ?? 'comma';
@@ -79,8 +78,16 @@ function openerOf(found: RegExpExecArray): Opener {
 export function separatorsIn(text: string): Separator[] {
   const masked = maskBrackets(fold(text));
   const separators: Separator[] = [];
-  for (let found = SEPARATOR.exec(masked); found; found = SEPARATOR.exec(masked)) {
-    separators.push({ opener: openerOf(found), start: found.index, end: SEPARATOR.lastIndex });
+  // Nearly all are commas, and `test` finds those without building a match of a dozen groups.
+  for (let from = 0; SEPARATOR.test(masked); from = SEPARATOR.lastIndex) {
+    const end = SEPARATOR.lastIndex;
+    if (masked[end - 1] === ',') {
+      separators.push({ opener: 'comma', start: end - 1, end });
+      continue;
+    }
+    SEPARATOR.lastIndex = from;
+    const found = SEPARATOR.exec(masked);
+    if (found) separators.push({ opener: openerOf(found), start: found.index, end });
   }
   return separators;
 }

@@ -1,4 +1,4 @@
-import { type Branch, mayStep, step, twigsOf } from './key-tree';
+import { type Branch, codesOf, step, twigsOf } from './key-tree';
 
 /** A known key that the letters from some start up to `end` spell, give or take misreadings worth `cost`. */
 export interface Spelling {
@@ -67,6 +67,7 @@ function tryLookalikes(search: Search, here: Branch, at: number, cost: number): 
 }
 
 const NINE = '9'.charCodeAt(0);
+const ANY_CODE = ~0;
 
 /** Numbers tell names apart (PEG-8, PEG-80, PEG-8M), so no slip may touch one. */
 function trySlips(search: Search, here: Branch, at: number, cost: number): void {
@@ -77,10 +78,11 @@ function trySlips(search: Search, here: Branch, at: number, cost: number): void 
   const twigs = twigsOf(here);
   for (let index = 0, twig = twigs[0]; twig; twig = twigs[++index]) {
     if (twig.code === printed || twig.code <= NINE) continue;
-    const mayGoOn = !isLast || twig.key !== undefined;
+    // With nothing left to spend, the very next letter must be right.
+    const onward = isLast && twig.key === undefined ? codesOf(twig) : ANY_CODE;
     // The twig's letter was lost, or something else was printed in its place.
-    if (mayGoOn || mayStep(twig, printed)) walk(search, twig, at, cost);
-    if (printed > NINE && (mayGoOn || mayStep(twig, next))) walk(search, twig, at + 1, cost);
+    if (onward & (1 << printed)) walk(search, twig, at, cost);
+    if (printed > NINE && onward & (1 << next)) walk(search, twig, at + 1, cost);
   }
   const skipped = printed > NINE && next !== printed ? step(here, next) : undefined;
   if (!skipped) return;
