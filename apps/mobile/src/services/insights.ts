@@ -1,4 +1,4 @@
-import { diaryOf, findPatterns, shelfClues, type Diary, type Shelf } from '@hair/core/insights';
+import { diaryOf, patternSteps, shelfClues, type Diary, type Shelf } from '@hair/core/insights';
 import { useLabels, type Labels } from './labels';
 import { useRecords } from './records';
 import { sliced, useSliced } from './slices';
@@ -25,7 +25,7 @@ export function useDiary(): Diary {
 
 function* study(diary: Diary, shelf: Shelf, { label, reader }: Labels) {
   for (const product of shelf) yield label(product);
-  const patterns = findPatterns(diary, label);
+  const patterns = yield* patternSteps(diary, label);
   yield;
   return { patterns, clues: shelfClues(shelf, label, reader.share) };
 }

@@ -78,10 +78,11 @@ function merged(splits: readonly Split[], among: Diary): Comparison[] {
 }
 
 /** Every comparison that her washes allow. No rating is looked at. */
-export function comparisonsOf(diary: Diary, labelOf: LabelOf): Comparison[] {
+export function* comparisonsOf(diary: Diary, labelOf: LabelOf): Generator<void, Comparison[]> {
+  const products = productSplits(diary);
+  yield;
+  const families = familySplits(diary, labelOf);
+  yield;
   const timed = diary.filter(({ gap }) => gap !== null);
-  return [
-    ...merged([...productSplits(diary), ...familySplits(diary, labelOf)], diary),
-    ...merged(gapSplits(timed), timed),
-  ];
+  return [...merged([...products, ...families], diary), ...merged(gapSplits(timed), timed)];
 }

@@ -67,21 +67,40 @@ function patternOf({ among, ...comparison }: Comparison): Omit<Pattern, 'tangled
     : { ...comparison, id: lead.id, better, others };
 }
 
-/** What goes with better or worse results, strongest first. docs/insights.md gives the method. */
-export function findPatterns(diary: Diary, labelOf: LabelOf): Pattern[] {
+/** A comparison that would look real if it were the only one made. */
+interface Candidate {
+  comparison: Comparison;
+  /** It still does once all the others are allowed for. */
+  passes: boolean;
+  column: Column;
+  strength: number;
+  /** What is left of its strength when rivals are held level. */
+  beside: (rivals: Column[]) => number;
+  tangled: Factor[];
+}
+
+/** `findPatterns` in short steps, for a caller that must not keep her waiting. */
+export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, Pattern[]> {
   const results = resultsOf(diary);
-  const scored = tested(comparisonsOf(diary, labelOf));
-  const candidates = scored
-    .filter(({ chance }) => chance <= FALSE_ALARMS)
-    .map(({ comparison, chance, allowed }) => {
-      const column = columnOf(comparison, diary);
-      const strength = strengthBeside(results, column, []);
-      const beside = (rivals: Column[]) => Math.sign(strength) * strengthBeside(results, column, rivals);
-      const tangled: Factor[] = [];
-      return { comparison, column, strength: Math.abs(strength), beside, passes: chance <= allowed, tangled };
-    })
-    .sort((a, b) => b.strength - a.strength);
-  type Candidate = (typeof candidates)[number];
+  const comparisons = yield* comparisonsOf(diary, labelOf);
+  yield;
+
+  const candidates: Candidate[] = [];
+  for (const { comparison, chance, allowed } of tested(comparisons)) {
+    if (chance > FALSE_ALARMS) continue;
+    yield;
+    const column = columnOf(comparison, diary);
+    const alone = strengthBeside(results, column, []);
+    candidates.push({
+      comparison,
+      passes: chance <= allowed,
+      column,
+      strength: Math.abs(alone),
+      beside: (rivals) => Math.sign(alone) * strengthBeside(results, column, rivals),
+      tangled: [],
+    });
+  }
+  candidates.sort((a, b) => b.strength - a.strength);
 
   const isSlight = ({ comparison }: Candidate) => {
     const { washes, others } = patternOf(comparison);
@@ -103,6 +122,7 @@ export function findPatterns(diary: Diary, labelOf: LabelOf): Pattern[] {
 
   const kept: Candidate[] = [];
   for (const candidate of candidates) {
+    yield;
     if (!candidate.passes || [isSlight, mirrorsProduct, followsTime].some((is) => is(candidate))) continue;
     if (kept.length === 0 || candidate.beside(kept.map(({ column }) => column)) >= HOLDS) {
       kept.push(candidate);
@@ -118,4 +138,13 @@ export function findPatterns(diary: Diary, labelOf: LabelOf): Pattern[] {
     tangled,
     duringDrift: drift >= POSSIBLE && beside([time]) < HOLDS,
   }));
+}
+
+/** What goes with better or worse results, strongest first. docs/insights.md gives the method. */
+export function findPatterns(diary: Diary, labelOf: LabelOf): Pattern[] {
+  const steps = patternSteps(diary, labelOf);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }
