@@ -2,6 +2,7 @@ import { startSignIn, toMember, type Context } from '@hair/api';
 import type { SignedIn } from '@hair/core/accounts';
 import { createCaller, type Caller } from '../caller';
 import { loadCommunity } from './community';
+import { loadHistories } from './histories';
 import { DEMO_MEMBERS, loadMembers } from './members';
 
 export interface Demo {
@@ -16,6 +17,7 @@ export interface Demo {
 const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   members: loadMembers,
   community: loadCommunity,
+  histories: loadHistories,
 };
 
 /** Loads the steps that this database lacks, and says whether it is a demo database. */

@@ -8,6 +8,7 @@ import { useNav } from '../../services/navigation';
 import { useRecord, useRecords } from '../../services/records';
 import { ChipChoice, Loading, Screen, TextButton } from '../../ui';
 import { Later } from '../../ui/Later';
+import { FromYourHistory } from '../../widgets/insights/FromYourHistory';
 import { Missing } from '../../widgets/Missing';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
 import { FlagCards } from '../../widgets/products/fit/FlagCards';
@@ -75,6 +76,7 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
             )}
           </FitNotes>
         )}
+        <FromYourHistory bottle={scan} labels={labels} />
         <IngredientList
           label={label}
           fit={fit}

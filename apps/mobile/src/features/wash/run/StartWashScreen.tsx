@@ -9,6 +9,7 @@ import { useRun } from '../../../services/wash';
 import { useClock } from '../../../services/time';
 import { Button, ChipChoice, EmptyState, Screen, Section, Text, TextButton } from '../../../ui';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
+import { BeforeAWash } from '../../../widgets/insights/BeforeAWash';
 import { StepList } from '../steps/StepList';
 import { describeStep } from '../words';
 import { useAbandon } from './useAbandon';
@@ -66,6 +67,7 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
       {points.length > 1 && (
         <ChipChoice hideLabel label="Routine" options={points} value={chosen?.value} onChange={pick} />
       )}
+      <BeforeAWash />
       {chosen && (
         <Section title={washName(chosen.plan)}>
           <Text color="quiet">{chosen.about}</Text>
