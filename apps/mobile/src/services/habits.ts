@@ -1,6 +1,14 @@
 import { createObservable, ReadableError } from '@hair/client';
 import { dayOf, type Day } from '@hair/core/calendar';
-import { checkableDays, doneDaysOf, habitCheckId, indexChecks, type DoneDays } from '@hair/core/habits';
+import {
+  checkableDays,
+  doneDaysOf,
+  habitChanges,
+  habitCheckId,
+  indexChecks,
+  type DoneDays,
+  type Habit,
+} from '@hair/core/habits';
 import { useSyncExternalStore } from 'react';
 import { accountService, useService } from './account';
 import { useRecords } from './records';
@@ -25,6 +33,10 @@ export const habitService = accountService(({ records }, { client: { clock } }) 
       }
       const id = habitCheckId(habitId, date);
       await records.put('habitCheck', id, { habitId, date, done: !records.get('habitCheck', id)?.done });
+    },
+    edit(habitId: string, edit: Partial<Habit>) {
+      const habit = records.get('habit', habitId);
+      return records.update('habit', habitId, habit ? habitChanges(habit, edit, dayOf(clock.now())) : edit);
     },
     /** The habit goes at once. Its checks follow a few at a time, so that years of them hold up no tap. */
     async remove(habitId: string) {

@@ -7,6 +7,7 @@ import {
   dayNumber,
   doneDaysOf,
   EVERY_DAY,
+  habitChanges,
   indexChecks,
   recentDays,
   suggestedHabits,
@@ -16,7 +17,7 @@ import { addDays, dayOf, instantOf } from '../calendar';
 afterEach(() => vi.unstubAllEnvs());
 
 const FRIDAY = '2027-01-08';
-const daily = { weekdays: EVERY_DAY };
+const daily = { active: true, weekdays: EVERY_DAY };
 const doneAgo = (...ages) => new Set(ages.map((age) => dayNumber(addDays(FRIDAY, -age))));
 
 it.each([
@@ -33,11 +34,39 @@ it.each([
 });
 
 it('lets days off pass, counts a check on one, and breaks on a due day missed', () => {
-  const mondaysAndWednesdays = { weekdays: [1, 3] };
+  const mondaysAndWednesdays = { ...daily, weekdays: [1, 3] };
   expect(currentStreak(mondaysAndWednesdays, doneAgo(2, 4, 9), FRIDAY)).toBe(3);
   expect(currentStreak(mondaysAndWednesdays, doneAgo(1, 2, 4, 11), FRIDAY)).toBe(3);
   expect(currentStreak(mondaysAndWednesdays, doneAgo(4, 9), FRIDAY)).toBe(0);
   expect(bestStreak(mondaysAndWednesdays, doneAgo(4, 9), FRIDAY)).toBe(2);
+});
+
+describe('a change of schedule', () => {
+  const changed = (habit, ...edits) =>
+    edits.reduce(
+      (last, [age, edit]) => ({ ...last, ...habitChanges(last, edit, addDays(FRIDAY, -age)) }),
+      habit,
+    );
+  const streaks = (habit, done) => [currentStreak(habit, done, FRIDAY), bestStreak(habit, done, FRIDAY)];
+  const [pause, resume] = [{ active: false }, { active: true }];
+
+  it('holds the streak through a pause, and carries on from it', () => {
+    expect(streaks(changed(daily, [20, pause]), doneAgo(21, 22, 24))).toEqual([2, 2]);
+    const resumed = changed(daily, [20, pause], [9, { weekdays: [4, 5] }], [1, resume]);
+    expect(streaks(resumed, doneAgo(0, 1, 21, 22, 24))).toEqual([4, 4]);
+    expect(streaks(resumed, doneAgo(0, 21, 22))).toEqual([1, 2]);
+  });
+
+  it('excuses no day that she had missed already', () => {
+    const toggled = changed(daily, [0, pause], [0, resume], [0, pause]);
+    expect(streaks(toggled, doneAgo(2, 3))).toEqual([0, 2]);
+    expect(toggled.earlier).toHaveLength(1);
+  });
+
+  it('does not turn past days off into missed days', () => {
+    const nowDaily = changed({ ...daily, weekdays: [1, 3] }, [1, { weekdays: EVERY_DAY }]);
+    expect(streaks(nowDaily, doneAgo(1, 2, 4, 9))).toEqual([4, 4]);
+  });
 });
 
 it('shows the last week oldest first, and back-fills across a leap day', () => {

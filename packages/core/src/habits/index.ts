@@ -1,4 +1,5 @@
 export * from './checks';
+export * from './schedule';
 export * from './schema';
 export * from './streak';
 export * from './suggested';

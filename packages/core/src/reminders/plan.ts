@@ -55,9 +55,7 @@ const OCCASIONS: Record<ReminderType, (facts: ReminderFacts, today: Day) => Occa
   habit: ({ habits, doneToday }, today) =>
     Array.from({ length: HABIT_DAYS }, (_day, offset) => addDays(today, offset)).flatMap((day) => {
       const left = habits
-        .filter(
-          (habit) => habit.active && isDue(habit, day) && !(day === today && doneToday.includes(habit.id)),
-        )
+        .filter((habit) => isDue(habit, day) && !(day === today && doneToday.includes(habit.id)))
         .sort((a, b) => a.createdAt - b.createdAt);
       return left.length === 0
         ? []

@@ -1,8 +1,9 @@
 import type { Habit } from '@hair/core/habits';
 import type { Saved } from '@hair/core/records';
 import { useState } from 'react';
-import { useAccount } from '../../services/account';
+import { useService } from '../../services/account';
 import { changedFields, submitter, useLeaveGuard, useZodForm } from '../../services/forms';
+import { habitService } from '../../services/habits';
 import { useRecord } from '../../services/records';
 import { FormButton, Screen, useGoBack } from '../../ui';
 import { Missing } from '../../widgets/Missing';
@@ -14,14 +15,14 @@ export default function EditHabitScreen({ id }: { id: string }) {
 }
 
 function Editor({ habit: { id, title, goal, weekdays } }: { habit: Saved<Habit> }) {
-  const { records } = useAccount();
+  const habits = useService(habitService);
   const goBack = useGoBack();
   const [opened] = useState({ title, goal, weekdays });
   const form = useZodForm(habitFormSchema, opened);
   const release = useLeaveGuard(form.formState.isDirty);
 
   const save = submitter(form, async (values) => {
-    await records.update('habit', id, changedFields(opened, values));
+    await habits.edit(id, changedFields(opened, values));
     release();
     goBack();
   });

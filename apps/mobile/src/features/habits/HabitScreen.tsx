@@ -3,7 +3,7 @@ import { bestStreak, checkableDays, currentStreak, describeSchedule, isDone } fr
 import { GOAL_NAMES } from '@hair/core/profile';
 import { count } from '@hair/core/text';
 import Trash from 'lucide-react-native/icons/trash';
-import { useAccount, useService } from '../../services/account';
+import { useService } from '../../services/account';
 import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';
 import { useRecord } from '../../services/records';
@@ -38,7 +38,6 @@ function Streak({ label, days }: { label: string; days: number }) {
 export default function HabitScreen({ id }: { id: string }) {
   const nav = useNav();
   const goBack = useGoBack();
-  const { records } = useAccount();
   const { confirm } = useFeedback();
   const habits = useService(habitService);
   const today = useToday();
@@ -61,7 +60,10 @@ export default function HabitScreen({ id }: { id: string }) {
   return (
     <Screen
       title={habit.title}
-      subtitle={[describeSchedule(habit), habit.goal && `${GOAL_NAMES[habit.goal]} goal`]
+      subtitle={[
+        habit.active ? describeSchedule(habit) : 'Paused',
+        habit.goal && `${GOAL_NAMES[habit.goal]} goal`,
+      ]
         .filter(Boolean)
         .join(' · ')}
       action={<TextButton label="Edit" onPress={() => nav.navigate('EditHabit', { id })} />}
@@ -85,9 +87,9 @@ export default function HabitScreen({ id }: { id: string }) {
       <RowGroup>
         <SwitchRow
           title="Pause"
-          detail="Off your daily list and reminders. Its history stays."
+          detail="Off your daily list and reminders. Your streak waits for you."
           value={!habit.active}
-          onChange={(paused) => records.update('habit', id, { active: !paused })}
+          onChange={(paused) => habits.edit(id, { active: !paused })}
         />
         <ListRow danger icon={Trash} title="Delete habit" trailing={false} onPress={remove} />
       </RowGroup>
