@@ -39,6 +39,7 @@ async function openPhone(answer?) {
     now,
     due: instantOf(daysAgo(-4), '09:00'),
     wake: ports.wake,
+    relaunch: () => startAlerts(device.account, notifier, ports),
     expectPending: (...instants) => expect.poll(times, { interval: 1 }).toEqual(instants),
     pass(minutes) {
       now += minutes * MINUTE;
@@ -92,6 +93,14 @@ test('reminders are scheduled when she comes back from allowing them in Settings
   await notifier.openSettings('denied');
   wake();
   await expectPending(due);
+});
+
+test('each launch sets the alarms again, since a force stop drops them and still lists them', async () => {
+  const { notifier, due, expectPending, relaunch } = await openPhone();
+  await expectPending(due);
+  const add = vi.spyOn(notifier.alarms, 'add');
+  relaunch();
+  await expect.poll(() => add.mock.calls.map(([, { at }]) => at)).toEqual([due]);
 });
 
 test('signing out cancels everything, even a plan still being handed over', async () => {

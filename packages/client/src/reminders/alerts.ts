@@ -31,6 +31,8 @@ export function startAlerts(
   let lookedAt = clock.now();
   let cancelLook: (() => void) | undefined;
   let stopped = false;
+  // Force-stopping an app on Android drops its alarms, which still read as pending. So each launch sets them all.
+  let rearmed = false;
 
   const handOver = coalesce(async () => {
     const [{ alarms }, wanted] = [notifier, plan];
@@ -40,9 +42,11 @@ export function startAlerts(
     const ids = wanted.map(idOf);
     const pending = await alarms.pendingIds();
     for (const id of pending) if (!ids.includes(id)) await alarms.cancel(id);
+    const armed = rearmed ? pending : [];
     for (const alert of wanted) {
-      if (alert.at > clock.now() && !pending.includes(idOf(alert))) await alarms.add(idOf(alert), alert);
+      if (alert.at > clock.now() && !armed.includes(idOf(alert))) await alarms.add(idOf(alert), alert);
     }
+    rearmed = true;
     handedOver = wanted;
   });
 

@@ -7,6 +7,7 @@ export type Permission = 'unasked' | 'granted' | 'inexact' | 'denied' | 'unsuppo
 /** The system's own schedule, which fires with the app closed. */
 export interface Alarms {
   pendingIds(): Promise<string[]>;
+  /** Replaces any with the same id. */
   add(id: string, alert: PlannedAlert): Promise<void>;
   cancel(id: string): Promise<void>;
 }

@@ -66,7 +66,10 @@ export function nativeNotifier(): Notifier {
   notifee.onBackgroundEvent((event) => Promise.resolve(event).then(onEvent));
   // iOS reports the tap that launched the app as an ordinary event.
   if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then((launch) => open(launch?.notification), console.error);
+    notifee.getInitialNotification().then((launch) => {
+      // Reopening the app from Recents replays the notification that first launched it, but with no press.
+      if (launch?.pressAction) open(launch.notification);
+    }, console.error);
   }
 
   return {
