@@ -116,6 +116,11 @@ describe('in braids', () => {
     expect(headline({ washes, styles: [{ ...braids, pausesWashDay: false }] })).toBe('22 days overdue');
   });
 
+  test('a wig logged over them does not end the pause', () => {
+    const wig = saved('style', { styleName: 'Wig', installDate: '2026-12-20' });
+    expect(headline({ washes, styles: [braids, wig] })).toBe('In 12 days');
+  });
+
   test('the style that is in is the latest installed and not taken down', () => {
     const styles = [
       { ...braids, installDate: '2026-01-01' },

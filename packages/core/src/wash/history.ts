@@ -28,25 +28,23 @@ export interface NextWash {
   awaitsTakedown: boolean;
 }
 
-const pauses = (style: Style) => style.pausesWashDay && style.plannedTakedownDate !== null;
-
 /** Her latest wash plus its routine's interval, or the takedown of a style that pauses wash day if that is later. */
 export function nextWashDay({ washes, routines, styles }: WashFacts, today: Day): NextWash | undefined {
   const last = latestWash(washes);
   const routine = routines.find(({ id }) => id === last?.routineId);
   const routineName = routine?.name ?? last?.routineName ?? '';
+  // Among these alone, so that a wig logged over her cornrows does not end their pause.
+  const pausing = styles.filter((style) => style.pausesWashDay && style.plannedTakedownDate !== null);
   const due =
     last &&
-    styles
-      .filter(pauses)
-      .reduce(
-        (day, { takedownDate }) =>
-          takedownDate !== null && takedownDate > day && takedownDate <= today ? takedownDate : day,
-        addDays(last.date, (routine ?? last).intervalDays),
-      );
+    pausing.reduce(
+      (day, { takedownDate }) =>
+        takedownDate !== null && takedownDate > day && takedownDate <= today ? takedownDate : day,
+      addDays(last.date, (routine ?? last).intervalDays),
+    );
 
-  const worn = wornStyle(styles, today);
-  const takedown = worn && pauses(worn) && (worn.takedownDate ?? worn.plannedTakedownDate);
+  const worn = wornStyle(pausing, today);
+  const takedown = worn && (worn.takedownDate ?? worn.plannedTakedownDate);
   if (takedown && takedown >= (due ?? takedown)) return { date: takedown, routineName, awaitsTakedown: true };
   return due === undefined ? undefined : { date: due, routineName, awaitsTakedown: false };
 }
