@@ -40,7 +40,8 @@ export function useGoBack(): () => void {
 
 const useIsTab = () => useNavigation().getState()?.type === 'tab';
 
-function Frame({ action, onBack, footer, wide, children }: ScreenProps) {
+/** Back, the footer and toasts, around content that does its own scrolling. */
+export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -100,7 +101,7 @@ function Heading({ title, subtitle, action }: ScreenProps) {
 export function Screen({ children, ...props }: ScreenProps) {
   const styles = useStyles();
   return (
-    <Frame {...props}>
+    <ScreenFrame {...props}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
@@ -108,7 +109,7 @@ export function Screen({ children, ...props }: ScreenProps) {
         <Heading {...props} />
         {children}
       </ScrollView>
-    </Frame>
+    </ScreenFrame>
   );
 }
 
@@ -135,7 +136,7 @@ export function ListScreen<Item extends { id: string }>({
 }: ListProps<Item>) {
   const styles = useStyles();
   return (
-    <Frame {...props}>
+    <ScreenFrame {...props}>
       <FlatList
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
@@ -156,7 +157,7 @@ export function ListScreen<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
       />
-    </Frame>
+    </ScreenFrame>
   );
 }
 

@@ -11,7 +11,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 12, grow, style, ...rest }: StackProps) {
-  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -56,6 +56,19 @@ export function Section({
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.soft }} />;
 }
+
+// On the web an inline style beats a style sheet, and `gap` beats `columnGap`. These yield to a caller's style.
+const both = (gap: Space) => ({ rowGap: gap, columnGap: gap });
+const gaps = StyleSheet.create({
+  0: both(0),
+  4: both(4),
+  8: both(8),
+  12: both(12),
+  16: both(16),
+  20: both(20),
+  24: both(24),
+  32: both(32),
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -19,10 +19,10 @@ import {
   useFeedback,
   useGoBack,
 } from '../../../ui';
+import { ScreenFrame } from '../../../ui/Screen';
 import { IntervalField } from '../IntervalField';
 import { StepSheet, type StepDraft } from '../steps/StepSheet';
 import { dragging } from './dragging';
-import { EditorFrame } from './EditorFrame';
 import { StepCard } from './StepCard';
 
 type Step = Routine['steps'][number];
@@ -91,7 +91,7 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
   const save = submitter(form, (routine) => onSave(routine).then(leave));
 
   return (
-    <EditorFrame footer={<FormButton control={control} label="Save routine" onPress={save} />}>
+    <ScreenFrame footer={<FormButton control={control} label="Save routine" onPress={save} />}>
       {code ? (
         <code.DraggableSteps
           steps={steps}
@@ -155,6 +155,6 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
           onClose={close}
         />
       )}
-    </EditorFrame>
+    </ScreenFrame>
   );
 }

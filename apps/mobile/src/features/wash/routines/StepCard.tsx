@@ -2,7 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, IconButton, Press, Row, RowText, useTheme } from '../../../ui';
+import { Card, IconButton, Press, Row, RowText } from '../../../ui';
+import { useTextScale } from '../../../ui/useTextScale';
 import type { StepDraft } from '../steps/StepSheet';
 import { describeStep } from '../words';
 
@@ -16,7 +17,7 @@ interface Props {
 }
 
 export function StepCard({ step, handle, first, last, onEdit, onMove }: Props) {
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   return (
     <Card testID="routine-step" style={styles.card}>
       {handle}
