@@ -25,6 +25,21 @@ test('the reminder that launched the app opens its screen, and a run keeps the s
   expect(letSleep).toHaveBeenCalledTimes(1);
 });
 
+test('with no routine she starts from a template; finishing with nothing done asks, and she can abandon', async () => {
+  await openApp({ member: {}, records: [sample('profile')] });
+  await press('button', 'Start wash day');
+  await press('button', 'Start');
+  await screen.findByText('Warm and light · Step 1 of 4');
+  // Jest's phone has its text at 200%, where the main button keeps to one line.
+  expect(screen.getByRole('button', { name: 'Next step' })).toBeOnTheScreen();
+  await press('button', 'Finish early');
+  await screen.findByText('Finish with no steps done?');
+  await press('button', 'Keep going');
+  await press('button', 'Abandon');
+  await press('button', 'Abandon wash');
+  expect(await screen.findByText('No wash yet')).toBeOnTheScreen();
+});
+
 test('a refusal shows a banner that leads to Settings', async () => {
   const notifier = standInNotifier('denied');
   await openApp({ path: 'me/reminders', member: {}, records, notifier });

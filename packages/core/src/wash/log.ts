@@ -1,4 +1,4 @@
-import { daySchema, type Day } from '../calendar';
+import { dayUpTo, type Day } from '../calendar';
 import type { Saved } from '../records';
 import type { Product } from '../shelf/schema';
 import type { Routine } from './schema';
@@ -7,9 +7,7 @@ import { NO_ROUTINE } from './templates';
 
 /** The date that a wash has already always passes: after flying west it can be ahead of today. */
 export const washDateSchema = (today: Day, present: Day) =>
-  daySchema
-    .refine((date) => date <= today || date === present, 'A wash day can’t be in the future.')
-    .refine((date) => date >= '2000', 'Check the year.');
+  dayUpTo(present > today ? present : today).refine((date) => date >= '2000', 'Check the year.');
 
 /** Where logging starts: a routine with every step ticked or, without one, the usual steps with none ticked. */
 export function planToLog(routine: Saved<Routine> | undefined, shelf: readonly Saved<Product>[]): WashPlan {

@@ -7,6 +7,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, IconButton, radius, Row, Stack, Text, themed } from '../../ui';
 
+/** Past this, seven columns of dates run together. */
+const MAX_SCALE = 1.4;
+
 const dateOf = (day: Day) => Number(day.slice(8));
 
 export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
@@ -39,7 +42,13 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
       <Stack accessible role="img" aria-label={inWords} gap={4}>
         <View style={styles.week}>
           {WEEKDAYS.map((name) => (
-            <Text key={name} variant="label" color="quiet" style={styles.day}>
+            <Text
+              key={name}
+              variant="label"
+              color="quiet"
+              maxFontSizeMultiplier={MAX_SCALE}
+              style={styles.day}
+            >
               {name[0]}
             </Text>
           ))}
@@ -54,6 +63,7 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
                   key={column}
                   variant={on ? 'label' : 'small'}
                   color={on ? 'onPrimary' : 'quiet'}
+                  maxFontSizeMultiplier={MAX_SCALE}
                   style={[styles.day, day === today && styles.today, on && styles.done]}
                 >
                   {dateOf(day)}
@@ -67,11 +77,18 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
   );
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = themed(({ colors, textScale }) => ({
   card: { paddingHorizontal: 8, paddingTop: 12 },
   week: { flexDirection: 'row', gap: 4 },
   blank: { flex: 1 },
-  day: { flex: 1, paddingVertical: 8, textAlign: 'center', borderRadius: radius.small, overflow: 'hidden' },
+  day: {
+    flex: 1,
+    fontSize: 14 * Math.min(textScale, MAX_SCALE),
+    paddingVertical: 8,
+    textAlign: 'center',
+    borderRadius: radius.small,
+    overflow: 'hidden',
+  },
   today: { backgroundColor: colors.soft },
   done: { backgroundColor: colors.primary },
 }));

@@ -1,9 +1,8 @@
 import { GOAL_NAMES, GOALS } from '@hair/core/profile';
-import { listOf } from '@hair/core/text';
 import { useHabits } from '../../services/habits';
 import { useNav } from '../../services/navigation';
 import { useProfile } from '../../services/records';
-import { Badge, Row, Section, Text, TextButton } from '../../ui';
+import { Row, RowGroup, RowText, Section, Text, TextButton } from '../../ui';
 
 export function Goals() {
   const nav = useNav();
@@ -21,17 +20,17 @@ export function Goals() {
         <TextButton label="Edit goals" onPress={() => nav.navigate('EditProfile', { part: 'goals' })} />
       }
     >
-      {goals.length === 0 && (
+      {goals.length === 0 ? (
         <Text color="quiet">Pick a goal or two, then link the habits that get you there.</Text>
+      ) : (
+        <RowGroup>
+          {goals.map(({ goal, linked }) => (
+            <Row key={goal} role="group" aria-label={GOAL_NAMES[goal]} style={{ paddingVertical: 12 }}>
+              <RowText title={GOAL_NAMES[goal]} detail={linked.join(' · ') || 'No habit linked yet'} />
+            </Row>
+          ))}
+        </RowGroup>
       )}
-      {goals.map(({ goal, linked }) => (
-        <Row key={goal} role="group" aria-label={GOAL_NAMES[goal]} wrap gap={8}>
-          <Badge label={GOAL_NAMES[goal]} />
-          <Text variant="small" color="quiet">
-            {listOf(linked) || 'No habit linked yet'}
-          </Text>
-        </Row>
-      ))}
     </Section>
   );
 }

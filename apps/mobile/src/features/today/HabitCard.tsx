@@ -8,13 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { useService } from '../../services/account';
 import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';
-import { Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text, useTheme } from '../../ui';
+import { Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 
 /** Most of the card checks the habit off. Its streak leads to its history. */
 export const HabitCard = memo(function HabitCard({ habit, today }: { habit: Saved<Habit>; today: Day }) {
   const nav = useNav();
   const habits = useService(habitService);
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   const done = useDoneDays(habit.id);
   const checked = isDone(done, today);
   const streak = currentStreak(habit, done, today);

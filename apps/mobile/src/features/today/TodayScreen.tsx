@@ -7,6 +7,7 @@ import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { useTime, useToday } from '../../services/time';
 import { ListRow, RowGroup, Screen, Section, Stack, Text } from '../../ui';
+import { SyncStatus } from '../../widgets/SyncStatus';
 import { DryHairQuestion } from './DryHairQuestion';
 import { FirstSteps } from './FirstSteps';
 import { Goals } from './Goals';
@@ -55,6 +56,7 @@ export default function TodayScreen() {
           <ListRow icon={Sparkles} title="What works" onPress={() => nav.navigate('WhatWorks')} />
         </RowGroup>
       </Section>
+      <SyncStatus />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { Day } from '@hair/core/calendar';
-import { useWindowDimensions } from 'react-native';
 import { useNav } from '../../services/navigation';
 import { useNextWash, useRun } from '../../services/wash';
-import { Button, Card, Coil, Row, Stack, Text, TextButton, useTheme } from '../../ui';
+import { Button, Card, Coil, Row, Stack, Text, TextButton } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { describeCountdown, describeRun } from './countdown';
 
 export function WashCard({ today }: { today: Day }) {
@@ -10,7 +10,7 @@ export function WashCard({ today }: { today: Day }) {
   const run = useRun();
   const next = useNextWash(today);
   const { label, headline, detail } = run ? describeRun(run) : describeCountdown(next, today);
-  const largeText = useTheme().textScale * useWindowDimensions().fontScale > 1.3;
+  const largeText = useTextScale() > 1.3;
   return (
     <Card hero>
       <Row top>

@@ -1,7 +1,8 @@
 import { MAX_STEPS, type WashStep } from '@hair/core/wash';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { CheckRow, Field, Row, RowGroup, Stack, TextButton, useTheme } from '../../../ui';
+import { CheckRow, Field, Row, RowGroup, Stack, TextButton } from '../../../ui';
+import { useTextScale } from '../../../ui/useTextScale';
 import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';
 import { productNames } from '../words';
@@ -13,7 +14,7 @@ export function StepsDoneField({
   value: WashStep[];
   onChange: (steps: WashStep[]) => void;
 }) {
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   const [adding, setAdding] = useState(false);
   const [choosingAt, chooseAt] = useState(-1);
   const choosing = value[choosingAt];

@@ -34,6 +34,7 @@ import {
   useFeedback,
   useGoBack,
 } from '../../../ui';
+import { useTextScale } from '../../../ui/useTextScale';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';
@@ -70,7 +71,11 @@ function Running({ run }: { run: Run }) {
   const { fail, toast } = useFeedback();
   const { finish, lengthSheet } = useFinish();
   const [sheet, setSheet] = useState<'step' | 'products'>();
-  const [sheetClosedAt, setSheetClosedAt] = useState(0);
+  // Start, and the buttons of every sheet and question, lie right over Next.
+  const [revealedAt, setRevealedAt] = useState(() => clock.now());
+  const reveal = () => setRevealedAt(clock.now());
+  // The whole footer would hide the timer.
+  const largeText = useTextScale() > 1.3;
   useFocusEffect(useCallback(() => device.keepAwake(), [device]));
 
   const { stepsDone: steps, position } = run;
@@ -90,12 +95,12 @@ function Running({ run }: { run: Run }) {
 
   function closeSheet() {
     setSheet(undefined);
-    // A sheet's button lies right over Next.
-    setSheetClosedAt(clock.now());
+    reveal();
   }
 
   const addStep = () =>
     steps.length < MAX_STEPS ? setSheet('step') : toast(`A wash can have up to ${MAX_STEPS} steps.`);
+  const stepButtons = <StepButtons run={run} onMove={move} onAdd={addStep} />;
 
   return (
     <Screen
@@ -107,10 +112,14 @@ function Running({ run }: { run: Run }) {
       }
       footer={
         <>
-          <StepButtons run={run} onMove={move} onAdd={addStep} />
-          <TapCover tappedAt={Math.max(tappedAt(run, 'next'), sheetClosedAt)}>
+          {!largeText && stepButtons}
+          <TapCover tappedAt={Math.max(tappedAt(run, 'next'), revealedAt)}>
             {upNext ? (
-              <Button size="large" label={`Next: ${upNext.title}`} onPress={() => move({ type: 'next' })} />
+              <Button
+                size="large"
+                label={largeText ? 'Next step' : `Next: ${upNext.title}`}
+                onPress={() => move({ type: 'next' })}
+              />
             ) : (
               <Button size="large" label="Finish wash day" onPress={finishLastStep} />
             )}
@@ -158,10 +167,11 @@ function Running({ run }: { run: Run }) {
       ) : (
         <EmptyState title="Ready when you are" message="Finish to save this wash day, or add another step." />
       )}
+      {largeText && stepButtons}
       {timed && <PermissionNotice of="timers" inUse />}
       <Row wrap gap={8} style={[styles.links, styles.end]}>
-        {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run)} />}
-        <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack)} />
+        {upNext && <TextButton label="Finish early" color="quiet" onPress={() => finish(run).then(reveal)} />}
+        <TextButton label="Abandon" color="quiet" onPress={() => abandon(goBack).then(reveal)} />
       </Row>
       {sheet === 'step' && (
         <StepSheet

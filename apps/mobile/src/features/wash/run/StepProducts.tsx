@@ -1,12 +1,13 @@
 import type { WashStep } from '@hair/core/wash';
 import { useRecord } from '../../../services/records';
-import { Card, Row, RowText, Text, useTheme } from '../../../ui';
+import { Card, Row, RowText, Text } from '../../../ui';
+import { useTextScale } from '../../../ui/useTextScale';
 import { CategoryTile } from '../../../widgets/products/CategoryDrawing';
 import { productNames } from '../words';
 
 export function StepProducts({ products, onPress }: Pick<WashStep, 'products'> & { onPress: () => void }) {
   const first = useRecord('product', products[0]?.id);
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   const any = products.length > 0;
   return (
     <Card onPress={onPress} style={{ padding: 12, paddingRight: 16 }}>
