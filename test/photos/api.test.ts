@@ -7,6 +7,7 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { deleteAccount } from '../../apps/api/src/modules/account/deletion';
 import { postAlbum, removePhotos, signPhoto, storePhoto } from '../../apps/api/src/modules/media';
 import { startTestApi, type TestApi } from '../support/api';
+import { runOperator } from '../support/operator';
 import { stamp, style } from '../sync/helpers';
 import { namesOf, onDisk } from './helpers';
 import { fromCamera, metadataIn, plain, sizeOf } from './pictures';
@@ -41,8 +42,8 @@ async function memberAwaiting() {
   return { member, id };
 }
 
-async function postPhoto(member) {
-  const photo = { ...postAlbum(randomUUID()), id: randomUUID() };
+async function postPhoto(member, postId = randomUUID()) {
+  const photo = { ...postAlbum(postId), id: randomUUID() };
   await storePhoto(api.context, { ...photo, userId: member.id, bytes: jpeg, admit: async () => undefined });
   return photo;
 }
@@ -174,4 +175,20 @@ test('deleting her account removes every photo, even one that is being written',
   await expect(postPhoto(member)).rejects.toMatchObject({ status: 401 });
   expect(await onDisk(api, 'users')).not.toContain(member.id);
   expect(await onDisk(api, 'posts')).not.toContain(posted.albumId);
+});
+
+test('after a restore, the files of posts, images and members that the backup lacked are removed', async () => {
+  const [her, newcomer] = [await memberAwaiting(), await memberAwaiting()];
+  for (const { member, id } of [her, newcomer]) await upload(member, id);
+  const [kept, lostPost] = [await postPhoto(her.member), await postPhoto(her.member)];
+  const lostImage = await postPhoto(her.member, kept.albumId);
+  await api.db.deleteFrom('photos').where('id', 'in', [lostPost.id, lostImage.id, newcomer.id]).execute();
+  await api.db.deleteFrom('users').where('id', '=', newcomer.member.id).execute();
+
+  vi.spyOn(console, 'log').mockReturnValue();
+  await runOperator(api, 'after-restore');
+  expect(await onDisk(api, 'users')).not.toContain(newcomer.member.id);
+  expect(await onDisk(api, 'posts')).not.toContain(lostPost.albumId);
+  expect(await onDisk(api, `posts/${kept.albumId}`)).toEqual(namesOf(kept.id));
+  expect(await filesOf(her.member)).toEqual(namesOf(her.id));
 });
