@@ -67,6 +67,20 @@ test('one tap covers each face, the choice is remembered, and a failed search st
   expect(platform.photos.files.entries.size).toBe(0);
 });
 
+test('a face that only the uncropped photo reveals is covered', async () => {
+  const { platform } = await openField();
+  jest
+    .spyOn(platform.readers, 'findFaces')
+    .mockResolvedValueOnce([{ x: 0, y: 400, width: 200, height: 200 }])
+    .mockResolvedValueOnce([]);
+  await press('Take photo');
+  await press('Make crop smaller');
+  await press('Next');
+  await press(/^Blur faces/, 'switch');
+  expect(await screen.findByText(/^1 face found/)).toBeVisible();
+  expect(platform.readers.findFaces).toHaveBeenCalledTimes(2);
+});
+
 test('a denied camera points her to the gallery', async () => {
   const { platform } = await openField();
   platform.photos.choose.mockRejectedValue(new CameraDeniedError());

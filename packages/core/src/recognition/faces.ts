@@ -3,11 +3,14 @@ import type { Box } from './geometry';
 /** A sighting adds nothing once this much of it lies in a surer one. Cheek to cheek, two faces share far less. */
 const SAME_FACE = 0.5;
 
-export function liesIn(box: Box, other: Box): boolean {
+/** How much of a box lies in another, from 0 to 1. */
+export function shareIn(box: Box, other: Box): number {
   const width = Math.min(box.x + box.width, other.x + other.width) - Math.max(box.x, other.x);
   const height = Math.min(box.y + box.height, other.y + other.height) - Math.max(box.y, other.y);
-  return Math.max(0, width) * Math.max(0, height) >= SAME_FACE * box.width * box.height;
+  return (Math.max(0, width) * Math.max(0, height)) / (box.width * box.height);
 }
+
+export const liesIn = (box: Box, other: Box): boolean => shareIn(box, other) >= SAME_FACE;
 
 /**
  * A detector sights one face many times. Keeps the surest sighting of each, surest first.

@@ -24,7 +24,7 @@ export function usePhotoEditor() {
         longestSide={PHOTO_SIDES.full}
         hint="Drag the corners to frame your hair."
         action="Next"
-        next={(print, back) => <BlurStep print={print} onBack={back} onDone={onDone} onCancel={onCancel} />}
+        next={(cut, back) => <BlurStep {...cut} onBack={back} onDone={onDone} onCancel={onCancel} />}
         onCancel={onCancel}
         onFailure={onFailure}
       />

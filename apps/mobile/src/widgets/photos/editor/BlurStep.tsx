@@ -14,7 +14,7 @@ import { Circle } from './Circle';
 import { Nudges } from './Nudges';
 import { PrintImage } from './PrintImage';
 import { Stage } from './Stage';
-import { useCovers } from './useCovers';
+import { useCovers, type Uncropped } from './useCovers';
 import { useProof } from './useProof';
 
 const NONE: readonly Cover[] = [];
@@ -23,6 +23,7 @@ const NUDGE = 0.25;
 
 interface Props {
   print: Print;
+  from?: Uncropped;
   /** She came here to blur, whatever she chose last time. */
   asked?: boolean;
   onBack?: () => void;
@@ -30,11 +31,11 @@ interface Props {
   onCancel: () => void;
 }
 
-export function BlurStep({ print, asked = false, onBack, onDone, onCancel }: Props) {
+export function BlurStep({ print, from, asked = false, onBack, onDone, onCancel }: Props) {
   const { darkroom } = usePlatform().photos;
   const [lastChoice = false, remember] = useLocalValue<boolean>('blur-faces');
   const [blurring, setBlurring] = useState(asked || lastChoice);
-  const { covers: found = NONE, setCovers, finding, searching } = useCovers(print, blurring);
+  const { covers: found = NONE, setCovers, finding, searching } = useCovers(print, from, blurring);
   const covers = blurring ? found : NONE;
   const proof = useProof(print, covers);
   const [selected, select] = useState(0);

@@ -8,6 +8,13 @@ import { printed } from '../../../services/photos/pipeline';
 import { Button, EmptyState, Loading, TextButton } from '../../../ui';
 import { Page } from '../FullScreen';
 import { CropStep, type CropWords } from './CropStep';
+import type { Uncropped } from './useCovers';
+
+interface Cut {
+  print: Print;
+  /** Absent if she cut nothing away. */
+  from?: Uncropped;
+}
 
 interface Props extends CropWords {
   original: Uint8Array;
@@ -15,7 +22,7 @@ interface Props extends CropWords {
   /** Takes the cropped photo, when cropping is the last step. */
   onCropped?: (print: Print) => void;
   /** Otherwise, the step that follows. */
-  next?: (print: Print, back: () => void) => ReactNode;
+  next?: (cut: Cut, back: () => void) => ReactNode;
   onCancel: () => void;
   onFailure: (error: unknown) => void;
 }
@@ -25,7 +32,7 @@ export function Cropper({ original, longestSide, onCropped, next, onCancel, onFa
   const { darkroom } = usePlatform().photos;
   const [whole, setWhole] = useState<Print>();
   const [framing, setFraming] = useState(UNFRAMED);
-  const [cropped, setCropped] = useState<Print>();
+  const [cropped, setCropped] = useState<Cut>();
   const [problem, setProblem] = useState<string>();
 
   // Skia may fail to load on a weak signal. A photo that she has just taken exists nowhere else, so it waits here.
@@ -60,7 +67,9 @@ export function Cropper({ original, longestSide, onCropped, next, onCancel, onFa
   const cut = async () => {
     const untouched = framing === UNFRAMED && longestSide === PHOTO_SIDES.full;
     const print = untouched ? whole : printed(await darkroom.develop(original, { framing, longestSide }));
-    (onCropped ?? setCropped)(print);
+    const { width, height } = framing.crop;
+    if (onCropped) onCropped(print);
+    else setCropped({ print, from: width * height < 1 ? { whole, framing } : undefined });
   };
   return (
     <CropStep

@@ -1,12 +1,24 @@
-import { coverOfFace, offeredCover, type Cover } from '@hair/core/photos';
+import { coverOfFace, facesAfterCrop, offeredCover, type Cover, type Framing } from '@hair/core/photos';
 import { useEffect, useState } from 'react';
 import type { Print } from '../../../ports/photos';
 import type { Platform } from '../../../ports/platform';
 import { usePlatform } from '../../../services/app';
 
-async function findFaces({ photos, readers }: Platform, { bytes, width, height }: Print) {
+/** The photo that a print was cut from. */
+export interface Uncropped {
+  whole: Print;
+  framing: Framing;
+}
+
+async function search({ photos, readers }: Platform, { bytes, width, height }: Print) {
   const { uri, release } = await photos.lend(bytes);
-  return readers.findFaces({ uri, width, height }).finally(release);
+  return { width, height, faces: await readers.findFaces({ uri, width, height }).finally(release) };
+}
+
+async function findFaces(platform: Platform, print: Print, from: Uncropped | undefined) {
+  if (!from) return (await search(platform, print)).faces;
+  const [whole, cropped] = await Promise.all([search(platform, from.whole), search(platform, print)]);
+  return facesAfterCrop(whole, from.framing, cropped);
 }
 
 function describeFaces(count: number | undefined): string {
@@ -16,7 +28,7 @@ function describeFaces(count: number | undefined): string {
 }
 
 /** The circles on a photo: undefined until `wanted`, then one on each face, or one for her to place. */
-export function useCovers(print: Print, wanted: boolean) {
+export function useCovers(print: Print, from: Uncropped | undefined, wanted: boolean) {
   const platform = usePlatform();
   const [covers, setCovers] = useState<readonly Cover[]>();
   const [finding, setFinding] = useState('Looking for faces…');
@@ -25,7 +37,7 @@ export function useCovers(print: Print, wanted: boolean) {
   useEffect(() => {
     if (!searching) return;
     let current = true;
-    void findFaces(platform, print)
+    void findFaces(platform, print, from)
       .catch(() => undefined)
       .then((faces) => {
         if (!current) return;
@@ -35,7 +47,7 @@ export function useCovers(print: Print, wanted: boolean) {
     return () => {
       current = false;
     };
-  }, [platform, print, searching]);
+  }, [platform, print, from, searching]);
 
   return { covers, setCovers, finding, searching };
 }
