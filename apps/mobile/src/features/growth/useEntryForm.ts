@@ -11,9 +11,10 @@ import type { Saved } from '@hair/core/records';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useAccount, useService } from '../../services/account';
-import { changedFields, submitter, useZodForm } from '../../services/forms';
+import { submitter, useZodForm } from '../../services/forms';
 import { useGrowthEntries } from '../../services/growth';
 import { photoService, photoSlotsSchema } from '../../services/photos';
+import { saveEdit } from '../../services/photos/saveEdit';
 import { useProfile } from '../../services/records';
 import { useClock, useToday } from '../../services/time';
 import { lengthText } from './lengthField';
@@ -89,7 +90,7 @@ export function useEntryForm(entry: Saved<GrowthEntry> | undefined) {
       };
       if (unit !== units) await records.update('profile', PROFILE_ID, { units: unit });
       await (entry
-        ? records.update('growthEntry', entry.id, changedFields(opened, saved))
+        ? saveEdit(records, 'growthEntry', { ...opened, id: entry.id }, saved)
         : records.create('growthEntry', saved));
       done();
     });

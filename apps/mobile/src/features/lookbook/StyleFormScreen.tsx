@@ -4,8 +4,9 @@ import type { Saved } from '@hair/core/records';
 import { useState } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { useAccount, useService } from '../../services/account';
-import { changedFields, submitter, useLeaveGuard, useZodForm } from '../../services/forms';
+import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { photoService, photoSlotsSchema } from '../../services/photos';
+import { saveEdit } from '../../services/photos/saveEdit';
 import { useRecord } from '../../services/records';
 import { useToday } from '../../services/time';
 import { FormButton, FormText, PickerField, RatingInput, Screen, Stack, useGoBack } from '../../ui';
@@ -53,7 +54,7 @@ function StyleForm({ style }: { style?: Saved<Style> }) {
   const submit = submitter(form, async ({ photos, ...values }) => {
     const saved = { ...values, photoIds: await photoStore.keepAll(photos) };
     await (style
-      ? records.update('style', style.id, changedFields(opened, saved))
+      ? saveEdit(records, 'style', { ...opened, id: style.id }, saved)
       : records.create('style', saved));
     release();
     goBack();
