@@ -1,26 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { plain } from '../photos/pictures';
 import { daysAgo, sample } from '../support/samples';
 import { button, expect, field, openTab, seen, signIn, test } from './support/fixtures';
-import { addPhoto } from './support/photos';
-
-const plain = (background) =>
-  sharp({ create: { width: 300, height: 400, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
+import { addPhoto, photosOnDevice, photosOnServer } from './support/photos';
 
 test('Compare shows both photos in date order, with the change @acceptance-9', async ({
   page,
+  api,
   newMember,
 }) => {
-  await signIn(page, await newMember());
+  const member = await newMember();
+  await signIn(page, member);
   await openTab(page, 'Growth');
   for (const [length, date, color] of [
     ['23', daysAgo(0), 'blue'],
     ['20', daysAgo(120), 'red'],
   ]) {
     await button(page, 'New entry').click();
-    await addPhoto(page, await plain(color));
+    await addPhoto(page, await plain(300, 400, color));
     await field(page, 'Date').fill(date);
     await field(page, 'Length (cm)').fill(length);
     await button(page, 'Save entry').click();
@@ -44,6 +42,13 @@ test('Compare shows both photos in date order, with the change @acceptance-9', a
     button(page, 'Save or share').click(),
   ]);
   expect((await readFile(await download.path())).equals(picture)).toBe(true);
+
+  await button(page, 'Post as a length check').click();
+  await expect(field(page, 'Title')).toHaveValue('+3 cm over 4 months');
+  await expect(button(page, 'View photo 1')).toBeVisible();
+  // Each in two sizes: her two photos, and on the device also the draft's.
+  expect(await photosOnDevice(page)).toHaveLength(6);
+  await expect.poll(() => photosOnServer(api, member)).toHaveLength(4);
 });
 
 test('a length is typed as she says it, edited without drift, and leads to a goal', async ({
@@ -90,6 +95,10 @@ test('without Premium, older entries show only their date and can be deleted @ac
   await signIn(page, await newMember({ records }));
   await page.goto('/growth/compare?one=e0&other=e3');
   await expect(seen(page, '+2 cm', { exact: true })).toBeVisible();
+  await button(page, 'Change first').click();
+  await expect(seen(page, /cm stretched/)).toHaveText([/^21/, /^20/]);
+  await seen(page, '21 cm stretched').click();
+  await expect(seen(page, '+1 cm', { exact: true })).toBeVisible();
   await page.goto('/growth/entries');
   await expect(seen(page, 'See your whole journey')).toBeVisible();
   await expect(seen(page, /cm stretched/)).toHaveText([/^22/, /^21/, /^20/]);

@@ -102,6 +102,6 @@ test('two photos are drawn side by side with their captions, and either may be a
     await sharpestEdge(pair.bytes, { left: 800, top: pair.height - 200, width: 450, height: 190 }),
   ).toBeGreaterThan(100);
 
-  const single = await darkroom.sideBySide([{ caption: 'Sep 6' }, { bytes: red, caption: 'Jan 3' }], '');
+  const single = await darkroom.sideBySide([{ caption: 'Sep 6' }, { bytes: red, caption: 'Jan 3' }], '+3 cm');
   expect(await colorAt(single.bytes, 512, 200)).toEqual(near([0xf3, 0xe7, 0xda]));
 });

@@ -32,6 +32,9 @@ export interface Panel {
   detail?: string;
 }
 
+/** The pixels at the foot of a `sideBySide` picture that hold only its headline. */
+export const HEADLINE_BAND = 204;
+
 /** The Skia pipeline. Each call resolves to null if it is given bytes that are not a picture. */
 export interface Darkroom {
   develop: (picture: Uint8Array, recipe: Recipe) => Promise<Print | null>;

@@ -12,8 +12,8 @@ interface Props {
   points: readonly { x: number; y: number; marked?: boolean }[];
   /** The values at the bottom and top edge. */
   range: readonly [number, number];
-  /** The value of a dashed line across. */
-  rule?: number;
+  /** A dashed line across. */
+  rule?: { y: number; label: string };
   /** Under the left and right end. */
   ends: readonly [string, string];
   /** What a ring means. */
@@ -41,6 +41,7 @@ export const TrendChart = memo(function TrendChart({
   }));
   const line = `M${placed.map((point) => `${point.left.toFixed(2)} ${point.top.toFixed(2)}`).join('L')}`;
   const marks = placed.filter((point) => point.marked);
+  const dashes = { stroke: colors.outline, strokeWidth: 1.5, strokeDasharray: '4 4' };
 
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
@@ -53,15 +54,7 @@ export const TrendChart = memo(function TrendChart({
           style={StyleSheet.absoluteFill}
         >
           <Path d={`${line}V100H0Z`} fill={colors.soft} />
-          {rule !== undefined && (
-            <Path
-              d={`M0 ${top(rule)}H100`}
-              stroke={colors.outline}
-              strokeWidth={1.5}
-              strokeDasharray="4 4"
-              vectorEffect="non-scaling-stroke"
-            />
-          )}
+          {rule && <Path d={`M0 ${top(rule.y)}H100`} {...dashes} vectorEffect="non-scaling-stroke" />}
           <Path
             d={line}
             fill="none"
@@ -82,6 +75,16 @@ export const TrendChart = memo(function TrendChart({
         <Text variant="small" color="quiet">
           {ends[0]}
         </Text>
+        {rule && (
+          <Row gap={4}>
+            <Svg width={20} height={2}>
+              <Path d="M0 1H20" {...dashes} />
+            </Svg>
+            <Text variant="small" color="quiet">
+              {rule.label}
+            </Text>
+          </Row>
+        )}
         {marks.length > 0 && (
           <Row gap={4}>
             <View style={styles.ring} />

@@ -5,13 +5,15 @@ import { count } from '@hair/core/text';
 import { useQuery } from '@tanstack/react-query';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
+import { View } from 'react-native';
+import { HEADLINE_BAND } from '../../ports/photos';
 import { useService } from '../../services/account';
 import { usePlatform } from '../../services/app';
 import { describeError } from '../../services/errors';
 import { useNav } from '../../services/navigation';
 import { photoService } from '../../services/photos';
 import { useProfile } from '../../services/records';
-import { Button, Card, ListRow, Notice, Row, RowGroup, Screen, Text, TextButton } from '../../ui';
+import { Button, Card, Notice, radius, Row, Screen, Text, TextButton } from '../../ui';
 import { Photo } from '../../widgets/photos';
 import { OlderEntriesGate } from './OlderEntriesGate';
 
@@ -62,7 +64,7 @@ export function Comparison({
 
   async function post() {
     const copy = picture.data ?? (await draw());
-    await photos.keep(copy);
+    photos.pass(copy);
     nav.navigate('NewPost', { topic: 'length_check', title: headline, photoId: copy.id });
   }
 
@@ -77,15 +79,26 @@ export function Comparison({
       }
     >
       {picture.data ? (
-        <Photo
-          id={picture.data}
-          size="full"
-          label={`${left.caption} beside ${right.caption}`}
-          style={{ aspectRatio: picture.data.width / picture.data.height }}
-        />
+        // The picture's headline is for sharing. Here the card says it, in text that can be enlarged and read aloud.
+        <View
+          style={{
+            aspectRatio: picture.data.width / (picture.data.height - HEADLINE_BAND),
+            overflow: 'hidden',
+            borderRadius: radius.card,
+          }}
+        >
+          <Photo
+            id={picture.data}
+            size="full"
+            label={[left, right]
+              .map(({ caption, detail }) => [caption, detail].filter(Boolean).join(', '))
+              .join(', beside ')}
+            style={{ aspectRatio: picture.data.width / picture.data.height }}
+          />
+        </View>
       ) : (
         // Thumbnails answer her tap while the full picture is drawn.
-        <Row top gap={8} style={{ padding: 8, aspectRatio: 1.14 }}>
+        <Row top gap={8} style={{ padding: 8, aspectRatio: 1.3 }}>
           {[left, right].map(
             ({ photoId, caption }, index) =>
               photoId !== null && (
@@ -105,6 +118,22 @@ export function Comparison({
           <TextButton label="Try again" color="caution" onPress={() => picture.refetch()} />
         </Notice>
       )}
+      <Row wrap gap={8}>
+        <Button
+          grow
+          size="small"
+          variant="soft"
+          label="Change first"
+          onPress={() => onChangeBeside(later.id)}
+        />
+        <Button
+          grow
+          size="small"
+          variant="soft"
+          label="Change second"
+          onPress={() => onChangeBeside(earlier.id)}
+        />
+      </Row>
       <Card style={{ gap: 0 }}>
         <Text variant="display" center>
           {change ?? span}
@@ -128,18 +157,6 @@ export function Comparison({
           message="Your hair grew more than this shows."
         />
       )}
-      <RowGroup>
-        <ListRow
-          title={`Then: ${left.caption}`}
-          detail={left.detail}
-          onPress={() => onChangeBeside(later.id)}
-        />
-        <ListRow
-          title={`Now: ${right.caption}`}
-          detail={right.detail}
-          onPress={() => onChangeBeside(earlier.id)}
-        />
-      </RowGroup>
       <OlderEntriesGate />
     </Screen>
   );

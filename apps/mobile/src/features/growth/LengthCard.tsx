@@ -81,7 +81,7 @@ export function LengthCard({ entries }: { entries: readonly GrowthEntry[] }) {
             marked: afterTrim,
           }))}
           range={[low - 2 * margin, high + margin]}
-          rule={goal}
+          rule={goal === undefined ? undefined : { y: goal, label: 'Goal' }}
           ends={[formatShortDay(first.date, today), formatShortDay(latest.date, today)]}
           markLabel="Trim"
         />

@@ -1,13 +1,9 @@
 import { lengthIn, type Unit } from '@hair/core/growth';
 import { Platform } from 'react-native';
 
-/** A keypad that has the space and slash of "8 1/2". */
+/** A keypad that has the space and slash of "8 1/2". Of Android's, only the full keyboard is sure to. */
 export const LENGTH_FIELD = {
-  keyboardType: Platform.select({
-    ios: 'numbers-and-punctuation',
-    android: 'phone-pad',
-    default: 'default',
-  } as const),
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default',
   autoCorrect: false,
   autoComplete: 'off',
   maxLength: 24,

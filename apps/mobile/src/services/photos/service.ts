@@ -22,7 +22,10 @@ export const photoService = accountService((account, { photos: ports, client }) 
   ports.clearTemporary().catch(console.error);
   account.onWipe(ports.clearTemporary);
 
+  let passed: EditedPhoto | undefined;
+
   async function read(id: string): Promise<Uint8Array> {
+    if (passed?.id === id) return passed.bytes;
     const stored = () => ports.files.read(photos.folder, photoFileName(id, 'full'));
     const bytes = (await stored()) ?? (await photos.fetch(id, 'full').then(stored));
     if (!bytes) throw new ReadableError('This photo hasn’t arrived from your other device yet.');
@@ -36,9 +39,9 @@ export const photoService = accountService((account, { photos: ports, client }) 
   });
 
   return {
-    /** Stores and queues a photo. Call it just before saving the record that shows it. */
-    keep: (photo: EditedPhoto) => photos.keep(photo),
-    /** Keeps a form's unsaved photos, and resolves to the ids of them all. */
+    /** Lets the next screen `read` a photo by its id, without storing it. */
+    pass: (photo: EditedPhoto) => void (passed = photo),
+    /** Stores and queues a form's new photos, and resolves to the ids of them all. Save their record next. */
     async keepAll(slots: readonly PhotoSlot[]): Promise<string[]> {
       for (const slot of slots) if (typeof slot !== 'string') await photos.keep(slot);
       return slots.map((slot) => (typeof slot === 'string' ? slot : slot.id));
@@ -49,7 +52,7 @@ export const photoService = accountService((account, { photos: ports, client }) 
     hold: (draft: string, held: readonly EditedPhoto[]) => photos.hold(draft, held),
     held: async (draft: string) => (await photos.held(draft)).map((data) => new EditedPhoto(data)),
     /** Two of her photos as one picture, which counts as blurred if each photo in it is. */
-    async sideBySide(left: Side, right: Side, headline = ''): Promise<EditedPhoto> {
+    async sideBySide(left: Side, right: Side, headline: string): Promise<EditedPhoto> {
       const panels = await Promise.all([panelOf(left), panelOf(right)]);
       const blurred = [left, right].every((side) => side.blurred || side.photoId === null);
       return finish(ports.darkroom, printed(await ports.darkroom.sideBySide(panels, headline)), blurred);

@@ -1,7 +1,7 @@
 import { clamp, PHOTO_SIDES, scaleToFit } from '@hair/core/photos';
 import type { Box, Size } from '@hair/core/recognition';
 import { ClipOp, type SkTypeface } from '@shopify/react-native-skia/lib/module/skia/types';
-import type { Panel, Print } from '../../../ports/photos';
+import { HEADLINE_BAND, type Panel, type Print } from '../../../ports/photos';
 import { palettes, type Color } from '../../../ui/tokens';
 import { decode, newSheet, sizeOf, type Bench } from './sheet';
 
@@ -46,7 +46,7 @@ export function sideBySide(
   const detailTop = captionTop + CAPTION.size * LEADING;
   const headlineTop =
     detailTop + (panels.some(({ detail }) => detail) ? DETAIL.size * LEADING : 0) + MARGIN / 2;
-  const height = Math.round(headlineTop + (headline ? HEADLINE.size * LEADING + MARGIN : MARGIN / 2));
+  const height = Math.round(headlineTop) + HEADLINE_BAND;
 
   const sheet = newSheet(bench, { width: WIDTH, height }, colors.background);
   const { canvas } = sheet;
