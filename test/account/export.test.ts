@@ -70,8 +70,21 @@ test('an export holds all of hers, and nothing of anyone else’s', async () => 
 });
 
 test('cells stay text in a spreadsheet, and JSON keeps her words exactly', async () => {
-  const guarded = ['=1+1', '+1 for slip', '-2 in', '@home', '007', '3-4', '1/2', '1e5', '50%', 'TRUE'];
-  const plain = ['Crème "karité", 8 oz', '2-in-1', 'a;=1+1', '茶油'];
+  const guarded = [
+    '=1+1',
+    '+1 for slip',
+    '-2 in',
+    '@home',
+    '007',
+    '3-4',
+    '1/2',
+    '1e5',
+    '50%',
+    'March 5',
+    '5 PM',
+    'TRUE',
+  ];
+  const plain = ['Crème "karité", 8 oz', '2-in-1', 'May', 'Marula 5', 'a;=1+1', '茶油'];
   const names = [...guarded, ...plain];
   const her = await api.signUp();
   await push(

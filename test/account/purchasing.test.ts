@@ -123,6 +123,7 @@ test('the sheet stays shut when the API would not honor the purchase', async () 
   const phone = await newPhone();
   await redeem(phone.member, transaction({ trial: true }));
   await expect(phone.billing.buy(TRIAL)).rejects.toThrow('already had its free trial');
+  await expect(phone.billing.buy({ ...TRIAL, trial: false })).rejects.toThrow('already have Premium');
 
   const unserved = await newPhone(await api.startServer({ purchaseVerifier: undefined }));
   expect(await unserved.billing.offers()).toEqual([]);

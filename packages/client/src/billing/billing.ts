@@ -2,8 +2,10 @@ import type { ResponseOf } from '@hair/core/api';
 import type { Clock } from '@hair/core/calendar';
 import {
   billingRoutes,
+  canBuy,
   hasPremium,
   PLANS,
+  premiumStanding,
   PURCHASES_UNAVAILABLE,
   TRIAL_USED,
   type BillingStatus,
@@ -73,10 +75,11 @@ export function createBilling(account: Account, clock: Clock, provider?: Payment
 
   async function buy({ plan, trial }: Offer) {
     // Asked first, so that she pays for nothing that the API would refuse or that another device has bought.
-    const { available, trialUsed } = await refresh();
+    const { available, trialUsed, subscription } = await refresh();
+    const standing = premiumStanding(account.member.get(), subscription, clock.now());
     if (!available) throw new ReadableError(PURCHASES_UNAVAILABLE);
-    if (account.member.get().lifetime) throw new ReadableError('You already have Premium for life.');
     if (trial && trialUsed) throw new ReadableError(TRIAL_USED);
+    if (!canBuy(plan, standing)) throw new ReadableError('You already have Premium.');
 
     const earlier = begunAt.get();
     await begunAt.set(clock.now());

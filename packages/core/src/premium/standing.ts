@@ -30,3 +30,7 @@ export function premiumStanding(
     until: dayOf(Date.parse(running.expiresAt)),
   };
 }
+
+/** A subscriber may change plan. With lifetime there is nothing left to buy. */
+export const canBuy = (plan: Plan, standing: PremiumStanding): boolean =>
+  'plan' in standing ? standing.plan !== plan : standing.kind !== 'lifetime';

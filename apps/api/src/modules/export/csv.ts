@@ -6,11 +6,15 @@ type Cell = string | number | boolean | Date | null | undefined;
 /** Each column's heading, and how to read its cell from a row. */
 export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
-/** Text that a spreadsheet would rewrite as a number, date or truth value: 0123456789012, 3-4, 1/2, 1e5, true. */
-const LOOKS_LIKE_A_VALUE = /^(?:[$(.]?\d[\d\s.,:/%)e+-]*|true|false)$/i;
+const VALUE = /^(?:[$(.-]?\d[\d\s.,:/%)e+-]*|true|false)$/i;
+const DATE_WORDS =
+  /\b(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|[ap]m)\b/gi;
 
-const keepAsText = (text: string) =>
-  LOOKS_LIKE_A_VALUE.test(text) && !daySchema.safeParse(text).success ? `'${text}` : text;
+/** Guards text that a spreadsheet would rewrite as a number, date or truth value: 007, 3-4, March 5, true. */
+function keepAsText(text: string): string {
+  const looksLikeValue = VALUE.test(text.replace(DATE_WORDS, '').trim());
+  return looksLikeValue && !daySchema.safeParse(text).success ? `'${text}` : text;
+}
 
 export const csv = <Row>(rows: readonly Row[], columns: Columns<Row>): string =>
   stringify([Object.keys(columns), ...rows.map((row) => Object.values(columns).map((cell) => cell(row)))], {

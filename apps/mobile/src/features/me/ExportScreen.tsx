@@ -62,6 +62,7 @@ export default function ExportScreen() {
         </>
       }
     >
+      <Stack role="status">{finished && <Notice tone="good" icon={CircleCheck} {...finished} />}</Stack>
       <RowGroup>
         <ListRow
           icon={Table}
@@ -78,7 +79,6 @@ export default function ExportScreen() {
       <Text variant="small" color="quiet">
         With many photos the file is large, so Wi-Fi is best. Anyone who has the file can open it.
       </Text>
-      <Stack role="status">{finished && <Notice tone="good" icon={CircleCheck} {...finished} />}</Stack>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useNav } from '../../services/navigation';
 import { usePremium } from '../../services/time';
 import { ListRow, RowGroup, Screen, Section } from '../../ui';
 import { Later } from '../../ui/Later';
+import { SyncStatus } from '../../widgets/SyncStatus';
 import { Preferences } from './Preferences';
 import { ProfileCard } from './ProfileCard';
 
@@ -93,6 +94,7 @@ export default function MeScreen() {
             />
           </RowGroup>
         </Section>
+        <SyncStatus />
       </Later>
     </Screen>
   );

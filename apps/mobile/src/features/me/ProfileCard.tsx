@@ -10,6 +10,12 @@ import { useTextScale } from '../../ui/useTextScale';
 import { CurlDrawing } from '../../widgets/CurlDrawing';
 import { NameSheet } from './NameSheet';
 
+/** The largest type in which her name is not broken across lines on a small phone. */
+function sizeFor({ length }: string) {
+  if (length <= 8) return 'display';
+  return length <= 10 ? 'title' : 'heading';
+}
+
 export function ProfileCard() {
   const nav = useNav();
   const { displayName, createdAt } = useMember();
@@ -23,7 +29,7 @@ export function ProfileCard() {
           <Text variant="label" color="gold">
             {curlPattern} · {CURL_NAMES[curlPattern]}
           </Text>
-          <Text variant={displayName.length > 10 ? 'title' : 'display'} color="onHero" level={1}>
+          <Text variant={sizeFor(displayName)} color="onHero" level={1}>
             {displayName}
           </Text>
           <Text variant="small" color="onHero">

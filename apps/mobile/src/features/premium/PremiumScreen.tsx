@@ -1,11 +1,12 @@
-import { premiumStanding, type Plan } from '@hair/core/premium';
+import { canBuy, premiumStanding, type Plan } from '@hair/core/premium';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useMember, useService } from '../../services/account';
-import { useObserved } from '../../services/app';
+import { useObserved, usePlatform } from '../../services/app';
 import { useClock, usePremium, useToday } from '../../services/time';
 import { Button, FieldError, Loading, Notice, Screen, Text, TextButton, useGoBack } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { RemoteFailure } from '../../widgets/RemoteFailure';
 import { PlanChoice } from './PlanChoice';
 import { billingService } from './service';
@@ -16,18 +17,27 @@ import { describeOffer } from './words';
 export default function PremiumScreen() {
   const today = useToday();
   const premium = usePremium();
+  const { payments } = usePlatform();
   const goBack = useGoBack();
+  const largeText = useTextScale() > 1.3;
   const status = useObserved(useService(billingService).status);
   const standing = premiumStanding(useMember(), status?.subscription ?? null, useClock().now());
   const { offers, failure, waiting, buy, restore } = useCheckout();
   const [picked, setPicked] = useState<Plan>();
   const [changing, setChanging] = useState(false);
 
-  const held = 'plan' in standing ? standing.plan : undefined;
-  const others = offers.data?.filter(({ plan }) => plan !== held && standing.kind !== 'lifetime') ?? [];
+  const others = offers.data?.filter(({ plan }) => canBuy(plan, standing)) ?? [];
   const shopping = (!premium || changing) && !waiting;
   const offer = shopping ? (others.find(({ plan }) => plan === picked) ?? others[0]) : undefined;
-  const unavailable = offers.data?.length === 0;
+  const unavailable = !payments || offers.data?.length === 0;
+  const paysTwice =
+    standing.kind === 'lifetime' ? standing.alsoSubscribed : 'plan' in standing && offer?.plan === 'lifetime';
+  // Beside the button that agrees to them, unless they would fill the screen there.
+  const terms = offer && (
+    <Text variant="small" color="quiet" center>
+      {describeOffer(offer, today).terms}
+    </Text>
+  );
 
   return (
     <Screen
@@ -36,6 +46,7 @@ export default function PremiumScreen() {
       footer={
         <>
           <FieldError message={failure} />
+          {!largeText && terms}
           {offer ? (
             <Button
               label={describeOffer(offer, today).action}
@@ -49,15 +60,9 @@ export default function PremiumScreen() {
     >
       <StandingCard standing={standing} today={today} />
       {waiting !== undefined && <Notice icon={Hourglass} title="Almost there" message={waiting} />}
-      {offer && (
-        <>
-          <PlanChoice offers={others} value={offer.plan} onChange={setPicked} />
-          <Text variant="small" color="quiet" center>
-            {describeOffer(offer, today).terms}
-          </Text>
-        </>
-      )}
-      {(standing.kind === 'lifetime' ? standing.alsoSubscribed : held && offer?.plan === 'lifetime') && (
+      {offer && <PlanChoice offers={others} value={offer.plan} onChange={setPicked} />}
+      {largeText && terms}
+      {paysTwice && (
         <Notice
           tone="caution"
           icon={Store}
@@ -74,8 +79,8 @@ export default function PremiumScreen() {
           message="Premium can’t be bought in this version of the app. If your account gets it another way, it works here too."
         />
       )}
-      {shopping && offers.isPending && <Loading />}
-      {shopping && offers.isLoadingError && (
+      {shopping && !unavailable && offers.isPending && <Loading />}
+      {shopping && !unavailable && offers.isLoadingError && (
         <RemoteFailure what="Choosing a plan" error={offers.error} onRetry={offers.refetch} />
       )}
     </Screen>

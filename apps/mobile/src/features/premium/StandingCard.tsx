@@ -8,9 +8,12 @@ import { useTextScale } from '../../ui/useTextScale';
 import { describeStanding } from './words';
 
 const BENEFITS = [
-  { icon: Layers, text: `Room for every product, past the free ${FREE_SHELF_SIZE}` },
-  { icon: ScanSearch, text: 'A report on your whole shelf' },
-  { icon: ChartLine, text: `Every growth entry, past the latest ${FREE_GROWTH_ENTRIES}` },
+  { icon: Layers, text: `Keep more than ${FREE_SHELF_SIZE} products` },
+  { icon: ScanSearch, text: 'Analyze your whole shelf' },
+  {
+    icon: ChartLine,
+    text: `Chart and compare every growth entry, not just the latest ${FREE_GROWTH_ENTRIES}`,
+  },
 ];
 
 export function StandingCard({ standing, today }: { standing: PremiumStanding; today: Day }) {
