@@ -1,5 +1,6 @@
 import { sample } from '../support/samples';
 import { button, expect, field, openTab, seen, signIn, test } from './support/fixtures';
+import { unlockAtGate } from './support/premium';
 import { addToShelf, checkList, choice, flagCards, heading, openScan, row } from './support/products';
 
 const finding = (page, name) => page.getByRole('group', { name });
@@ -16,9 +17,10 @@ test('three products with protein are protein creep @acceptance-4', async ({ pag
     'Silk Mask': 'Hydrolyzed Silk',
     'Strong Cream': 'Hydrolyzed Keratin',
   };
-  await signIn(page, await newMember({ premium: true }));
+  await signIn(page, await newMember());
   await openTab(page, 'Shelf');
   await button(page, 'Analyze shelf').click();
+  await unlockAtGate(page, 'Annual');
   await expect(heading(page, 'Add more products')).toBeVisible();
   await button(page, 'Back').click();
   for (const [name, protein] of Object.entries(proteins)) {

@@ -11,9 +11,9 @@ export async function checkOut(page, plan, { answer = 'Buy', renews = true } = {
 }
 
 /** From a gate, through the sheet, and back to where she met the gate. */
-export async function unlockAtGate(page, plan = 'Annual') {
+export async function unlockAtGate(page, plan, options?) {
   await button(page, 'See Premium plans').click();
-  await checkOut(page, plan);
+  await checkOut(page, plan, options);
   await expect(seen(page, `Your plan: ${plan}`)).toBeVisible();
   await button(page, 'Done').click();
 }
