@@ -1,21 +1,24 @@
 import type { SyncStatus } from '@hair/client';
 import { dayOf, formatDay } from '@hair/core/calendar';
 import { count } from '@hair/core/text';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import type { Refusal } from '../../../services/refusals';
 import { useTime } from '../../../services/time';
 import { Card, Divider, EmptyState, ProgressBar, Row, Text } from '../../../ui';
 
-function headline({ phase, waiting, refused, pulled, progress, problem }: SyncStatus) {
+function headline({ phase, waiting, pulled, progress, problem }: SyncStatus, refusals: Refusal[]) {
   if (phase === 'needs_password') {
     const message = 'Enter your password to start again. Until then, all you do is saved on this device.';
     return { icon: KeyRound, title: 'Syncing is paused', message };
   }
-  if (problem !== null) {
-    const message = `${problem} We’ll keep trying, so carry on as usual.`;
+  // A refused photo also ends its round, and has a card of its own.
+  if (problem !== null && !refusals.some(({ reason }) => reason === problem)) {
+    const message = `${problem} Nothing is lost meanwhile, and syncing picks up by itself.`;
     return { icon: CloudOff, title: 'Saved on this device', message };
   }
   if (progress || !pulled) {
@@ -25,11 +28,12 @@ function headline({ phase, waiting, refused, pulled, progress, problem }: SyncSt
       message: 'You can carry on while they arrive.',
     };
   }
-  if (waiting + refused.length > 0) {
-    const message =
-      waiting > 0 ? 'Your changes are on their way.' : 'Everything is backed up but what’s listed below.';
-    return { icon: CloudUpload, title: 'Saved on this device', message };
+  if (refusals.length > 0) {
+    const message = 'What’s listed above stays here until it can be sent, and holds nothing else up.';
+    return { icon: CloudAlert, title: 'Saved on this device', message };
   }
+  if (waiting > 0)
+    return { icon: CloudUpload, title: 'Saved on this device', message: 'Your changes are on their way.' };
   const message = 'Sign in on any device, and your records and photos will be there.';
   return { icon: CloudCheck, title: 'Everything is backed up', message };
 }
@@ -43,12 +47,12 @@ function since(then: number | null, now: number): string {
   return formatDay(dayOf(then), dayOf(now));
 }
 
-export function Summary({ status }: { status: SyncStatus }) {
+export function Summary({ status, refusals }: { status: SyncStatus; refusals: Refusal[] }) {
   const { waiting, refused, progress, lastSyncedAt } = status;
   const unsent = waiting + refused.length;
   return (
     <Card style={{ gap: 12, paddingTop: 0 }}>
-      <EmptyState {...headline(status)} />
+      <EmptyState {...headline(status, refusals)} />
       {progress ? (
         <ProgressBar label="Records received" fraction={progress.done / progress.total} />
       ) : (

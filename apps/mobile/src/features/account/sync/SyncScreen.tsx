@@ -4,7 +4,7 @@ import { useAccount, useSyncStatus } from '../../../services/account';
 import { useObserved, usePlatform } from '../../../services/app';
 import { useNav } from '../../../services/navigation';
 import { useRefusals } from '../../../services/refusals';
-import { Button, ListRow, ListScreen, RowGroup, Section, useFeedback } from '../../../ui';
+import { Button, ListRow, ListScreen, RowGroup, Section, Stack, useFeedback } from '../../../ui';
 import { EarlierOffer } from '../../../widgets/EarlierOffer';
 import { RefusalCard } from './RefusalCard';
 import { Summary } from './Summary';
@@ -16,7 +16,8 @@ export default function SyncScreen() {
   const { toast } = useFeedback();
   const status = useSyncStatus();
   const earlier = useObserved(account.earlier);
-  const items = useRefusals().map((refusal) => ({
+  const refusals = useRefusals();
+  const items = refusals.map((refusal) => ({
     id: [refusal.kind, refusal.id, refusal.photoId].join('/'),
     refusal,
   }));
@@ -32,7 +33,12 @@ export default function SyncScreen() {
       title="Backup and sync"
       items={items}
       renderItem={({ refusal }) => <RefusalCard refusal={refusal} />}
-      end={offlineCopy && <OfflineReadiness copy={offlineCopy} />}
+      end={
+        <Stack>
+          <Summary status={status} refusals={refusals} />
+          {offlineCopy && <OfflineReadiness copy={offlineCopy} />}
+        </Stack>
+      }
       footer={
         status.phase === 'needs_password' ? (
           <Button label="Enter your password" onPress={() => nav.navigate('SignInAgain')} />
@@ -42,7 +48,6 @@ export default function SyncScreen() {
       }
     >
       {earlier && <EarlierOffer earlier={earlier} />}
-      <Summary status={status} />
       {items.length > 0 && <Section title="Couldn’t be backed up" />}
     </ListScreen>
   );
