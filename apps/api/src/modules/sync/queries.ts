@@ -1,6 +1,6 @@
 import { recordKey, type SyncRecord } from '@hair/core/sync';
 import { sql, type NotNull } from 'kysely';
-import type { Db } from '../../database';
+import type { Database, Db } from '../../database';
 import type { StoredRecord, Totals } from './tables';
 
 /** Her live records, in the order of their last change. Without `kinds`, unknown kinds are included. */
@@ -13,6 +13,14 @@ export function readRecords(db: Db, userId: string, kinds?: readonly string[]) {
     .orderBy('seq')
     .$narrowType<{ data: NotNull }>();
   return (kinds ? live.where('kind', 'in', kinds) : live).execute();
+}
+
+// Most syncs find nothing new and run only this, so each connection plans it once.
+const CURRENT_SEQ = { name: 'current-seq', text: 'select seq from record_totals where user_id = $1' };
+
+export async function readSeq(pool: Database['pool'], userId: string): Promise<number> {
+  const { rows } = await pool.query<Pick<Totals, 'seq'>>({ ...CURRENT_SEQ, values: [userId] });
+  return rows[0]?.seq ?? 0;
 }
 
 export async function readTotals(db: Db, userId: string): Promise<Totals> {

@@ -1,34 +1,38 @@
 import { recordKey, syncRoute, type SyncRecord } from '@hair/core/sync';
 import type { Context } from '../../context';
+import type { Db } from '../../database';
 import { handle, type Endpoint } from '../../http';
 import { pull, upToDate } from './pull';
 import { push } from './push';
-import { readTotals } from './queries';
+import { readSeq } from './queries';
 
 const versionOf = (record: SyncRecord) => `${recordKey(record)}/${record.stamp}`;
+
+async function onlyPull({ pool, transaction }: Context, userId: string, cursor: number) {
+  const seq = await readSeq(pool, userId);
+  const page = cursor === seq ? upToDate(seq) : await transaction((tx) => pull(tx, userId, cursor, seq));
+  return { results: [], ...page };
+}
+
+/** The device is not sent back what it has just pushed. */
+async function pushAndPull(context: Context, tx: Db, userId: string, cursor: number, changes: SyncRecord[]) {
+  const { results, seqBefore, seq, rewrote } = await push(context, tx, userId, changes);
+  if (cursor === seqBefore && !rewrote) return { results, ...upToDate(seq) };
+  const page = await pull(tx, userId, cursor, seq);
+  const pushed = new Set(changes.map(versionOf));
+  return { results, ...page, records: page.records.filter((record) => !pushed.has(versionOf(record))) };
+}
 
 export const routes = (context: Context): Endpoint[] => [
   handle(
     syncRoute,
-    ({ body: { cursor, changes }, member }) =>
-      context.transaction(async (tx) => {
-        if (changes.length === 0) {
-          const { seq } = await readTotals(tx, member.id);
-          return { results: [], member, ...(await pull(tx, member.id, cursor, seq)) };
-        }
-
-        // The device is not sent back what it has just pushed.
-        const { results, seqBefore, seq, rewrote } = await push(context, tx, member.id, changes);
-        if (cursor === seqBefore && !rewrote) return { results, member, ...upToDate(seq) };
-        const page = await pull(tx, member.id, cursor, seq);
-        const pushed = new Set(changes.map(versionOf));
-        return {
-          results,
-          member,
-          ...page,
-          records: page.records.filter((record) => !pushed.has(versionOf(record))),
-        };
-      }),
+    async ({ body: { cursor, changes }, member }) => {
+      const outcome =
+        changes.length === 0
+          ? await onlyPull(context, member.id, cursor)
+          : await context.transaction((tx) => pushAndPull(context, tx, member.id, cursor, changes));
+      return { member, ...outcome };
+    },
     { bodyLimit: 1_000_000 },
   ),
 ];
