@@ -29,12 +29,6 @@ export function keyTree(unsorted: Iterable<string>): Branch {
 export function twigsOf(parent: Branch): Branch[] {
   if (parent.twigs) return parent.twigs;
   const { keys, depth, to } = parent;
-  // Most branches hold one key, and an array that is pushed to takes room for sixteen more.
-  if (!parent.key && to - parent.from === 1) {
-    const code = keys[parent.from]?.charCodeAt(depth) ?? 0;
-    parent.codes = 1 << code;
-    return (parent.twigs = [branch(keys, parent.from, to, depth + 1, code)]);
-  }
   const twigs: Branch[] = [];
   for (let from = parent.key ? parent.from + 1 : parent.from; from < to;) {
     const code = keys[from]?.charCodeAt(depth) ?? 0;
@@ -48,7 +42,8 @@ export function twigsOf(parent: Branch): Branch[] {
     parent.codes |= 1 << code;
     from = low;
   }
-  return (parent.twigs = twigs);
+  // Most branches have one twig, and an array that was pushed to keeps room for sixteen more.
+  return (parent.twigs = twigs.slice());
 }
 
 export function codesOf(parent: Branch): number {

@@ -4,6 +4,7 @@ import { type Branch, keyTree } from './key-tree';
 import { LIST } from './list';
 import PLANTS from './list/plants';
 import { addPlantNames, type Plant } from './plant-names';
+import { remembering } from './remembering';
 
 export interface Reference {
   /** Commonest first. */
@@ -19,6 +20,7 @@ export interface Reference {
   share: (id: string) => number;
 }
 
+const NONE: readonly string[] = [];
 const RAREST = 1 / 10_000;
 
 export const namesOf = ({ inciName, everydayName, aliases }: Ingredient): string[] =>
@@ -28,16 +30,18 @@ export function parseList(): { ingredient: Ingredient; share: number }[] {
   const rows = LIST.split('\n')
     .filter(Boolean)
     .map((line) => line.split('|'));
+  // A few dozen sets of tags and families serve every line.
+  const setOf = remembering((cell): readonly string[] => (cell ? cell.split(' ') : []));
   // Indexed rather than destructured: iterators are slow on a phone, and this runs 5,000 times at start.
   return rows.map((row) => ({
     ingredient: {
       id: row[0] ?? '',
       inciName: row[1] ?? '',
       everydayName: row[2] || null,
-      aliases: row[3] ? row[3].split(';') : [],
+      aliases: row[3] ? row[3].split(';') : NONE,
       role: row[4] as Role,
-      tags: (row[5] ? row[5].split(' ') : []) as Tag[],
-      families: (row[6] ? row[6].split(' ') : []) as Family[],
+      tags: setOf(row[5] ?? '') as readonly Tag[],
+      families: setOf(row[6] ?? '') as readonly Family[],
     },
     share: Number(row[7]) * RAREST,
   }));
