@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { VitePWA } from 'vite-plugin-pwa';
-import { palettes } from '../src/ui/tokens';
 
 /** Makes a build installable, and gives it a service worker that lists its files. The dev server gets neither. */
 export const offlineApp = () =>
@@ -27,8 +26,8 @@ export const offlineApp = () =>
       name: 'Natural Hair Care Tracker',
       short_name: 'Natural Hair',
       description: 'Check products, run wash days and track growth, for Type 3 and Type 4 hair.',
-      background_color: palettes.light.background,
-      theme_color: palettes.light.background,
+      background_color: '#FBF5EE',
+      theme_color: '#FBF5EE',
       icons: ['any', 'maskable'].flatMap((purpose) =>
         [192, 512].map((size) => ({
           src: `/icon-${size}.png`,

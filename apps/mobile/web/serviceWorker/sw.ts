@@ -27,7 +27,7 @@ async function install() {
 async function tidy(current: Client) {
   const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   const { installing, waiting } = self.registration;
-  if (tabs.every(({ id }) => id === current.id) && !installing && !waiting) await dropOtherVersions();
+  if (tabs.length === 1 && tabs[0]?.id === current.id && !installing && !waiting) await dropOtherVersions();
 }
 
 async function answer({ script, wantsExtras }: TabReport, tab: Client) {
