@@ -31,7 +31,7 @@ export const typedLength = (unit: Unit) =>
       const amount = amountOf(typed.replace(UNIT, ''));
       if (amount === undefined) {
         context.addIssue({ code: 'custom', message: 'Enter a length above 0, like 8.5 or 8 1/2.' });
-        return z.NEVER;
+        return null;
       }
       const typedUnit = inches ? 'in' : unit;
       return Number((amount * CM_PER[cm ? 'cm' : typedUnit]).toFixed(6));
