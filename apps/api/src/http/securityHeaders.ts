@@ -30,5 +30,7 @@ export const pageHeaders: FastifyHelmetOptions = {
       frameAncestors: [NONE],
     },
   },
+  // With Helmet's own opener policy this isolates the page, which lets the label reader use threads.
+  crossOriginEmbedderPolicy: true,
   frameguard: { action: 'deny' },
 };
