@@ -12,8 +12,9 @@ interface Props {
   points: readonly { x: number; y: number; marked?: boolean }[];
   /** The values at the bottom and top edge. */
   range: readonly [number, number];
-  /** A dashed line across. */
-  rule?: { y: number; label: string };
+  /** The value of a dashed line across, and what it means. */
+  rule?: number;
+  ruleLabel?: string;
   /** Under the left and right end. */
   ends: readonly [string, string];
   /** What a ring means. */
@@ -26,6 +27,7 @@ export const TrendChart = memo(function TrendChart({
   points,
   range: [low, high],
   rule,
+  ruleLabel,
   ends,
   markLabel,
 }: Props) {
@@ -54,7 +56,9 @@ export const TrendChart = memo(function TrendChart({
           style={StyleSheet.absoluteFill}
         >
           <Path d={`${line}V100H0Z`} fill={colors.soft} />
-          {rule && <Path d={`M0 ${top(rule.y)}H100`} {...dashes} vectorEffect="non-scaling-stroke" />}
+          {rule !== undefined && (
+            <Path d={`M0 ${top(rule)}H100`} {...dashes} vectorEffect="non-scaling-stroke" />
+          )}
           <Path
             d={line}
             fill="none"
@@ -75,13 +79,13 @@ export const TrendChart = memo(function TrendChart({
         <Text variant="small" color="quiet">
           {ends[0]}
         </Text>
-        {rule && (
+        {rule !== undefined && ruleLabel !== undefined && (
           <Row gap={4}>
             <Svg width={20} height={2}>
               <Path d="M0 1H20" {...dashes} />
             </Svg>
             <Text variant="small" color="quiet">
-              {rule.label}
+              {ruleLabel}
             </Text>
           </Row>
         )}

@@ -81,7 +81,8 @@ export function LengthCard({ entries }: { entries: readonly GrowthEntry[] }) {
             marked: afterTrim,
           }))}
           range={[low - 2 * margin, high + margin]}
-          rule={goal === undefined ? undefined : { y: goal, label: 'Goal' }}
+          rule={goal}
+          ruleLabel="Goal"
           ends={[formatShortDay(first.date, today), formatShortDay(latest.date, today)]}
           markLabel="Trim"
         />
