@@ -86,6 +86,7 @@ test('the demo year shows every part @insights', async ({ page, context, api }) 
   await expect(seen(page, /Step 1 of/)).toBeVisible();
 
   await page.goto('/scans/scan-0');
+  await expect(row(page, 'Closest on your shelf')).toContainText('Both have');
   await expect(row(page, 'This has protein.')).toContainText('Goes with worse results');
   await expect(row(page, /Cream Good$/)).toHaveCount(3);
   await row(page, /Cream Good$/)

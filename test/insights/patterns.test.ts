@@ -115,6 +115,15 @@ describe('patterns', () => {
     const found = patterns(times(10, (at) => (at % 2 ? [5, ['Mask']] : [2, ['Gel']])));
     expect(found).toMatchObject([{ id: 'product-Mask', better: true }]);
     expect(patternCaveats(found[0])).toContain('The other washes all had Gel instead.');
+
+    const bottle = SHELF[1];
+    const [{ pattern }] = patternsTouched(found, {
+      bottle,
+      label: label(bottle),
+      closest: { product: bottle, degree: 'same' },
+    });
+    expect(pattern).toMatchObject({ id: 'product-Mask', better: false });
+    expect(describePattern(pattern)).toBe('Washes with Gel average 2.0 (5 washes); without it, 5.0 (5).');
   });
 
   test('a product that rides along with a strong one is left out', () => {

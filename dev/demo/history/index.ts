@@ -18,7 +18,7 @@ export interface Sizes {
   photos: number;
 }
 
-export const ONE_YEAR: Sizes = { years: 1, products: STAPLE_COUNT, washes: 52, checks: 1000, photos: 28 };
+export const ONE_YEAR: Sizes = { years: 1, products: STAPLE_COUNT, washes: 52, checks: 1000, photos: 27 };
 export const TEN_YEARS: Sizes = { years: 10, products: 300, washes: 520, checks: 15_000, photos: 120 };
 
 /** One member's records up to `today`. On any other day it is the same story, with the dates moved. */
@@ -30,7 +30,7 @@ export function createHistory(today: Day, sizes: Sizes): History {
     bygones: bygones(Math.max(0, sizes.products - STAPLE_COUNT), days, today, seededRandom('shelf')),
   };
   // Not every seed gives a year with all three kinds of pattern. history.test.ts checks that this one does.
-  const washDays = washes({ amount: sizes.washes, days, today, ...shelf }, seededRandom('curls'));
+  const washDays = washes({ amount: sizes.washes, days, today, ...shelf }, seededRandom('washes 62'));
 
   return combined(
     [

@@ -146,9 +146,10 @@ export function washes(
 
     const used = steps.flatMap(({ productIds }) => productIds);
     const expected =
-      4.1 +
+      4.2 +
       1.1 * Number(used.includes('aloeMask')) -
       1.0 * Number(used.some((id) => WITH_PROTEIN.includes(id))) -
+      0.8 * Number(staples.some(({ id, data }) => data.status === 'retired' && used.includes(id))) -
       1.2 * Number(gap >= LONG_GAP);
     const result = random.rating(expected, 0.4);
     const wash = washOf({ ...usual, data: { ...usual.data, steps } }, [...staples, ...older], {

@@ -6,7 +6,7 @@ import { isCommonplace, isLetdown } from './clues';
 import type { Factor } from './comparisons';
 import { productKey, type Shelf } from './diary';
 import { groupsOf } from './groups';
-import type { Pattern } from './patterns';
+import { fromOtherSide, type Pattern } from './patterns';
 import { nameFactors } from './words';
 
 /** An ingredient counts for more the higher it stands and the fewer labels have it. */
@@ -52,7 +52,7 @@ export interface Alike<B> {
 }
 
 /** Below this, two labels share little but what most products have. */
-const RESEMBLES = 0.2;
+const RESEMBLES = 0.05;
 
 /** From here on, they are alike enough for a pattern about one to bear on the other. */
 const CLOSELY = 0.5;
@@ -88,9 +88,10 @@ export function patternsTouched(
   const isTwin = (factor: Factor) =>
     twin && factor.kind === 'product' && factor.product.key === productKey(twin.product);
 
-  return patterns.flatMap((pattern) => {
+  return patterns.flatMap((found) => {
+    const pattern = found.opposite.some(isTwin) ? fromOtherSide(found) : found;
     const factors = [pattern.lead, ...pattern.same];
-    if (twin && [...factors, ...pattern.opposite].some(isTwin)) {
+    if (twin && factors.some(isTwin)) {
       return {
         pattern,
         why: `This is ${twin.degree === 'same' ? '' : 'a lot like '}your ${twin.product.name}.`,
@@ -108,7 +109,7 @@ export const sameKindAs = <B extends Pick<Bottle, 'category'>>({ category }: Bot
 /** The likest of the products that are good for her, apart from the bottle itself and those that let her down. */
 export function pickAlternatives(bottle: Bottle, good: readonly Alike<Bottle>[], shelf: Shelf): Bottle[] {
   const letdowns = shelf.filter(isLetdown);
-  const least = bottle.category === 'other' ? RESEMBLES / 2 : 0;
+  const least = bottle.category === 'other' ? RESEMBLES : 0;
   const seen = new Set([productKey(bottle)]);
   const picked: Bottle[] = [];
   for (const { bottle: other, likeness } of likestFirst(good)) {

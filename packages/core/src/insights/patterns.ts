@@ -3,7 +3,7 @@ import { comparisonsOf, FEWEST_WASHES, type Comparison, type Factor } from './co
 import { averageResult, fileUnder, type Diary, type LabelOf } from './diary';
 import { strengthBeside, type Column } from './rivals';
 
-export interface Pattern extends Omit<Comparison, 'among'> {
+export interface Pattern extends Comparison {
   id: string;
   better: boolean;
   /** The washes without it. */
@@ -55,16 +55,37 @@ function washesApart(a: Column, b: Column): number {
   return Math.min(differing, a.length - differing);
 }
 
-/** Of two products that she strictly swaps, the one that goes with better results leads. */
-function patternOf({ among, ...comparison }: Comparison): Omit<Pattern, 'tangled' | 'duringDrift'> {
-  const { lead, same, washes } = comparison;
+function othersOf({ washes, among }: Comparison): Diary {
   const inside = new Set(washes);
-  const others = among.filter((wash) => !inside.has(wash));
-  const better = averageResult(washes) > averageResult(others);
-  const [rival, ...company] = comparison.opposite;
-  return !better && rival?.kind === lead.kind
-    ? patternOf({ lead: rival, same: company, opposite: [lead, ...same], washes: others, among })
-    : { ...comparison, id: lead.id, better, others };
+  return among.filter((wash) => !inside.has(wash));
+}
+
+const differenceIn = (comparison: Comparison) =>
+  averageResult(comparison.washes) - averageResult(othersOf(comparison));
+
+/** The same pattern, told of the product that was in all the other washes, if there is one. */
+export function fromOtherSide(pattern: Pattern): Pattern {
+  const { lead, same, washes, others, better } = pattern;
+  const [rival, ...company] = pattern.opposite;
+  return rival?.kind === 'product'
+    ? {
+        ...pattern,
+        lead: rival,
+        same: company,
+        opposite: [lead, ...same],
+        washes: others,
+        others: washes,
+        better: !better,
+      }
+    : pattern;
+}
+
+/** Of two products that she strictly swaps, the one that goes with better results leads. */
+function patternOf(comparison: Comparison, caveats: Pick<Pattern, 'tangled' | 'duringDrift'>): Pattern {
+  const better = differenceIn(comparison) > 0;
+  const pattern = { ...comparison, ...caveats, id: comparison.lead.id, others: othersOf(comparison), better };
+  const told = better ? pattern : fromOtherSide(pattern);
+  return { ...told, id: told.lead.id };
 }
 
 /** A comparison that would look real if it were the only one made. */
@@ -102,10 +123,7 @@ export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, P
   }
   candidates.sort((a, b) => b.strength - a.strength);
 
-  const isSlight = ({ comparison }: Candidate) => {
-    const { washes, others } = patternOf(comparison);
-    return Math.abs(averageResult(washes) - averageResult(others)) < SMALLEST_DIFFERENCE;
-  };
+  const isSlight = ({ comparison }: Candidate) => Math.abs(differenceIn(comparison)) < SMALLEST_DIFFERENCE;
 
   const products = candidates.filter(({ comparison }) => comparison.lead.kind === 'product');
   const mirrorsProduct = ({ comparison, column, beside }: Candidate) =>
@@ -133,11 +151,9 @@ export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, P
         ?.tangled.push(lead, ...same.filter(({ kind }) => kind === 'product'));
     }
   }
-  return kept.map(({ comparison, tangled, beside }) => ({
-    ...patternOf(comparison),
-    tangled,
-    duringDrift: drift >= POSSIBLE && beside([time]) < HOLDS,
-  }));
+  return kept.map(({ comparison, tangled, beside }) =>
+    patternOf(comparison, { tangled, duringDrift: drift >= POSSIBLE && beside([time]) < HOLDS }),
+  );
 }
 
 /** What goes with better or worse results, strongest first. docs/insights.md gives the method. */

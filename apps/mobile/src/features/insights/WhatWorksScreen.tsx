@@ -29,7 +29,7 @@ export default function WhatWorksScreen() {
   return (
     <Screen
       title="What works"
-      subtitle="From your own wash days and your own shelf."
+      subtitle="From your own washes and shelf."
       action={
         <TextButton label="For your stylist" icon={Share} onPress={() => nav.navigate('StylistSummary')} />
       }
@@ -68,7 +68,7 @@ function Findings({ diary }: { diary: Diary }) {
             </Text>
           ) : (
             <Notice icon={NotebookPen} title="No clear pattern yet" message={whatToLogNext(diary)}>
-              <TextButton {...nextRating} />
+              <TextButton {...nextRating} style={{ marginBottom: -12 }} />
             </Notice>
           )}
           {patterns.map((pattern) => (

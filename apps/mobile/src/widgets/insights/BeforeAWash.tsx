@@ -1,6 +1,5 @@
 import { formatDay, type Day } from '@hair/core/calendar';
 import { adviceBeforeWash, countWashes, nameAFew, type Shelf, type WashAdvice } from '@hair/core/insights';
-import { count, listOf } from '@hair/core/text';
 import type { Wash } from '@hair/core/wash';
 import Layers from 'lucide-react-native/icons/layers';
 import Scale from 'lucide-react-native/icons/scale';
