@@ -43,7 +43,7 @@ export function ResultsCard({ diary }: { diary: Diary }) {
           label={`Results from ${first} to ${last}: ${points.map((point) => point.average.toFixed(1)).join(', ')}`}
           points={points.map((point) => ({ x: Date.parse(point.date), y: point.average }))}
           range={RANGE}
-          rule={average}
+          rule={{ y: average, label: 'Average' }}
           ends={[first, last]}
         />
       )}
