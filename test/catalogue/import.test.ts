@@ -101,6 +101,7 @@ test.each([
   ['a scrap', 'Curl Shampoo', 'Aqua', false],
   ['directions', 'Curl Shampoo', 'Massage into wet hair, lather, rinse well.', false],
   ['an endless text', 'Curl Shampoo', `${LIST}, `.repeat(400), false],
+  ['selling points', 'Leave-In Cream', 'Shea Butter, Coconut Oil, Olive Oil, Jojoba Oil, Argan Oil', false],
   ['a pure oil', 'Castor Hair Oil', 'Ricinus Communis Seed Oil', true],
 ])('%s as the list of a %s', async (_, name, list, kept) => {
   const code = newBarcode();

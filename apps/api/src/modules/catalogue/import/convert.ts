@@ -10,13 +10,17 @@ export type Unusable = 'malformed' | 'notHair' | 'badBarcode' | 'noName';
 /** Numbers that any shop may give out for itself, and that Open Beauty Facts gives to products with no barcode. */
 const NOT_UNIQUE = /^(2|02|04)\d/;
 
+/** In anything else, a list of nothing but oils and butters was copied from the front of the pack. */
+const MAY_BE_ONLY_OILS: readonly Category[] = ['oil', 'cream', 'other'];
+
 /** A verdict on a scrap of a list, or on a photo that was badly read, would be worse than none. */
 function isUsableList(reader: Reader, text: string, category: Category): boolean {
   if (text.length > MAX_LABEL_LENGTH) return false;
   const { items } = reader.read(text);
   const named = items.filter((item) => item.ingredient).length;
-  const pureOil = category === 'oil' && items.every((item) => item.tags.includes('emollient'));
-  return named >= (pureOil ? 1 : 5) && named >= 0.7 * items.length;
+  const onlyOils = items.every((item) => item.tags.includes('emollient'));
+  if (onlyOils && !MAY_BE_ONLY_OILS.includes(category)) return false;
+  return named >= (onlyOils && category === 'oil' ? 1 : 5) && named >= 0.7 * items.length;
 }
 
 export function convert(reader: Reader, row: ExportRow | null): CatalogProduct | Unusable {
