@@ -142,6 +142,7 @@ test('a catalogue product is found by name, and her own bottle overrules its lis
   await row(page, name).first().click();
   await expect(seen(page, 'You retired this one')).toBeVisible();
   await expect(seen(page, 'Formulas change')).toBeVisible();
+  await expect(seen(page, 'Open Beauty Facts').last()).toBeVisible();
 
   await button(page, 'Read my bottle instead').click();
   await checkList(page, 'Water, Glycerin');

@@ -10,6 +10,7 @@ import { ChipChoice, Loading, Screen, TextButton } from '../../ui';
 import { Later } from '../../ui/Later';
 import { FromYourHistory } from '../../widgets/insights/FromYourHistory';
 import { Missing } from '../../widgets/Missing';
+import { Credit } from '../../widgets/products/Credit';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
 import { FlagCards } from '../../widgets/products/fit/FlagCards';
 import { IngredientList } from '../../widgets/products/fit/IngredientList';
@@ -84,6 +85,7 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
           corrections={scan.corrections}
           onCorrect={(corrections) => change({ corrections })}
         />
+        <Credit catalogIds={[scan.catalogId]} />
       </Later>
     </Screen>
   );

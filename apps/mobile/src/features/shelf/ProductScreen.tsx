@@ -29,6 +29,7 @@ import {
 import { Later } from '../../ui/Later';
 import { useTextScale } from '../../ui/useTextScale';
 import { Missing } from '../../widgets/Missing';
+import { Credit } from '../../widgets/products/Credit';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';
 import { FlagCards } from '../../widgets/products/fit/FlagCards';
 import { IngredientList } from '../../widgets/products/fit/IngredientList';
@@ -153,6 +154,7 @@ export default function ProductScreen({ id }: { id: string }) {
           Added {formatDay(dayOf(product.addedAt))}
           {product.barcode !== null && ` · Barcode ${formatBarcode(product.barcode)}`}
         </Text>
+        <Credit catalogIds={[product.catalogId]} />
       </Later>
     </Screen>
   );
