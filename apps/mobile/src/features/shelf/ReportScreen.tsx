@@ -2,10 +2,11 @@ import type { Saved } from '@hair/core/records';
 import { filterShelf, MIN_REPORT_PRODUCTS, shelfReport, type Product } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo } from 'react';
-import { useLabelsOf } from '../../services/labels';
+import { useMemo, useState } from 'react';
+import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useProfile, useRecords } from '../../services/records';
+import { sliced, useSliced } from '../../services/slices';
 import { usePremium } from '../../services/time';
 import { Button, EmptyState, ListRow, Loading, Notice, RowGroup, Screen, Section } from '../../ui';
 import { PremiumGate } from '../../widgets/PremiumGate';
@@ -35,13 +36,26 @@ function Locked() {
   );
 }
 
+function* analyze(products: readonly Saved<Product>[], labels: Labels) {
+  const inUse = filterShelf(products, 'in_use');
+  for (const product of inUse) yield labels.label(product);
+  return shelfReport(inUse, labels.label);
+}
+
+/** After a change the last report stays until the next is ready, so she keeps her place in it. */
+function useReport() {
+  const products = useRecords('product');
+  const labels = useLabels();
+  const latest = useSliced(useMemo(() => labels && sliced(analyze(products, labels)), [products, labels]));
+  const [report, setReport] = useState(latest);
+  if (latest !== undefined && latest !== report) setReport(latest);
+  return report;
+}
+
 function Report() {
   const nav = useNav();
   const profile = useProfile();
-  const products = useRecords('product');
-  const inUse = useMemo(() => filterShelf(products, 'in_use'), [products]);
-  const labels = useLabelsOf(inUse);
-  const report = useMemo(() => labels && shelfReport<Saved<Product>>(inUse, labels.label), [inUse, labels]);
+  const report = useReport();
 
   if (report === undefined) return <Loading label="Reading your labels" />;
   if (report === null) {
@@ -55,7 +69,7 @@ function Report() {
     );
   }
 
-  const { findings, unreadable } = report;
+  const { inUse, findings, unreadable } = report;
   return (
     <>
       <BalancePicture report={report} />

@@ -1,9 +1,11 @@
 import { isWaryOfProtein, type Fit, type Flag } from '@hair/core/fit';
 import type { Label } from '@hair/core/labels';
-import { clarifies, mayClarify } from '@hair/core/shelf';
+import { clarifies, filterShelf, mayClarify, type Product } from '@hair/core/shelf';
 import { listOf, ordinal } from '@hair/core/text';
-import { useLabelsOf } from '../../../services/labels';
+import { useMemo } from 'react';
+import { useLabels, type Labels } from '../../../services/labels';
 import { useProfile, useRecords } from '../../../services/records';
+import { sliced, useSliced } from '../../../services/slices';
 import { Card, Row, RowText, Segments, Stack, Text, TextButton } from '../../../ui';
 import { useFirstFew } from '../useFirstFew';
 import { FlagBadge, weightOf } from './FlagBadge';
@@ -17,12 +19,20 @@ function PositionStrip({ position, of }: { position: number; of: number }) {
   return <Segments filled={Array.from({ length }, (_dash, index) => index === marked)} />;
 }
 
+function* findClarifier(products: readonly Product[], labels: Labels) {
+  for (const product of filterShelf(products, 'in_use').filter(mayClarify)) {
+    if (clarifies(product, labels.label(product))) return product;
+    yield;
+  }
+  return undefined;
+}
+
 function ClarifierOnShelf() {
-  const washes = useRecords('product').filter(
-    (product) => product.status === 'in_use' && mayClarify(product),
+  const products = useRecords('product');
+  const labels = useLabels();
+  const clarifier = useSliced(
+    useMemo(() => labels && sliced(findClarifier(products, labels)), [products, labels]),
   );
-  const labels = useLabelsOf(washes);
-  const clarifier = labels && washes.find((product) => clarifies(product, labels.label(product)));
   return clarifier && ` Your shelf has one: ${clarifier.name}.`;
 }
 
