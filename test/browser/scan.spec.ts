@@ -149,6 +149,7 @@ test('a catalogue product is found by name, and her own bottle overrules its lis
   await expect(seen(page, 'Recognized 2 of 2')).toBeVisible();
   await expect(seen(page, 'Formulas change')).toBeHidden();
   await button(page, 'Add to shelf').click();
+  await expect(heading(page, 'Your shelf')).toBeVisible();
   await expect(row(page, name)).toContainText('Good');
   await button(page, 'Rate it').click();
   await expect(page.getByRole('switch', { name: 'Holy grail' })).toBeVisible();
