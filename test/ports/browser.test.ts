@@ -68,7 +68,7 @@ test('two tabs share writes and values, and lose none of each other’s', async 
   expect(await readRecords(site.api.db, sister.id)).toEqual([]);
 });
 
-test('signing out offline closes every tab, and the cookie goes when the signal returns', async () => {
+test('signing out offline closes every tab, and the cookie, now useless, goes when the signal returns', async () => {
   expect(await profile.cookies()).toMatchObject([{ httpOnly: true }]);
   await profile.setOffline(true);
   await first.evaluate(() => window.client.signOut());
@@ -76,6 +76,8 @@ test('signing out offline closes every tab, and the cookie goes when the signal 
   await Promise.all([first.close(), second.close()]);
 
   await profile.setOffline(false);
+  expect(await profile.cookies()).toHaveLength(1);
+  expect((await profile.request.post(`${site.api.url}/api/auth/refresh`, { data: {} })).status()).toBe(401);
   expect(await (await openTab()).evaluate(accountId)).toBeUndefined();
   await expect.poll(() => profile.cookies(), { timeout: 20_000 }).toEqual([]);
 });

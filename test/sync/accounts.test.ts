@@ -138,6 +138,10 @@ test('signing out with no signal leaves nothing to resume with, and tells of fil
   await expect(phone.client.signOut()).rejects.toThrow('couldn’t be removed');
   await phone.restart();
   expect([phone.client.account.get(), await keychain.read()]).toEqual([null, undefined]);
+
+  phone.network = networks.online;
+  phone.wake();
+  await expect.poll(() => phone.store.entries.size, { timeout: 20_000 }).toBe(0);
 });
 
 test('a keychain that outlived an uninstall is cleared, and its sign-in ended', async () => {

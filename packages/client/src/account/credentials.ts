@@ -64,7 +64,7 @@ export function createCredentials(
         const reply = await request(keychain ? 'body' : 'cookie');
         try {
           const { signInId } = await keep(reply, newId());
-          await recordSignIn(storage, reply.member, signInId, isNewAccount);
+          await recordSignIn(storage, reply, signInId, isNewAccount);
         } catch (error) {
           // She is told that signing in failed, so no working token may stay behind.
           await revoke(reply.refreshToken).catch(() => undefined);
@@ -86,7 +86,8 @@ export function createCredentials(
         const refreshToken = await keychain?.read();
         // A backup restored to a new phone brings her records but not the keychain.
         if (keychain && refreshToken === undefined) throw signInEnded();
-        const reply = await api.call(authRoutes.refresh, { body: { refreshToken } }, { signal });
+        const body = { refreshToken, cookieKey: state.cookieKey };
+        const reply = await api.call(authRoutes.refresh, { body }, { signal });
         // Someone else's sign-in replaced the token, and was cut short before it was recorded.
         if (reply.member.id !== accountId) throw signInEnded();
         return keep(reply, state.signInId);
@@ -101,8 +102,7 @@ export function createCredentials(
         if (signedInState(roster.get())) return;
         access = undefined;
         const refreshToken = await keychain?.read();
-        const owed = keychain ? refreshToken !== undefined : roster.get().currentId !== undefined;
-        if (!owed) return;
+        if (refreshToken === undefined && roster.get().currentId === undefined) return;
         await keychain?.clear();
         await revoke(refreshToken);
         await storage.update([], () => new Map([[deviceKeys.current, undefined]]));

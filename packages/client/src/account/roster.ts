@@ -1,4 +1,4 @@
-import type { Member } from '@hair/core/accounts';
+import type { Member, SignedIn } from '@hair/core/accounts';
 import { ReadableError } from '../errors';
 import { createObservable, type Observable } from '../observable';
 import { accountKeys, deviceKeys } from '../storage/keys';
@@ -8,6 +8,8 @@ import type { Storage } from '../storage/storage';
 export interface AccountState {
   member: Member;
   signInId: string;
+  /** In a browser. The cookie is useless without it, so wiping the account signs her out even with no signal. */
+  cookieKey?: string;
   /** Counts her sign-ins here, from 1. A row is clean only if the server answered for it in this one. */
   signInNumber: number;
   needsPassword: boolean;
@@ -60,7 +62,7 @@ export function changeState(storage: Storage, id: string, change: (state: Accoun
 /** Makes her the current member. The new number and cursor have every record sent and pulled again. */
 export async function recordSignIn(
   storage: Storage,
-  member: Member,
+  { member, cookieKey }: SignedIn,
   signInId: string,
   isNewAccount: boolean,
 ) {
@@ -71,6 +73,7 @@ export async function recordSignIn(
     const state: AccountState = {
       member,
       signInId,
+      cookieKey,
       signInNumber: (before?.signInNumber ?? 0) + 1,
       needsPassword: false,
       cursor: 0,

@@ -22,8 +22,10 @@ export const UNAUTHORIZED = {
 /** Browsers keep the refresh token in an HttpOnly cookie; phones take it in the reply, for the keychain. */
 const refreshIn = z.enum(['cookie', 'body']).default('body');
 const refreshToken = z.string().max(300).optional();
+/** Comes with the cookie, which refreshes only together with it. */
+const cookieKey = z.string().max(100).optional();
 
-const signedInSchema = z.object({ accessToken: z.string(), refreshToken, member: memberSchema });
+const signedInSchema = z.object({ accessToken: z.string(), refreshToken, cookieKey, member: memberSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const authRoutes = {
@@ -53,7 +55,7 @@ export const authRoutes = {
     path: '/auth/refresh',
     access: 'public',
     summary: 'Rotate the refresh token, from the body or else the cookie',
-    body: z.object({ refreshToken }),
+    body: z.object({ refreshToken, cookieKey }),
     response: signedInSchema,
   }),
   signOut: route({

@@ -167,10 +167,10 @@ describe('refreshing', () => {
     expect((await refresh(renewed)).member.id).toBe(active.id);
   });
 
-  test('a browser gets its token only as a cookie, and signing out ends it', async () => {
+  test('a browser gets its token only as a cookie, which needs its key, and signing out ends it', async () => {
     const { email, password } = await api.signUp();
-    const withCookie = (response) => ({
-      body: {},
+    const withCookie = (response, body = {}) => ({
+      body,
       headers: { cookie: response.headers.get('set-cookie').split(';')[0] },
     });
     const signedIn = await api.send(authRoutes.signIn, {
@@ -178,11 +178,16 @@ describe('refreshing', () => {
       headers: { origin: 'https://hair.example.com' },
     });
     expect(signedIn.headers.get('set-cookie')).toMatch('Path=/api/auth; HttpOnly; Secure; SameSite=Strict');
-    expect(await signedIn.json()).not.toHaveProperty('refreshToken');
+    const { cookieKey, refreshToken } = await signedIn.json();
+    expect(refreshToken).toBeUndefined();
 
-    const refreshed = await api.send(authRoutes.refresh, withCookie(signedIn));
+    const another = await api.call(authRoutes.signIn, { body: { email, password, refreshIn: 'cookie' } });
+    for (const body of [{}, { cookieKey: another.cookieKey }])
+      await expect(api.call(authRoutes.refresh, withCookie(signedIn, body))).rejects.toMatchObject(ENDED);
+
+    const refreshed = await api.send(authRoutes.refresh, withCookie(signedIn, { cookieKey }));
     const reply = await refreshed.json();
-    expect(Object.keys(reply)).toEqual(['accessToken', 'member']);
+    expect(Object.keys(reply)).toEqual(['accessToken', 'cookieKey', 'member']);
 
     const signedOut = await api.send(authRoutes.signOut, withCookie(refreshed));
     expect(signedOut.headers.get('set-cookie')).toMatch(/^refresh_token=;/);

@@ -1,16 +1,14 @@
-import type { CookieSerializeOptions } from '@fastify/cookie';
-import { authRoutes, type SignedIn } from '@hair/core/accounts';
-import { API_PREFIX } from '@hair/core/api';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import { authRoutes } from '@hair/core/accounts';
 import type { Context } from '../../context';
-import { HOUR, SECOND } from '../../durations';
+import { HOUR } from '../../durations';
 import { handle, networkOf, OK, Refusal, type Endpoint } from '../../http';
 import type { RateLimit } from '../../rateLimiter';
 import { createAccount, toMember, updateAccount } from '../account/members';
 import { checkCode, requestCode, spendCode } from './codes';
+import { clearCookie, deliver, tokenInCookie, unlockCookie } from './cookie';
 import { checkPassword, forgetWrongGuesses, whilePasswordHolds } from './passwordCheck';
 import { hashPassword, refuseCommonPassword } from './passwords';
-import { endSignIn, refreshSignIn, SIGN_IN_LIFETIME, startSignIn } from './signIns';
+import { endSignIn, refreshSignIn, startSignIn } from './signIns';
 
 // A campus, a hair show or a mobile carrier can put many members behind one address.
 const SIGN_UPS: RateLimit = {
@@ -19,26 +17,6 @@ const SIGN_UPS: RateLimit = {
   window: HOUR,
   message: 'A lot of accounts were just made from this network.',
 };
-
-const COOKIE = 'refresh_token';
-
-const cookieOptions = ({ protocol, headers }: FastifyRequest): CookieSerializeOptions => ({
-  path: `${API_PREFIX}/auth`,
-  httpOnly: true,
-  sameSite: 'strict',
-  // The page's origin shows HTTPS even behind a proxy that the settings forgot to trust.
-  secure: protocol === 'https' || headers.origin?.startsWith('https:'),
-});
-
-function deliver(reply: FastifyReply, refreshIn: 'cookie' | 'body', signedIn: Required<SignedIn>): SignedIn {
-  if (refreshIn === 'body') return signedIn;
-  const { refreshToken, ...rest } = signedIn;
-  reply.setCookie(COOKIE, refreshToken, {
-    ...cookieOptions(reply.request),
-    maxAge: SIGN_IN_LIFETIME / SECOND,
-  });
-  return rest;
-}
 
 export const routes = (context: Context): Endpoint[] => [
   handle(authRoutes.signUp, async ({ body: { displayName, email, password, refreshIn }, request, reply }) => {
@@ -50,7 +28,7 @@ export const routes = (context: Context): Endpoint[] => [
     const signedIn = await context.transaction(async (tx) =>
       startSignIn(context, tx, await createAccount(tx, { displayName, email, passwordHash, createdAt })),
     );
-    return deliver(reply, refreshIn, signedIn);
+    return deliver(context, reply, refreshIn, signedIn);
   }),
 
   handle(authRoutes.signIn, async ({ body: { email, password, refreshIn }, request, reply }) => {
@@ -62,17 +40,17 @@ export const routes = (context: Context): Endpoint[] => [
     const signedIn = await whilePasswordHolds(context, user, (tx) =>
       startSignIn(context, tx, toMember(user)),
     );
-    return deliver(reply, refreshIn, signedIn);
+    return deliver(context, reply, refreshIn, signedIn);
   }),
 
-  handle(authRoutes.refresh, async ({ body: { refreshToken }, request, reply }) => {
-    const signedIn = await refreshSignIn(context, refreshToken ?? request.cookies[COOKIE] ?? '');
-    return deliver(reply, refreshToken === undefined ? 'cookie' : 'body', signedIn);
+  handle(authRoutes.refresh, async ({ body: { refreshToken, cookieKey }, request, reply }) => {
+    const signedIn = await refreshSignIn(context, refreshToken ?? unlockCookie(context, request, cookieKey));
+    return deliver(context, reply, refreshToken === undefined ? 'cookie' : 'body', signedIn);
   }),
 
   handle(authRoutes.signOut, async ({ body: { refreshToken }, request, reply }) => {
-    await endSignIn(context, refreshToken ?? request.cookies[COOKIE] ?? '');
-    if (refreshToken === undefined) reply.clearCookie(COOKIE, cookieOptions(request));
+    await endSignIn(context, refreshToken ?? tokenInCookie(request));
+    if (refreshToken === undefined) clearCookie(reply);
     return OK;
   }),
 
@@ -95,6 +73,6 @@ export const routes = (context: Context): Endpoint[] => [
       const member = await updateAccount(tx, code.userId, { passwordHash, emailConfirmed: true });
       return startSignIn(context, tx, member);
     });
-    return deliver(reply, refreshIn, signedIn);
+    return deliver(context, reply, refreshIn, signedIn);
   }),
 ];

@@ -10,6 +10,8 @@ import { explainMissingSignIn, signInEnded } from './authenticate';
 /** A sign-in ends when it has gone unused for this long. */
 export const SIGN_IN_LIFETIME = 180 * DAY;
 
+export type Tokens = SignedIn & { refreshToken: string };
+
 interface Ids {
   userId: string;
   signInId: string;
@@ -22,7 +24,7 @@ function writeToken(signer: Signer, { userId, signInId }: Ids, secret: string): 
   return `${content}.${signer.sign('refresh-token', content)}`;
 }
 
-function readToken(signer: Signer, token: string): Ids | undefined {
+export function readToken(signer: Signer, token: string): Ids | undefined {
   const end = token.lastIndexOf('.');
   const [userId = '', signInId = ''] = token.split('.');
   return signer.verify('refresh-token', token.slice(0, end), token.slice(end + 1))
@@ -32,7 +34,7 @@ function readToken(signer: Signer, token: string): Ids | undefined {
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-export async function startSignIn(context: Context, db: Db, member: Member): Promise<Required<SignedIn>> {
+export async function startSignIn(context: Context, db: Db, member: Member): Promise<Tokens> {
   const { signer, clock, accessTokens } = context;
   const id = randomUUID();
   const refreshToken = writeToken(
@@ -52,7 +54,7 @@ export async function startSignIn(context: Context, db: Db, member: Member): Pro
  * A token's successor is derived from it, so asking twice gives the same one and a lost reply signs
  * nobody out. Once the successor has been used, the token can only be a copy, and it ends the sign-in.
  */
-export async function refreshSignIn(context: Context, token: string): Promise<Required<SignedIn>> {
+export async function refreshSignIn(context: Context, token: string): Promise<Tokens> {
   const { db, signer, clock, accessTokens } = context;
   const ids = readToken(signer, token);
   if (!ids) throw signInEnded();
