@@ -31,6 +31,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
   return {
     url: url.href,
     dropConnections,
+    /** The open connections carry nothing more, and neither end hears that they have closed. */
+    stall: () => sockets.forEach((socket) => socket.unpipe()),
     goDown() {
       up = false;
       dropConnections();

@@ -1,17 +1,17 @@
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
 import { brotliCompressSync } from 'node:zlib';
 import { accountRoutes, authRoutes } from '@hair/core/accounts';
 import { okSchema } from '@hair/core/api';
 import { sql } from 'kysely';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { startTestApi } from '../../../test/support/api';
 import { startDatabaseProxy } from '../../../test/support/databaseProxy';
+import { stoppedSmtp } from '../../../test/support/smtp';
 import { smtpMailer } from './adapters/smtpMailer';
+import { connectDatabase } from './database';
 import { HOUR, MINUTE } from './durations';
 import { FileReply, handle, handleUpload, OK } from './http';
 import { modules } from './modules';
@@ -163,6 +163,20 @@ describe('when PostgreSQL goes away', () => {
     expect((await her.call(accountRoutes.get)).displayName).toBe('Imani!');
   });
 
+  test('both ends give up a connection that falls silent, so its locks and its half-done work go', async () => {
+    const { id } = await api.signUp();
+    const proxy = await startDatabaseProxy(api.databaseUrl);
+    const database = connectDatabase(proxy.url, { poolSize: 1, statementTimeout: 400 });
+    onTestFinished(() => database.close().then(proxy.close));
+    const faults = [proxy.stall];
+    const { rows } = await database.transaction(async (tx) => {
+      await sql`update users set display_name = display_name || '!' where id = ${id}`.execute(tx);
+      faults.shift()?.();
+      return sql`select display_name from users where id = ${id}`.execute(tx);
+    });
+    expect(rows).toEqual([{ displayName: 'Imani!' }]);
+  });
+
   test('a transaction is not repeated when its commit may have landed', async () => {
     const { proxy, server } = await startBehindProxy();
     const work = vi.fn(async () => proxy.dropConnections());
@@ -202,44 +216,24 @@ describe('jobs', () => {
   });
 
   test('mail outlasts a stopped mail server and a restart, and its code is good on arrival', async () => {
-    const received = [];
-    async function startSmtp(port) {
-      const smtp = new SMTPServer({
-        disabledCommands: ['STARTTLS'],
-        onAuth: ({ username, password }, _session, done) =>
-          done(null, { user: password === 'p@ss' && username }),
-        onData: (stream, { envelope }, done) =>
-          text(stream).then((message) => {
-            received.push({ to: envelope.rcptTo[0].address, message });
-            done();
-          }),
-      });
-      await once(smtp.listen(port, '127.0.0.1'), 'listening');
-      return { port: smtp.server.address().port, close: () => new Promise((resolve) => smtp.close(resolve)) };
-    }
-    const { port, close } = await startSmtp(0);
-    await close();
-
-    const mailer = smtpMailer({
-      url: `smtp://app:p%40ss@127.0.0.1:${port}`,
-      from: 'Hair <hello@example.com>',
-    });
+    const smtp = await stoppedSmtp();
+    const mailer = smtpMailer({ url: smtp.url, from: 'Hair <hello@example.com>' });
     const before = await startTestApi({ mailer, settings: { logLevel: 'silent' } });
     onTestFinished(before.close);
     const { email } = await before.signUp();
     await before.call(authRoutes.forgotPassword, { body: { email } });
     await before.stop();
 
-    onTestFinished((await startSmtp(port)).close);
+    onTestFinished(await smtp.start());
     before.clock.advance(2 * HOUR);
     const after = await before.startServer();
     await after.context.jobs.runDue();
     await after.context.jobs.idle();
 
-    expect(received).toEqual([
+    expect(smtp.received).toEqual([
       { to: email, message: expect.stringContaining('From: Hair <hello@example.com>') },
     ]);
-    const body = { email, code: received[0].message.match(/^\d{8}/m)[0], password: 'rice water rinse day' };
+    const body = { email, code: smtp.newestCode(), password: 'rice water rinse day' };
     expect((await after.call(authRoutes.resetPassword, { body })).member.email).toBe(email);
   });
 });

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pRetry from 'p-retry';
 import pg from 'pg';
@@ -25,18 +26,25 @@ export function connectDatabase(
   url: string,
   { poolSize = 10, statementTimeout = 10 * SECOND } = {},
 ): Database {
+  // Either end may vanish without a word, so each gives up on the other after this long.
+  const silence = 2 * statementTimeout;
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
     keepAlive: true,
     connectionTimeoutMillis: 5 * SECOND,
     statement_timeout: statementTimeout,
-    // A server that has vanished cannot enforce its own timeout.
-    query_timeout: 2 * statementTimeout,
+    idle_in_transaction_session_timeout: silence,
+    query_timeout: silence + statementTimeout,
   });
   // Unheard, these events end the process. The pool drops the connection, and any query on it rejects.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  // After `query_timeout` alone, a connection would return to the pool with half a transaction open.
+  pool.on('connect', ({ connection }) => {
+    const socket = connection.stream as Socket;
+    socket.setTimeout(silence, () => socket.destroy());
+  });
 
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
