@@ -43,7 +43,8 @@ export function ResultsCard({ diary }: { diary: Diary }) {
           label={`Results from ${first} to ${last}: ${points.map((point) => point.average.toFixed(1)).join(', ')}`}
           points={points.map((point) => ({ x: Date.parse(point.date), y: point.average }))}
           range={RANGE}
-          rule={{ y: average, label: 'Average' }}
+          rule={average}
+          ruleLabel="Average"
           ends={[first, last]}
         />
       )}
