@@ -23,6 +23,7 @@ import {
   Text,
 } from '../../../ui';
 import { Missing } from '../../../widgets/Missing';
+import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { describeWash } from '../words';
 import { KeepChanges } from './KeepChanges';
 import { TapCover } from './TapCover';
@@ -103,6 +104,7 @@ function Finished({ wash }: { wash: Saved<Wash> }) {
           />
         </RowGroup>
       )}
+      {reminder.enabled && <PermissionNotice of="reminders" inUse />}
     </Screen>
   );
 }
