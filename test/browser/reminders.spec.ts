@@ -19,6 +19,9 @@ const standInNotifications = (page) =>
     };
   });
 
+const skipTo = async (page, time) =>
+  page.clock.fastForward(Date.parse(time) - (await page.evaluate(() => Date.now())));
+
 const records = [sample('wash', { date: daysAgo(6), routineName: 'Wash, twist; done' })];
 
 test('the wash day reminder recovers from a refusal, goes in her calendar, fires on time and opens its screen', async ({
@@ -50,10 +53,60 @@ test('the wash day reminder recovers from a refusal, goes in her calendar, fires
   expect(calendar).toContain(String.raw`DESCRIPTION:Wash\, twist\; done is ready`);
   expect(calendar).toContain('BEGIN:VALARM');
 
-  const due = new Date(`${daysAgo(-1)}T07:30`).getTime();
-  await page.clock.fastForward(due - (await page.evaluate(() => Date.now())));
+  await skipTo(page, `${daysAgo(-1)}T07:30`);
   await expect(seen(page, 'It’s wash day')).toBeVisible();
   expect(await page.evaluate(() => Notification.shown.map(({ title }) => title))).toEqual(['It’s wash day']);
   await page.evaluate(() => Notification.shown[0].onclick());
   await expect(page).toHaveURL('/wash/start');
+});
+
+test.describe('in a phone’s browser', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  /** Resolves to what the worker did. Only a real tap lets it focus or open a window, so those are stand-ins. */
+  const tap = (worker, data) =>
+    worker.evaluate(
+      (data) =>
+        new Promise((resolve) => {
+          WindowClient.prototype.focus = () => resolve('focused');
+          clients.openWindow = resolve;
+          const notification = { data, close() {} };
+          dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil() {} }));
+        }),
+      data,
+    );
+
+  test('a tap on the takedown reminder opens the style, with the app open or closed', async ({
+    page,
+    context,
+    newMember,
+  }) => {
+    await page.addInitScript(() => {
+      // As on a phone, `new Notification` throws.
+      globalThis.Notification = { permission: 'granted' };
+      ServiceWorkerRegistration.prototype.showNotification = (_title, { data }) => (globalThis.shown = data);
+    });
+    await page.clock.install({ time: new Date(`${daysAgo(0)}T08:00`) });
+    const started = context.waitForEvent('serviceworker', { timeout: 0 });
+    const style = sample('style', { id: 'twists', plannedTakedownDate: daysAgo(0) });
+    await signIn(
+      page,
+      await newMember({ records: [style, sample('reminder', { id: 'takedown', enabled: true })] }),
+    );
+    const worker = await started;
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await skipTo(page, `${daysAgo(0)}T09:00`);
+    const data = await (await page.waitForFunction(() => globalThis.shown)).jsonValue();
+
+    expect(await tap(worker, data)).toBe('focused');
+    await expect(page).toHaveURL(/\/twists$/);
+
+    const next = await context.newPage();
+    await page.close();
+    await expect
+      .poll(() => worker.evaluate(() => clients.matchAll({ includeUncontrolled: true })))
+      .toEqual([]);
+    await next.goto(await tap(worker, data));
+    await expect(next).toHaveURL(/\/twists$/);
+  });
 });

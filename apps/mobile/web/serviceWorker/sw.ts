@@ -2,6 +2,7 @@
 // Opens the app with no signal. It holds the app's own files and nothing of hers: the API passes it by.
 import type { CopyReport, TabReport } from '../../src/platform/web/offlineCopy';
 import { dropOtherVersions, extras, isOurs, keep, missing, PAGE, serve, shell } from './files';
+import './notifications';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -56,12 +57,4 @@ self.addEventListener('fetch', (event) => {
   if (method !== 'GET' || origin !== location.origin) return;
   const path = mode === 'navigate' && isScreen(pathname) ? PAGE : pathname;
   if (isOurs(path)) event.respondWith(serve(path, event));
-});
-
-// Browsers on phones show reminders through this worker.
-self.addEventListener('notificationclick', (event) => {
-  event.notification.close();
-  event.waitUntil(
-    self.clients.matchAll({ type: 'window' }).then(([tab]) => tab?.focus() ?? self.clients.openWindow('/')),
-  );
 });

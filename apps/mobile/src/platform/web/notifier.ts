@@ -1,6 +1,7 @@
 import { createObservable } from '@hair/client';
-import type { PlannedAlert, Subject } from '@hair/core/reminders';
+import { subjectSchema, type PlannedAlert, type Subject } from '@hair/core/reminders';
 import type { Notifier, Permission } from '../../ports/reminders';
+import { TAP_CHANNEL } from './notifierTaps';
 
 const CHIME_HZ = [784, 988, 1319, 784, 988, 1319];
 const NOTE_SECONDS = 0.3;
@@ -31,13 +32,21 @@ function chime() {
 const worker = async () =>
   'serviceWorker' in navigator ? navigator.serviceWorker.getRegistration() : undefined;
 
+/** With no tab open, the service worker opens one with the subject in its address. It is read once. */
+function takeLaunchSubject(): Subject | null {
+  const subject = subjectSchema.safeParse(Object.fromEntries(new URLSearchParams(location.hash.slice(1))));
+  if (subject.success) history.replaceState(null, '', location.pathname);
+  return subject.data ?? null;
+}
+
 export function webNotifier(): Notifier {
-  const tapped = createObservable<Subject | null>(null);
+  const tapped = createObservable(takeLaunchSubject());
+  new BroadcastChannel(TAP_CHANNEL).onmessage = ({ data }: MessageEvent<Subject>) => tapped.set(data);
   const shown: Notification[] = [];
 
   async function show({ at, title, body, subject }: PlannedAlert) {
     // With several tabs open, the tag makes their notifications one.
-    const options = { body, icon: '/icon-192.png', tag: JSON.stringify([subject, at]) };
+    const options = { body, data: subject, icon: '/icon-192.png', tag: JSON.stringify([subject, at]) };
     try {
       const notification = new Notification(title, options);
       shown.push(notification);
