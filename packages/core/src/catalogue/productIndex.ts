@@ -55,8 +55,10 @@ export async function indexProducts(
     const byStarts: CatalogProduct[] = [];
     const rest: CatalogProduct[] = [];
     for (const { product, text, maker } of entries) {
+      const named = maker !== '' && joined.includes(maker);
+      if (!named && byStarts.length >= limit) continue;
       if (!words.every((word) => text.includes(word))) continue;
-      if (maker !== '' && joined.includes(maker)) byMaker.push(product);
+      if (named) byMaker.push(product);
       else (starts.every((start) => text.includes(start)) ? byStarts : rest).push(product);
     }
     return byMaker.concat(byStarts, rest).slice(0, limit);
