@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 const PASSWORD = 'p@ss';
 
-/** A real mail server, on a port of its own, that is stopped until `start()`. */
+/** A real mail server, on a port of its own, that is stopped until `start()`. It refuses unknown@ anywhere. */
 export async function stoppedSmtp() {
   const received: { to?: string; message: string }[] = [];
 
@@ -15,6 +15,8 @@ export async function stoppedSmtp() {
       disableReverseLookup: true,
       onAuth: ({ username, password }, _session, done) =>
         done(null, { user: password === PASSWORD && username }),
+      onRcptTo: ({ address }, _session, done) =>
+        done(address.startsWith('unknown@') ? new Error(`No mailbox for ${address}`) : null),
       onData: (stream, { envelope }, done) =>
         void text(stream).then((message) => {
           received.push({ to: envelope.rcptTo[0]?.address, message });

@@ -6,6 +6,9 @@ export interface Mail {
   text: string;
 }
 
+/** The mail server has refused the address for good, so trying again would only harm our standing with it. */
+export class UndeliverableError extends Error {}
+
 export interface Mailer {
   /** Resolves once the mail server has accepted it. */
   send(mail: Mail): Promise<void>;

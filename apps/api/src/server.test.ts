@@ -236,4 +236,20 @@ describe('jobs', () => {
     const body = { email, code: smtp.newestCode(), password: 'rice water rinse day' };
     expect((await after.call(authRoutes.resetPassword, { body })).member.email).toBe(email);
   });
+
+  test('mail to an address that does not exist is given up, and the address is not logged', async () => {
+    const smtp = await stoppedSmtp();
+    onTestFinished(await smtp.start());
+    const { send } = smtpMailer({ url: smtp.url, from: 'hello@example.com' });
+    vi.spyOn(api.context.mailer, 'send').mockImplementationOnce(send);
+    const { email, call } = await api.signUp({ email: 'unknown@example.com' });
+    await call(accountRoutes.sendConfirmation);
+    await api.settle();
+
+    expect(await api.db.selectFrom('jobs').select('id').where('name', '=', 'mail-code').execute()).toEqual(
+      [],
+    );
+    expect(log.join('')).toContain('refused a recipient with 550');
+    expect(log.join('')).not.toContain(email);
+  });
 });

@@ -1,5 +1,14 @@
 import { createTransport } from 'nodemailer';
-import type { Mailer } from '../ports';
+import type { SMTPError } from 'nodemailer/lib/smtp-connection';
+import { UndeliverableError, type Mailer } from '../ports';
+
+function explain(error: unknown): never {
+  const { command, responseCode = 0 } = error as SMTPError;
+  if (command !== 'RCPT TO') throw error;
+  // The server's own words would put her address in the log.
+  const message = `The mail server refused a recipient with ${responseCode}.`;
+  throw responseCode >= 500 ? new UndeliverableError(message) : new Error(message);
+}
 
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   // Nodemailer would wait ten minutes on a silent server, with every other job behind it.
@@ -11,7 +20,7 @@ export function smtpMailer({ url, from }: { url: string; from: string }): Mailer
 
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch(explain);
     },
   };
 }

@@ -5,6 +5,7 @@ import type { Db } from '../../database';
 import { DAY, HOUR, MINUTE } from '../../durations';
 import { Refusal } from '../../http';
 import type { Job } from '../../jobs';
+import { UndeliverableError } from '../../ports';
 import type { RateLimit } from '../../rateLimiter';
 import { addressTakenMail, codeMail } from './mails';
 import type { CodePurpose } from './tables';
@@ -45,7 +46,7 @@ const wrongCode = () =>
 /** The code is made here, as the mail leaves, so the database never holds one that can be read. */
 export const mailCode: Job<{ id: string }> = {
   name: 'mail-code',
-  async run({ db, clock, signer, mailer }, { id }) {
+  async run({ db, clock, signer, mailer, log }, { id }) {
     const code = String(randomInt(1e8)).padStart(8, '0');
     const request = db.updateTable('mailedCodes').where('id', '=', id);
     const wanted = await request
@@ -64,7 +65,12 @@ export const mailCode: Job<{ id: string }> = {
       .where('id', '<>', userId)
       .executeTakeFirst();
     const expiresAt = new Date(clock.now() + CODE_MINUTES * MINUTE);
-    await mailer.send(taken ? addressTakenMail(email) : codeMail(email, purpose, code, CODE_MINUTES));
+    try {
+      await mailer.send(taken ? addressTakenMail(email) : codeMail(email, purpose, code, CODE_MINUTES));
+    } catch (error) {
+      if (!(error instanceof UndeliverableError)) throw error;
+      log.error({ err: error }, 'mail was given up');
+    }
     await request.set({ expiresAt }).execute();
   },
 };
