@@ -39,5 +39,8 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   }
 }
 
-export const dropDatabase = (url: string): Promise<void> =>
-  run(maintenanceUrl(url), `drop database if exists ${nameIn(url)} with (force)`);
+export async function dropDatabase(url: string): Promise<void> {
+  const drop = `drop database if exists ${nameIn(url)}`;
+  // Only a superuser may force out an autovacuum worker, which a plain drop stops for anyone.
+  await run(maintenanceUrl(url), `${drop} with (force)`).catch(() => run(maintenanceUrl(url), drop));
+}
