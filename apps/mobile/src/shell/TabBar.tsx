@@ -1,4 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, Press, TARGET, Text, themed } from '../ui';
@@ -7,11 +8,21 @@ import { COLUMN, Press, TARGET, Text, themed } from '../ui';
 export function TabBar({ state, navigation }: MaterialTopTabBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const narrow = useWindowDimensions().width < 360;
+  const { width } = useWindowDimensions();
+  const narrow = width < 360;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [overflow, setOverflow] = useState(0);
+  const along = state.index / (state.routes.length - 1);
+  useEffect(() => {
+    if (overflow > 0) scroller.current?.scrollTo({ x: overflow * along, animated: false });
+  }, [overflow, along]);
+
   return (
     <View role="navigation" style={[styles.bar, { paddingTop: insets.top + 4 }]}>
       <ScrollView
+        ref={scroller}
         horizontal
+        onContentSizeChange={(needed) => setOverflow(Math.max(0, needed - Math.min(width, COLUMN.normal)))}
         showsHorizontalScrollIndicator={false}
         style={styles.column}
         contentContainerStyle={styles.fill}

@@ -23,22 +23,27 @@ interface ActionProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** While an async action runs, further taps are ignored, so a double tap saves once. */
-function useOneAtATime(action: () => unknown) {
-  const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+/**
+ * While an async action runs, further taps are ignored, so a double tap saves once.
+ * A new label is a new action, since React reuses a button for whichever one takes its place.
+ */
+function useOneAtATime(label: string, action: () => unknown) {
+  const running = useRef<string>(undefined);
+  const [busyWith, setBusyWith] = useState<string>();
+  function mark(next: string | undefined) {
+    running.current = next;
+    setBusyWith(next);
+  }
   function run() {
-    if (running.current) return;
+    if (running.current === label) return;
     const result = action();
     if (!(result instanceof Promise)) return;
-    running.current = true;
-    setBusy(true);
+    mark(label);
     return result.finally(() => {
-      running.current = false;
-      setBusy(false);
+      if (running.current === label) mark(undefined);
     });
   }
-  return { run, busy };
+  return { run, busy: busyWith === label };
 }
 
 interface ButtonProps extends ActionProps {
@@ -62,7 +67,7 @@ export function Button({
   ...rest
 }: ButtonProps) {
   const { colors } = useTheme();
-  const action = useOneAtATime(onPress);
+  const action = useOneAtATime(label, () => !busy && onPress());
   const working = busy || action.busy;
   const { ink, fill } = VARIANTS[variant];
   return (
@@ -93,7 +98,7 @@ export function TextButton({
   style,
   ...rest
 }: ActionProps & { color?: Color }) {
-  const { run, busy } = useOneAtATime(onPress);
+  const { run, busy } = useOneAtATime(label, onPress);
   return (
     <Press aria-busy={busy} onPress={run} style={[styles.bare, style]} {...rest}>
       {icon && <Icon shape={icon} color={color} size={16} />}

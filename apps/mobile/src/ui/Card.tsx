@@ -7,6 +7,7 @@ import { Press } from './Press';
 import { Text } from './Text';
 import { themed } from './theme';
 import { radius, type Color } from './tokens';
+import { useTextScale } from './useTextScale';
 
 interface SurfaceProps extends Pick<ViewProps, 'style' | 'children' | 'role' | 'aria-label' | 'testID'> {
   onPress?: () => unknown;
@@ -68,11 +69,18 @@ interface ListRowProps extends RowWords {
 /** A row for a `RowGroup` or a sheet. */
 export function ListRow({ icon, trailing, danger, onPress, ...words }: ListRowProps) {
   const styles = useCardStyles();
+  // Very large words need the whole width: the icon goes, and what trails them moves below.
+  const cramped = useTextScale() > 1.5;
+  const stacked = cramped && Boolean(trailing);
   return (
-    <Surface onPress={onPress} style={styles.row}>
-      {icon && <Icon shape={icon} color={danger ? 'avoid' : 'primary'} />}
+    <Surface onPress={onPress} style={[styles.row, stacked && styles.wrap]}>
+      {icon && !cramped && <Icon shape={icon} color={danger ? 'avoid' : 'primary'} />}
       <RowText {...words} color={danger ? 'avoid' : 'text'} />
-      {trailing ?? (onPress && <Icon shape={ChevronRight} color="quiet" />)}
+      {stacked ? (
+        <View style={styles.below}>{trailing}</View>
+      ) : (
+        (trailing ?? (onPress && <Icon shape={ChevronRight} color="quiet" />))
+      )}
     </Surface>
   );
 }
@@ -89,4 +97,6 @@ export const useCardStyles = themed(({ colors }) => ({
   hero: { borderColor: colors.hero, backgroundColor: colors.hero },
   group: { gap: 0, paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 12 },
+  wrap: { flexWrap: 'wrap' },
+  below: { width: '100%', alignItems: 'flex-end' },
 }));

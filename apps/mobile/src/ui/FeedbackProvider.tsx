@@ -36,8 +36,10 @@ function createFeedback(layers: ReturnType<typeof createLayers>, describeError: 
     fail: (error: unknown) => show({ message: describeError(error), failure: true }),
     confirm: (question: Question) =>
       new Promise<boolean>((resolve) => {
+        hide();
         layers.dialog.show(<Dialog question={question} onAnswer={resolve} />);
       }).finally(() => layers.dialog.show(null)),
+    movedOn: () => layers.toast.pin(),
   };
 }
 

@@ -11,11 +11,15 @@ export interface PressProps extends Omit<PressableProps, 'onPress' | 'style' | '
 
 /** The base of everything that can be tapped. */
 export function Press({ onPress, style, role = 'button', ...rest }: PressProps) {
-  const { fail } = useFeedback();
+  const { fail, movedOn } = useFeedback();
+  function press() {
+    movedOn();
+    Promise.resolve(onPress()).catch(fail);
+  }
   return (
     <Pressable
       role={role}
-      onPress={() => void Promise.resolve(onPress()).catch(fail)}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Outlet } from './layers';
 import { Row, Stack } from './layout';
 import { Press } from './Press';
+import { SCROLLING } from './scrolling';
 import { Text } from './Text';
 import { themed } from './theme';
 import { COLUMN, TARGET } from './tokens';
@@ -103,7 +104,7 @@ export function Screen({ children, ...props }: ScreenProps) {
   return (
     <ScreenFrame {...props}>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        {...SCROLLING}
         contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
       >
         <Heading {...props} />
@@ -154,7 +155,7 @@ export function ListScreen<Item extends { id: string }>({
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
+        {...SCROLLING}
         contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
       />
     </ScreenFrame>

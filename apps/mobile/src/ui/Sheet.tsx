@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Outlet } from './layers';
 import { Row } from './layout';
+import { SCROLLING } from './scrolling';
 import { Text } from './Text';
 import { themed } from './theme';
 import { COLUMN, radius } from './tokens';
@@ -47,7 +48,7 @@ export function Sheet({ title, onClose, footer, children, alert }: Props) {
             </Text>
             {!alert && <IconButton label="Close" icon={X} color="quiet" onPress={onClose} />}
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
           <View style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}>

@@ -6,6 +6,7 @@ export const useTypeStyles = themed(({ fonts, textScale }) => {
   const face = (fontFamily: string, size: number, line: number, fontWeight: '400' | '600' | '700') => ({
     fontFamily,
     fontWeight,
+    maxWidth: '100%' as const,
     fontSize: size * textScale,
     lineHeight: line * textScale,
   });

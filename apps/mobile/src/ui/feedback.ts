@@ -20,6 +20,8 @@ interface Feedback {
   /** Shows what went wrong. */
   fail: (error: unknown) => void;
   confirm: (question: Question) => Promise<boolean>;
+  /** She has gone on to something else, so a toast that is still up follows her no further. */
+  movedOn: () => void;
 }
 
 export const FeedbackContext = createContext<Feedback | null>(null);

@@ -10,11 +10,21 @@ type Show = (content: ReactNode) => void;
 function createLayer() {
   let content: ReactNode = null;
   let outlets: Show[] = [];
-  const draw = () => outlets.forEach((show, index) => show(index === outlets.length - 1 ? content : null));
+  let pinnedTo: Show | undefined;
+  function draw() {
+    const top = outlets[outlets.length - 1];
+    if (pinnedTo && pinnedTo !== top) content = null;
+    for (const show of outlets) show(show === top ? content : null);
+  }
   return {
     show(next: ReactNode) {
       content = next;
+      pinnedTo = undefined;
       draw();
+    },
+    /** What is showing now ends with its outlet, instead of moving to the next. */
+    pin() {
+      pinnedTo = outlets[outlets.length - 1];
     },
     attach(outlet: Show) {
       outlets = [...outlets, outlet];

@@ -64,7 +64,7 @@ export function Measure({ label, value, fraction, color = 'accent' }: MeasurePro
 
 const useStyles = themed(({ colors }) => ({
   row: { flexDirection: 'row', gap: 4 },
-  track: { alignSelf: 'stretch', height: 6, borderRadius: 3, backgroundColor: colors.soft },
+  track: { alignSelf: 'stretch', height: 6, borderRadius: 3, backgroundColor: colors.track },
   segment: { flex: 1 },
   filled: { backgroundColor: colors.accent },
 }));

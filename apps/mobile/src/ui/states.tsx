@@ -64,5 +64,5 @@ const useStyles = themed(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.soft,
   },
-  message: { maxWidth: 360 },
+  message: { width: '100%', maxWidth: 360 },
 }));

@@ -2,6 +2,8 @@ const light = {
   background: '#FBF5EE',
   card: '#FFFFFF',
   soft: '#F3E7DA',
+  /** The empty part of a bar or ring. */
+  track: '#EADACA',
   /** The edge of a control that has no other sign of being one. */
   outline: '#9C8779',
   text: '#2B1A14',
@@ -28,6 +30,7 @@ const dark: Record<Color, string> = {
   background: '#1B1214',
   card: '#281C1F',
   soft: '#36262A',
+  track: '#523D42',
   outline: '#84706F',
   text: '#F7EDE4',
   quiet: '#C4AFA3',

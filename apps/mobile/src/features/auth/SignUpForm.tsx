@@ -1,4 +1,5 @@
 import { authRoutes } from '@hair/core/accounts';
+import type { ReactNode } from 'react';
 import { useClient } from '../../services/app';
 import { submitter, useZodForm } from '../../services/forms';
 import { FormButton, FormText, Screen, Stack } from '../../ui';
@@ -11,9 +12,10 @@ interface Props {
   displayName?: string;
   email?: string;
   onBack?: () => void;
+  children?: ReactNode;
 }
 
-export function SignUpForm({ displayName = '', email = '', ...screen }: Props) {
+export function SignUpForm({ displayName = '', email = '', children, ...screen }: Props) {
   const client = useClient();
   const form = useZodForm(schema, { displayName, email, password: '' });
   const submit = submitter(form, (values) => client.signUp(values));
@@ -44,6 +46,7 @@ export function SignUpForm({ displayName = '', email = '', ...screen }: Props) {
           onDone={submit}
         />
       </Stack>
+      {children}
     </Screen>
   );
 }

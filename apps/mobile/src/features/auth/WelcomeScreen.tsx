@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useNav } from '../../services/navigation';
 import { Button, Card, ListRow, Row, Screen, Stack, Text } from '../../ui';
 import { CurlDrawing } from '../../widgets/CurlDrawing';
+import { PrivacyLink } from './PrivacyLink';
 
 export default function WelcomeScreen() {
   const nav = useNav();
@@ -49,6 +50,7 @@ export default function WelcomeScreen() {
           title="Ask women with hair like yours"
           detail="From 3A to 4C, transitioning to waist length."
         />
+        <PrivacyLink />
       </Stack>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { UnrecognizedName } from '@hair/core/catalogue/editing';
 import { count } from '@hair/core/text';
 import { useMemo, useState } from 'react';
 import { useReader } from '../../services/reader';
-import { Badge, Card, EmptyState, ListScreen, Loading, Row, RowText } from '../../ui';
+import { Badge, EmptyState, ListRow, ListScreen, Loading, RowGroup } from '../../ui';
 import { AliasSheet } from './AliasSheet';
 import { NoItems } from './listStates';
 import { useUnrecognizedNames } from './queries';
@@ -29,15 +29,14 @@ export default function UnrecognizedScreen() {
         subtitle="From catalogue and submitted labels, most frequent first. Members’ own shelves are never read."
         items={items}
         renderItem={(item) => (
-          <Card onPress={() => setOpen(item)}>
-            <Row>
-              <RowText
-                title={item.name}
-                detail={[item.example.brand, item.example.name].filter(Boolean).join(' · ')}
-              />
-              <Badge label={count(item.labels, 'label')} />
-            </Row>
-          </Card>
+          <RowGroup>
+            <ListRow
+              title={item.name}
+              detail={[item.example.brand, item.example.name].filter(Boolean).join(' · ')}
+              trailing={<Badge label={count(item.labels, 'label')} />}
+              onPress={() => setOpen(item)}
+            />
+          </RowGroup>
         )}
         empty={
           <NoItems query={query}>

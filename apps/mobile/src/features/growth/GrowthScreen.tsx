@@ -24,6 +24,7 @@ import {
   TextButton,
 } from '../../ui';
 import { Photo } from '../../widgets/photos';
+import { PermissionNotice } from '../../widgets/wash/PermissionNotice';
 import { LengthCard } from './LengthCard';
 import { OlderEntriesGate } from './OlderEntriesGate';
 
@@ -91,6 +92,7 @@ export default function GrowthScreen() {
             />
             <SwitchRow title="Monthly reminder" value={reminder.enabled} onChange={reminder.setEnabled} />
           </RowGroup>
+          {reminder.enabled && <PermissionNotice of="reminders" inUse />}
           <OlderEntriesGate />
         </>
       )}

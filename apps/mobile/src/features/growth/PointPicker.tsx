@@ -1,11 +1,24 @@
 import { MEASURING_POINTS, POINT_NAMES, type MeasuringPoint } from '@hair/core/growth';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, Field, Press, radius, TARGET, Text, themed, useTheme } from '../../ui';
+import {
+  Card,
+  ChipChoice,
+  Field,
+  optionsOf,
+  Press,
+  radius,
+  TARGET,
+  Text,
+  themed,
+  useTextScale,
+  useTheme,
+} from '../../ui';
 
 // A woman seen from behind, 44 units for each point, so that each row's line meets her at that point.
 const ROW = 44;
+const FIGURE_WIDTH = 128;
 const BODY =
   'M-30 70a30 40 0 1 1 60 0q6-2 5 8t-8 10q-4 16-13 22v16q2 14 30 20q14 4 16 26l6 180h-16l-8-148q-2 70-12 122l4 26h-68l4-26q-10-52-12-122l-8 148h-16l6-180q2-22 16-26q28-6 30-20v-16q-9-6-13-22q-7 0-8-10t5-8Z';
 const TOP = 'M-42 204q42 22 84 0q-2 70-12 122l4 26h-68l4-26q-10-52-12-122Z';
@@ -26,30 +39,60 @@ function hairTo(point: MeasuringPoint): string {
   return `M${outline.join(`A${8 + row * 1.5} ${8 + row * 1.5} 0 0 1 `)}Z`;
 }
 
+function Figure({ point }: { point: MeasuringPoint | null }) {
+  const { colors } = useTheme();
+  return (
+    <Svg
+      aria-hidden
+      width={FIGURE_WIDTH}
+      height={TARGET * MEASURING_POINTS.length}
+      viewBox={`-70 0 140 ${ROW * MEASURING_POINTS.length}`}
+      preserveAspectRatio="none"
+    >
+      <Path d={BODY} fill="#8A5636" />
+      <Path d={TOP} fill={colors.primary} />
+      <Path d={hairTo(point ?? 'TWA')} fill="#2B1A14" stroke={colors.outline} />
+    </Svg>
+  );
+}
+
 interface Props {
   value: MeasuringPoint | null;
   /** Tapping the chosen point clears it. */
   onChange: (value: MeasuringPoint | null) => void;
 }
 
+const QUESTION = 'Where does it reach?';
+const LONGEST_NAME = 108;
+const ROOM_AROUND_NAMES = 212;
+
 export const PointPicker = memo(function PointPicker({ value, onChange }: Props) {
-  const { colors } = useTheme();
   const styles = useStyles();
+  const scale = useTextScale();
+  const { width } = useWindowDimensions();
+  const choose = (point: MeasuringPoint) => onChange(point === value ? null : point);
+
+  // A name that outgrew its row would point at the wrong part of her, so large ones go above the drawing.
+  if (scale > 1.5 || ROOM_AROUND_NAMES + LONGEST_NAME * scale > width) {
+    return (
+      <>
+        <ChipChoice
+          label={QUESTION}
+          options={optionsOf(POINT_NAMES)}
+          value={value ?? undefined}
+          onChange={choose}
+        />
+        <Card style={[styles.card, styles.alone]}>
+          <Figure point={value} />
+        </Card>
+      </>
+    );
+  }
   return (
-    <Field label="Where does it reach?">
+    <Field label={QUESTION}>
       <Card style={styles.card}>
-        <View aria-hidden style={styles.figure}>
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`-70 0 140 ${ROW * MEASURING_POINTS.length}`}
-            preserveAspectRatio="none"
-            style={StyleSheet.absoluteFill}
-          >
-            <Path d={BODY} fill="#8A5636" />
-            <Path d={TOP} fill={colors.primary} />
-            <Path d={hairTo(value ?? 'TWA')} fill="#2B1A14" stroke={colors.outline} />
-          </Svg>
+        <View style={styles.figure}>
+          <Figure point={value} />
         </View>
         <View role="radiogroup" aria-label="Measuring point" style={styles.rows}>
           {MEASURING_POINTS.map((point) => {
@@ -59,7 +102,7 @@ export const PointPicker = memo(function PointPicker({ value, onChange }: Props)
                 key={point}
                 role="radio"
                 aria-checked={chosen}
-                onPress={() => onChange(chosen ? null : point)}
+                onPress={() => choose(point)}
                 style={styles.row}
               >
                 <View style={[styles.line, chosen && styles.chosenLine]} />
@@ -79,11 +122,10 @@ export const PointPicker = memo(function PointPicker({ value, onChange }: Props)
   );
 });
 
-const FIGURE_WIDTH = 128;
-
 const useStyles = themed(({ colors }) => ({
   card: { padding: 0, overflow: 'hidden' },
-  figure: { position: 'absolute', top: 0, bottom: 0, left: 8, width: FIGURE_WIDTH },
+  figure: { position: 'absolute', top: 0, left: 8 },
+  alone: { alignItems: 'center' },
   rows: { paddingRight: 12 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingLeft: FIGURE_WIDTH + 8 },
   line: { flex: 1, height: 1, backgroundColor: colors.outline },

@@ -19,6 +19,7 @@ import {
   Text,
   TextButton,
   themed,
+  useTextScale,
 } from '../../ui';
 import { Photo } from '../../widgets/photos';
 import { styleDates } from './styleDates';
@@ -27,6 +28,7 @@ export default function LookbookScreen() {
   const nav = useNav();
   const today = useToday();
   const { thumb } = useStyles();
+  const Layout = useTextScale() > 1.5 ? Stack : Row;
   const styles = useRecords('style');
   const items = useMemo(() => latestFirst(styles), [styles]);
   return (
@@ -45,7 +47,7 @@ export default function LookbookScreen() {
       }
       renderItem={(style) => (
         <Card onPress={() => nav.navigate('Style', { id: style.id })} style={{ padding: 12 }}>
-          <Row>
+          <Layout>
             {style.photoIds[0] === undefined ? (
               <View style={thumb}>
                 <Coil height={48} />
@@ -53,7 +55,7 @@ export default function LookbookScreen() {
             ) : (
               <Photo id={style.photoIds[0]} size="thumb" label="Style photo" style={thumb} />
             )}
-            <Stack grow gap={4}>
+            <Stack gap={4} style={{ flexShrink: 1 }}>
               <Text variant="heading">{style.styleName}</Text>
               <Text variant="small" color="quiet">
                 {styleDates(style, today)}
@@ -66,7 +68,7 @@ export default function LookbookScreen() {
                 {style.keepRating !== null && <Stars value={style.keepRating} />}
               </Row>
             </Stack>
-          </Row>
+          </Layout>
         </Card>
       )}
     />

@@ -3,6 +3,7 @@ import type { Style } from '@hair/core/lookbook';
 import { useReminderSwitch } from '../../services/reminders';
 import { useToday } from '../../services/time';
 import { PickerField, RowGroup, Stack, SwitchRow } from '../../ui';
+import { PermissionNotice } from '../../widgets/wash/PermissionNotice';
 
 interface Props extends Pick<Style, 'plannedTakedownDate' | 'pausesWashDay'> {
   error?: string;
@@ -41,6 +42,7 @@ export function TakedownPlan({ plannedTakedownDate, pausesWashDay, error, onPlan
           />
         </RowGroup>
       )}
+      {plannedTakedownDate !== null && reminder.enabled && <PermissionNotice of="reminders" inUse />}
     </Stack>
   );
 }

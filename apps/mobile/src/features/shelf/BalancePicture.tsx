@@ -2,8 +2,7 @@ import { TRAITS, type FindingCode, type Product, type ShelfReport, type Trait } 
 import { count } from '@hair/core/text';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { Card, Row, Stack, Text, useTheme } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Card, Row, Stack, Text, useTextScale, useTheme } from '../../ui';
 import { OUTLINES } from '../../widgets/products/CategoryDrawing';
 
 const TRAIT_NAMES: Record<Trait, string> = {

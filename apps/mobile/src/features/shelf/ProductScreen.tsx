@@ -12,6 +12,7 @@ import { useNav } from '../../services/navigation';
 import { useRecord } from '../../services/records';
 import {
   ChipChoice,
+  Later,
   ListRow,
   Loading,
   optionsOf,
@@ -25,9 +26,8 @@ import {
   TextButton,
   useFeedback,
   useGoBack,
+  useTextScale,
 } from '../../ui';
-import { Later } from '../../ui/Later';
-import { useTextScale } from '../../ui/useTextScale';
 import { Missing } from '../../widgets/Missing';
 import { Credit } from '../../widgets/products/Credit';
 import { FitNotes } from '../../widgets/products/fit/FitNotes';

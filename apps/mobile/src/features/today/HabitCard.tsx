@@ -8,8 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useService } from '../../services/account';
 import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';
-import { Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text, useTextScale } from '../../ui';
 
 /** Most of the card checks the habit off. Its streak leads to its history. */
 export const HabitCard = memo(function HabitCard({ habit, today }: { habit: Saved<Habit>; today: Day }) {

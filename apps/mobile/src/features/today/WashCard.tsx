@@ -1,8 +1,7 @@
 import type { Day } from '@hair/core/calendar';
 import { useNav } from '../../services/navigation';
 import { useNextWash, useRun } from '../../services/wash';
-import { Button, Card, Coil, Row, Stack, Text, TextButton } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Button, Card, Coil, Row, Stack, Text, TextButton, useTextScale } from '../../ui';
 import { describeCountdown, describeRun } from './countdown';
 
 export function WashCard({ today }: { today: Day }) {

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
+import { supportKeyboard } from './keyboard';
 
 export function mount(App: ComponentType) {
   const root = document.body.appendChild(document.createElement('div'));
   root.id = 'root';
+  supportKeyboard();
   createRoot(root).render(<App />);
 }

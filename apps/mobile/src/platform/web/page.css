@@ -28,6 +28,13 @@ body {
   outline: 2px solid #c8622f;
   outline-offset: 2px;
 }
+/* A screen's scrolling part reaches the window's edges. A heading takes the focus only to be read out. */
+main > :focus-visible:not(input, textarea) {
+  outline-offset: -2px;
+}
+:is(h1, h2)[tabindex]:focus-visible {
+  outline: none;
+}
 
 .picker {
   position: relative;

@@ -1,8 +1,7 @@
 import { CATEGORY_NAMES, overallRating, type Bottle, type Product } from '@hair/core/shelf';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Stars, Text } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Card, Row, Stack, Stars, Text, useTextScale } from '../../ui';
 import { CategoryTile } from './CategoryDrawing';
 import { VerdictBadge } from './VerdictBadge';
 

@@ -1,8 +1,7 @@
 import { MAX_STEPS, type WashStep } from '@hair/core/wash';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { CheckRow, Field, Row, RowGroup, Stack, TextButton } from '../../../ui';
-import { useTextScale } from '../../../ui/useTextScale';
+import { CheckRow, Field, Row, RowGroup, Stack, TextButton, useTextScale } from '../../../ui';
 import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';
 import { productNames } from '../words';

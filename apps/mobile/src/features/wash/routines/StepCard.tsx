@@ -2,8 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, IconButton, Press, Row, RowText } from '../../../ui';
-import { useTextScale } from '../../../ui/useTextScale';
+import { Card, IconButton, Press, Row, RowText, useTextScale } from '../../../ui';
 import type { StepDraft } from '../steps/StepSheet';
 import { describeStep } from '../words';
 

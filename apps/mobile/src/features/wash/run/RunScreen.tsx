@@ -33,8 +33,8 @@ import {
   TextButton,
   useFeedback,
   useGoBack,
+  useTextScale,
 } from '../../../ui';
-import { useTextScale } from '../../../ui/useTextScale';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { ProductsSheet } from '../steps/ProductsSheet';
 import { StepSheet } from '../steps/StepSheet';

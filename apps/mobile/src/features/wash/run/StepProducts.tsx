@@ -1,7 +1,6 @@
 import type { WashStep } from '@hair/core/wash';
 import { useRecord } from '../../../services/records';
-import { Card, Row, RowText, Text } from '../../../ui';
-import { useTextScale } from '../../../ui/useTextScale';
+import { Card, Row, RowText, Text, useTextScale } from '../../../ui';
 import { CategoryTile } from '../../../widgets/products/CategoryDrawing';
 import { productNames } from '../words';
 

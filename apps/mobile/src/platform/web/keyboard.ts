@@ -1,0 +1,52 @@
+const CHOICES = '[role=checkbox], [role=switch], [role=radio], [role=tab]';
+const ARROWS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** React Native for Web presses a choice only with Enter, where a browser's own take Space and the arrows. */
+function workChoices(event: KeyboardEvent) {
+  const { target, key } = event;
+  if (event.altKey || event.metaKey || !(target instanceof HTMLElement) || !target.matches(CHOICES)) return;
+  const group = target.closest('[role=radiogroup], [role=tablist]');
+  const step = ARROWS[key];
+  if (key === ' ') {
+    event.preventDefault();
+    if (!event.repeat) target.click();
+  } else if (step && group) {
+    event.preventDefault();
+    const choices = [...group.querySelectorAll<HTMLElement>(CHOICES)];
+    choices.at((choices.indexOf(target) + step) % choices.length)?.focus();
+  }
+}
+
+const HEADINGS = 'h1, h2';
+const isShown = (element: Element) => element.getClientRects().length > 0;
+
+/** The controls that have had the focus, latest first. */
+let trail: HTMLElement[] = [];
+
+function remember({ target }: FocusEvent) {
+  // Returning to a text field would raise a phone's keyboard unasked.
+  if (target instanceof HTMLElement && !target.matches('input, textarea'))
+    trail = [target, ...trail.filter((other) => other !== target && other.isConnected)];
+}
+
+/** When what had the focus is gone, it goes back to where she came from, or else to the new screen's heading. */
+function recoverFocus() {
+  const { activeElement, body } = document;
+  if (activeElement && activeElement !== body && isShown(activeElement)) return;
+  const dialog = [...document.querySelectorAll('[aria-modal]')].at(-1);
+  const headings = (dialog ?? body).querySelectorAll<HTMLElement>(HEADINGS);
+  const next = [...trail, ...headings].find((one) => (dialog ?? body).contains(one) && isShown(one));
+  if (next?.matches(HEADINGS)) next.tabIndex = -1;
+  next?.focus({ preventScroll: true });
+}
+
+/** Gives a keyboard and a screen reader what a phone's own navigation and controls give them. */
+export function supportKeyboard() {
+  let frame = 0;
+  document.addEventListener('keydown', workChoices);
+  document.addEventListener('focusin', remember);
+  new MutationObserver(() => {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(recoverFocus);
+  }).observe(document.body, { subtree: true, childList: true });
+}
