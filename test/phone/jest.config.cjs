@@ -6,11 +6,7 @@ const rootDir = path.resolve(__dirname, '../..');
 const UNCOMPILED = [
   '(@[^/]+/)?[^/]*react-native[^/]*',
   '@react-navigation',
-  '@shopify',
-  '@tanstack',
   'standard-navigation',
-  'd3-[^/]+',
-  'internmap',
   'p-retry',
   'is-network-error',
   'nanoid',
@@ -22,11 +18,15 @@ module.exports = {
   rootDir,
   roots: ['test/phone'],
   testMatch: ['**/*.test.tsx'],
-  testEnvironment: './test/phone/support/environment.cjs',
   resolver: 'react-native-reanimated/jest/resolver',
   // The patched source that Metro reads. Jest would pick the CommonJS build, which is not patched.
   moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
   transform: {
+    // Jest has no UI thread, and making worklets of these libraries is the slowest part of a first run.
+    'node_modules/react-native-(reanimated|worklets)/.+\\.(js|tsx?)$': [
+      'babel-jest',
+      { presets: ['module:@react-native/babel-preset'] },
+    ],
     '\\.(m?js|tsx?)$': [
       'babel-jest',
       {
@@ -36,12 +36,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  // Each library's own stand-in for its native half.
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-    '@shopify/react-native-skia/jestSetup',
-  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/phone/support/setup.ts'],
   // Testing Library moves this clock as it waits, so a slow machine changes no result.
   fakeTimers: { enableGlobally: true },
