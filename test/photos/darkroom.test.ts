@@ -57,6 +57,12 @@ test('a large picture shrinks, a sliver keeps a pixel, and a transparent one lie
   expect(await colorAt((await develop(clear.toBuffer())).bytes, 4, 4)).toEqual(gray(255));
 });
 
+test('detail too fine for a small copy averages out', async () => {
+  const strands = drawn(600, 600, (x) => gray(x % 3 === 0 ? 0 : 180));
+  const print = await develop(strands, { longestSide: 70 });
+  expect(await difference(print.bytes, await drawn(70, 70, () => gray(120)), whole(print))).toBeLessThan(12);
+});
+
 test('bytes that are no picture give null', async () => {
   expect(await develop(Buffer.from('<svg></svg>'))).toBeNull();
   expect(await develop(new Uint8Array())).toBeNull();

@@ -5,6 +5,8 @@ import { choose, clearPickerCopies } from './choose';
 import { clearLoans, diskFiles, lend, show } from './files';
 
 async function loadSkia() {
+  // Skia draws on this thread, so first let the screen show that it is busy.
+  await new Promise((resolve) => requestAnimationFrame(resolve));
   const { Skia, FontStyle } = await import('@shopify/react-native-skia');
   const family = Platform.OS === 'ios' ? 'Georgia' : 'serif';
   return { skia: Skia, typeface: Skia.FontMgr.System().matchFamilyStyle(family, FontStyle.Bold) };

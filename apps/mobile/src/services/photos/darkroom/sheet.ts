@@ -54,8 +54,12 @@ export function newSheet({ skia, own }: Bench, { width, height }: Size, ground =
     snapshot,
     /** Stretches all of an image over a box. */
     place(image: SkImage, box: Box) {
-      const whole = { x: 0, y: 0, ...sizeOf(image) };
-      canvas.drawImageRectOptions(image, whole, box, FilterMode.Linear, MipmapMode.Nearest, null);
+      canvas.save();
+      canvas.translate(box.x, box.y);
+      canvas.scale(box.width / image.width(), box.height / image.height());
+      // Not drawImageRectOptions: on phones it turns mipmaps off, and fine coils would shrink to speckle.
+      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, null);
+      canvas.restore();
     },
     print: (): Print => ({ bytes: snapshot().encodeToBytes(ImageFormat.JPEG, QUALITY), width, height }),
   };
