@@ -63,6 +63,8 @@ export function BarcodeCamera({ active, torch, onCodes, onReady, onUnavailable }
   return (
     <Camera
       style={StyleSheet.absoluteFill}
+      // Android's default preview is a hole in the window, which ignores rounded corners and transitions.
+      implementationMode="compatible"
       device={device}
       outputs={[scanner]}
       isActive={isActive}
