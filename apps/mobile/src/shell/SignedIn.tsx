@@ -1,6 +1,6 @@
 import type { Account } from '@hair/client';
 import { PROFILE_ID } from '@hair/core/profile';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ComponentProps } from 'react';
 import type { Platform } from '../ports/platform';
 import { accountService, useAccount, useService } from '../services/account';
@@ -14,7 +14,7 @@ const queryService = accountService(
   () =>
     new QueryClient({
       defaultOptions: {
-        queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+        queries: { networkMode: 'always', retry: false },
         mutations: { networkMode: 'always' },
       },
     }),
@@ -33,6 +33,12 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
   const platform = usePlatform();
   const profile = useRecord('profile', PROFILE_ID) ?? null;
   const stage = profile ? 'member' : 'setup';
+
+  // By itself React Query listens to the browser's events, which a phone lacks.
+  useEffect(
+    () => focusManager.setEventListener((refetchStale) => platform.client.onWake(() => refetchStale())),
+    [platform],
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => {
