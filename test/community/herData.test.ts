@@ -1,5 +1,6 @@
 import { accountRoutes } from '@hair/core/accounts';
 import { moderationRoutes } from '@hair/core/community';
+import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
 import { readCommunityWriting } from '../../apps/api/src/modules/community';
 import { openPhoto } from '../../apps/api/src/modules/media';
@@ -41,6 +42,13 @@ async function everyRow() {
   return rows.map(({ dump }) => dump).join();
 }
 
+async function waitingForLocks() {
+  const { rowCount } = await api.context.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}
+
 test('erasing her posts leaves none of their text, and keeps other members’ replies', async () => {
   const { her, other, post, leave } = await busyMember('Folasade');
   await leave(true);
@@ -72,6 +80,20 @@ test('her posts and replies stay under no name, also on a screen that is open', 
   }
   expect(await api.context.files.list(`posts/${post.id}`)).toEqual([]);
   expect(await other.caseOf(theirs)).toBeUndefined();
+});
+
+test('a report that arrives while she is being deleted keeps nothing of hers', async () => {
+  const { other, post, leave } = await busyMember('Yewande');
+  // Holding the post's row lines the report up just ahead of the deletion.
+  const holder = new pg.Client(api.databaseUrl);
+  await holder.connect();
+  await holder.query(`begin; select from posts where id = '${post.id}' for update`);
+  const reporting = other.report(post, 'other', 'Yewande wrote this');
+  await expect.poll(waitingForLocks).toBe(1);
+  const leaving = leave(true);
+  await expect.poll(waitingForLocks, { timeout: 9000 }).toBe(2);
+  await Promise.all([holder.end(), reporting, leaving]);
+  expect(await everyRow()).not.toContain('Yewande');
 });
 
 test('an export gets all that she wrote, hidden or not, and nobody else’s', async () => {

@@ -1,3 +1,4 @@
+import { accountRoutes } from '@hair/core/accounts';
 import { communityRoutes, moderationRoutes } from '@hair/core/community';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestApi } from '../support/api';
@@ -96,6 +97,30 @@ describe.each(['posts', 'replies'])('%s', (kind) => {
     expect(await statusOf(target)).toBe('visible');
   });
 
+  test('a blocked word in its author’s name holds it too', async () => {
+    const { author, target, edit } = await written();
+    await author.call(accountRoutes.rename, { body: { displayName: 'Miracle_Pills 4U' } });
+    await edit('Other words');
+    expect(await moderator.caseOf(target)).toMatchObject({
+      status: 'held',
+      blockedWord: 'miracle pills',
+      author: { displayName: 'Miracle_Pills 4U' },
+    });
+  });
+
+  test('an edit does not keep what was reported from the moderator', async () => {
+    const { target, edit } = await written('Cruel words');
+    await reportBy(api, 2, target);
+    expect((await moderator.caseOf(target)).reportedAs).toEqual([]);
+    await edit('Sweet words');
+    const { reportedAs, editedAt } = await moderator.caseOf(target);
+    expect(reportedAs).toEqual([expect.stringMatching(/Cruel words$/)]);
+
+    await moderator.decide(target, 'dismiss', editedAt);
+    await reportBy(api, 1, target);
+    expect((await moderator.caseOf(target)).reportedAs).toEqual([]);
+  });
+
   test('deleting it takes it and its reports out of the queue', async () => {
     const { target, author } = await written();
     await reportBy(api, 1, target);
@@ -119,6 +144,19 @@ test('reports of a reply that shares a post’s id leave the post alone', async 
   await reportBy(api, 2, await other.reply(post, 'Twin', post.id));
   await reportBy(api, 1, post);
   expect(await statusOf(post)).toBe('reported');
+});
+
+test('a name that takes on a blocked word is kept off her earlier writing', async () => {
+  const [author, reader] = [await join(api), await join(api)];
+  const post = await author.post();
+  await author.reply(post);
+  await author.call(accountRoutes.rename, { body: { displayName: 'Miracle Pills' } });
+  const shown = [await reader.feed(), await reader.thread(post)];
+  await reader.block(post);
+  shown.push(await reader.call(communityRoutes.blocks));
+  expect(JSON.stringify(shown)).not.toContain('Miracle Pills');
+  expect(shown[1].post.author.displayName).toBe('A member');
+  expect(await statusOf(await author.post())).toBe('held');
 });
 
 test('a suspended member reads and deletes but cannot write, and each action is logged', async () => {
@@ -155,4 +193,12 @@ test('a suspended member reads and deletes but cannot write, and each action is 
     })),
   );
   expect(log[0]).toMatchObject({ kind: 'posts', post: { id: post.id, title: 'Selling' } });
+});
+
+test('a moderator cannot lift her own suspension', async () => {
+  const colleague = await join(api, { role: 'moderator' });
+  await moderator.call(moderationRoutes.suspend, { params: await colleague.post() });
+  const [params] = (await colleague.call(moderationRoutes.suspensions)).items;
+  await expect(colleague.call(moderationRoutes.lift, { params })).rejects.toMatchObject({ status: 403 });
+  expect(await colleague.call(communityRoutes.standing)).toMatchObject({ suspended: true });
 });

@@ -113,3 +113,11 @@ test('while PostgreSQL is away sockets close, and afterwards they resume where t
   await author.reply(post, 'After');
   expect(bodies(await again.next())).toEqual(['After']);
 });
+
+test('one member holds up to 20 sockets, which leaves others theirs', async () => {
+  const { author, reader, post } = await watched();
+  for (let open = 1; open < 20; open++)
+    expect(await (await subscribe(second, reader, post)).next()).toBeDefined();
+  expect(await (await subscribe(second, reader, post)).closed).toBe('4429 rate_limited');
+  expect(await (await subscribe(second, author, post)).next()).toBeDefined();
+});

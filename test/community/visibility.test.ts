@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@hair/core/accounts';
 import { communityRoutes, moderationRoutes } from '@hair/core/community';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { startTestApi } from '../support/api';
@@ -125,6 +126,8 @@ test('unblocking brings a member back, and only the blocker can do it', async ()
   const [nia, zuri] = [await join(api), await join(api, { displayName: 'Zuri' })];
   const post = await zuri.post();
   await nia.block(post);
+  // A block must not be a way to learn her new name.
+  await zuri.call(accountRoutes.rename, { body: { displayName: 'Fresh start' } });
   const { items } = await nia.call(communityRoutes.blocks);
   expect(items).toMatchObject([{ displayName: 'Zuri' }]);
   expect((await zuri.call(communityRoutes.blocks)).items).toEqual([]);
@@ -141,6 +144,23 @@ test('blocking a post’s author does not keep her from reading a reply to it', 
   await heckler.reply(post, 'Something unkind');
   await heckler.block(post);
   expect(bodies(await author.thread(post))).toEqual(['Something unkind']);
+});
+
+test('a block takes down the replies that their author can no longer reach, until it ends', async () => {
+  const [host, guest, reader] = [await join(api), await join(api), await join(api)];
+  const post = await host.post();
+  const reply = await guest.reply(post, 'Hello');
+  const { cursor } = await reader.thread(post);
+
+  await host.block(reply);
+  const blocked = await reader.thread(post, cursor);
+  expect(blocked).toMatchObject({ post: { replyCount: 0 }, replies: [], gone: { length: 1 } });
+
+  await host.call(communityRoutes.unblock, { params: (await host.call(communityRoutes.blocks)).items[0] });
+  expect(await reader.thread(post, blocked.cursor)).toMatchObject({
+    post: { replyCount: 1 },
+    replies: [{ body: 'Hello' }],
+  });
 });
 
 test('a demoted moderator loses the queue, the link, the image and the socket at once', async () => {

@@ -66,6 +66,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       blocker_id uuid not null references users on delete cascade,
       blocked_id uuid not null references users on delete cascade,
+      display_name text not null,
       created_at timestamptz not null,
       unique (blocker_id, blocked_id)
     );
@@ -79,6 +80,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       reporter_id uuid not null references users on delete cascade,
       reason text not null,
       note text not null,
+      quoted text not null,
       outcome text check (outcome in ('upheld', 'unfounded')),
       created_at timestamptz not null
     );

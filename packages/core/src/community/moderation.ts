@@ -37,6 +37,9 @@ const caseSchema = writingSchema.extend({
   images: z.array(postImageSchema),
   /** Those that are open or, once it is hidden, those that were upheld. Reporters are not named. */
   reports: z.array(z.object({ reason: z.enum(REPORT_REASONS), note: z.string() })),
+  /** What it said when it was reported, where an edit has changed that since. */
+  reportedAs: z.array(z.string()),
+  /** In its text or its author's name. */
   blockedWord: z.string().nullable(),
   /** A moderator has cleared this very text before. */
   cleared: z.boolean(),

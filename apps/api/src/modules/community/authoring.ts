@@ -55,6 +55,10 @@ async function saving(
   });
 }
 
+/** Her name goes out with whatever she writes. */
+const blockedWordIn = ({ settings }: Context, { displayName }: Member, text: string) =>
+  findBlockedWord(settings.blockedWords, text) ?? findBlockedWord(settings.blockedWords, displayName);
+
 /** An edit ends a moderator's clearance. It lifts no hold that reports have placed. */
 const edited = (writing: Locked, now: Date) => ({
   editedAt: now,
@@ -94,7 +98,7 @@ export const savePost = (
       ...text,
       images,
       words: sql<string>`strip(to_tsvector('english', ${indexedText(allText)}))`,
-      blockedWord: findBlockedWord(context.settings.blockedWords, allText),
+      blockedWord: blockedWordIn(context, member, allText),
     };
     if (existing) {
       await tx
@@ -120,7 +124,7 @@ export const saveReply = (
   { postId, curlPattern, body }: ParsedOf<typeof communityRoutes.saveReply>['body'],
 ) =>
   saving(context, member, { kind: 'replies', id }, async (tx, now, existing) => {
-    const content = { body, blockedWord: findBlockedWord(context.settings.blockedWords, body) };
+    const content = { body, blockedWord: blockedWordIn(context, member, body) };
     if (existing) {
       if (existing.body !== body) await changeReply(tx, existing, { ...content, ...edited(existing, now) });
       return;

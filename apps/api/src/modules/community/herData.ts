@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../database';
 import type { Erasure } from '../../module';
 import { postAlbum } from '../media';
-import { NEXT_REVISION, tallyReplies } from './writings';
+import { lockThreads, NEXT_REVISION, tallyReplies } from './writings';
 
 /** All that she has written, oldest first and whatever its status. Give an image to `openPhoto`. */
 export async function readCommunityWriting(db: Db, userId: string) {
@@ -39,15 +39,19 @@ const UNSIGNED = { authorId: null, curlPattern: null };
 /** With no text there is nothing left to review. */
 const ERASED = { body: '', blockedWord: null, reported: false, heldByReports: false };
 
+/** Every thread in which she has written or reported. */
+export const lockHerThreads = (tx: Db, userId: string) =>
+  lockThreads(
+    tx,
+    sql`
+      select id from posts where author_id = ${userId}
+      union select post_id from replies where author_id = ${userId}
+      union select post_id from reports where reporter_id = ${userId}`,
+  );
+
 /** Leaves her posts and replies with no author. The media module removes the images themselves. */
 export async function unlinkWriting(tx: Db, { userId, erasePosts }: Erasure): Promise<void> {
-  const { rows: threads } = await sql<{ id: string }>`
-    select id from posts
-    where id in (
-      select id from posts where author_id = ${userId}
-      union select post_id from replies where author_id = ${userId})
-    order by id for no key update`.execute(tx);
-
+  const threads = await lockHerThreads(tx, userId);
   await tx
     .updateTable('replies')
     .set({ unread: false })
@@ -63,8 +67,5 @@ export async function unlinkWriting(tx: Db, { userId, erasePosts }: Erasure): Pr
     .set({ ...UNSIGNED, ...(erasePosts && { ...ERASED, title: '', words: '' }), images: '[]' })
     .where('authorId', '=', userId)
     .execute();
-  await tallyReplies(
-    tx,
-    threads.map(({ id }) => id),
-  );
+  await tallyReplies(tx, threads);
 }

@@ -4,7 +4,7 @@ import { maySeePost, sweepImages } from './images';
 import { attachSocket } from './live/socket';
 import { routes } from './routes';
 
-export { readCommunityWriting } from './herData';
+export { lockHerThreads, readCommunityWriting } from './herData';
 export { milliseconds, readPage, signImages, toWriting, writingColumns, type WritingRow } from './rows';
 export { requireConfirmedEmail } from './standing';
 export type { StoredImage } from './tables';

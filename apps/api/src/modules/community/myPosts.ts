@@ -41,7 +41,9 @@ export const markRead = (context: Context, { member }: Caller, id: string, curso
     await lockOwn(tx, member, { kind: 'posts', id });
     await tx
       .updateTable('replies')
+      .from('posts')
       .set({ unread: false })
+      .whereRef('posts.id', '=', 'postId')
       .where('postId', '=', id)
       .where('unread', '=', true)
       .where('revision', '<=', cursor)

@@ -69,7 +69,7 @@ export const routes = (context: Context): Endpoint[] => [
   handle(communityRoutes.blocks, ({ member, query }) => readBlocks(context.db, member.id, query.cursor)),
 
   handle(communityRoutes.unblock, async ({ member, params }) => {
-    await unblock(context.db, member.id, params.id);
+    await unblock(context, member.id, params.id);
     return OK;
   }),
 ];

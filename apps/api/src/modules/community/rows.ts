@@ -6,6 +6,7 @@ import type { Db } from '../../database';
 import type { Caller } from '../auth/authenticate';
 import { postAlbum, signPhoto } from '../media';
 import type { StoredImage } from './tables';
+import { findBlockedWord } from './words';
 
 export const PAGE_SIZE = 10;
 const EXCERPT_LENGTH = 220;
@@ -41,15 +42,22 @@ export interface PostRow extends WritingRow, Pick<Post, 'topic' | 'title' | 'rep
   images: StoredImage[];
 }
 
-export function toWriting({ member }: Caller, row: WritingRow): Writing {
+/** A name can take on a blocked word after the writing that it signs was let through. */
+export const publicName = ({ settings }: Context, displayName: string): string =>
+  findBlockedWord(settings.blockedWords, displayName) === null ? displayName : 'A member';
+
+export function toWriting(context: Context, { member }: Caller, row: WritingRow): Writing {
   const { id, body, createdAt, editedAt, displayName, curlPattern, status } = row;
+  const mine = row.authorId === member.id;
+  const shown = (name: string) => (mine || member.role === 'moderator' ? name : publicName(context, name));
   return {
     id,
     body,
     createdAt,
     editedAt,
-    author: displayName === null || curlPattern === null ? null : { displayName, curlPattern },
-    mine: row.authorId === member.id,
+    author:
+      displayName === null || curlPattern === null ? null : { displayName: shown(displayName), curlPattern },
+    mine,
     status: status === 'reported' ? 'visible' : status,
   };
 }
@@ -70,7 +78,7 @@ export function signImages(
 export function toPost(context: Context, caller: Caller, row: PostRow): Post {
   const { topic, title, replyCount, answered } = row;
   const images = signImages(context, caller, row);
-  return Object.assign(toWriting(caller, row), { topic, title, replyCount, answered, images });
+  return Object.assign(toWriting(context, caller, row), { topic, title, replyCount, answered, images });
 }
 
 /** Pages an ordered query by offset, for lists that stay short. */

@@ -56,7 +56,14 @@ export interface CommunityTables {
     unread: boolean;
   };
   ruleAcceptances: { userId: string; createdAt: Date };
-  blocks: { id: Generated<string>; blockerId: string; blockedId: string; createdAt: Date };
+  blocks: {
+    id: Generated<string>;
+    blockerId: string;
+    blockedId: string;
+    /** As it was then. Her present name would let one member follow the other through a change of name. */
+    displayName: string;
+    createdAt: Date;
+  };
   reports: {
     id: GeneratedAlways<number>;
     postId: string;
@@ -65,6 +72,8 @@ export interface CommunityTables {
     reporterId: string;
     reason: ReportReason;
     note: string;
+    /** What it said then, so that an edit cannot keep that from a moderator. Emptied if it proves unfounded. */
+    quoted: string;
     /** Null while it is open. */
     outcome: 'upheld' | 'unfounded' | null;
     createdAt: Date;

@@ -33,7 +33,7 @@ export async function readThread(
     post: toPost(context, caller, post),
     replies: rows
       .filter(({ shown }) => shown)
-      .map((row) => ({ ...toWriting(caller, row), position: row.position, helpful: row.helpful })),
+      .map((row) => ({ ...toWriting(context, caller, row), position: row.position, helpful: row.helpful })),
     gone: rows.filter(({ shown }) => !shown).map(({ position }) => position),
     cursor: rows.at(-1)?.revision ?? cursor,
     more: rows.length === CHANGES_AT_ONCE,

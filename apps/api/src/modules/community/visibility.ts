@@ -9,8 +9,13 @@ export interface Viewer {
   role: Role;
 }
 
+/** A member whom the post's author has blocked cannot reach her reply to delete it, so it does not stay up. */
+const IS_WELCOME = sql`not exists (
+  select from blocks where blocker_id = posts.author_id and blocked_id = replies.author_id)`;
+
 export const isPublished = (table: Target['kind']) =>
-  sql<boolean>`${sql.raw(table)}.status in ('visible', 'reported')`;
+  sql<boolean>`${sql.raw(table)}.status in ('visible', 'reported')
+    ${table === 'replies' ? sql`and ${IS_WELCOME}` : sql``}`;
 
 /**
  * The one visibility rule, as a condition on a row of `posts` or `replies`. A reply is only ever read

@@ -30,13 +30,24 @@ export const searchQuery = (typed: string): string =>
     })
     .join(' & ');
 
-const phraseOf = (text: string) => ` ${wordsOf(text).join(' ')} `;
+const phraseOf = (text: string) => wordsOf(text).join(' ');
 
-/** The first of the operator's words or phrases that the text holds whole, so "ass" spares "glass". */
-export function findBlockedWord(blockedWords: readonly string[], text: string): string | null {
-  // An apostrophe may be inside a word, or begin the ending of one.
-  const readings = [text, text.replace(/['‘’]/g, ' ')].map(phraseOf);
-  return blockedWords.find((word) => readings.some((reading) => isIn(reading, phraseOf(word)))) ?? null;
+function createFinder(blockedWords: readonly string[]) {
+  const byPhrase = new Map(blockedWords.map((word) => [phraseOf(word), word]));
+  byPhrase.delete('');
+  // A phrase has no punctuation, and so nothing to escape.
+  const pattern = new RegExp(`(?<=^| )(?:${[...byPhrase.keys()].join('|')})(?= |$)`);
+  return (text: string) => byPhrase.get(pattern.exec(phraseOf(text))?.[0] ?? '');
 }
 
-const isIn = (reading: string, phrase: string) => phrase.trim() !== '' && reading.includes(phrase);
+const finders = new WeakMap<readonly string[], ReturnType<typeof createFinder>>();
+
+/** One of the operator's words or phrases that the text holds whole, so "ass" spares "glass". */
+export function findBlockedWord(blockedWords: readonly string[], text: string): string | null {
+  if (blockedWords.length === 0) return null;
+  const find = finders.get(blockedWords) ?? createFinder(blockedWords);
+  finders.set(blockedWords, find);
+  // An apostrophe may be inside a word, or begin the ending of one.
+  const parted = text.replace(/['‘’]/g, ' ');
+  return find(text) ?? (parted === text ? null : (find(parted) ?? null));
+}

@@ -1,5 +1,5 @@
 import type { ReviewStatus, Target } from '@hair/core/community';
-import { sql, type Selectable, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Db } from '../../database';
 import { forbidden, notFound } from '../../http';
 import type { CommunityTables, WritingColumns } from './tables';
@@ -32,6 +32,13 @@ export async function lockWriting(tx: Db, viewer: Viewer, { kind, id }: Target):
     where ${row}.id = ${id} and ${maySee(viewer, 'posts')}`.execute(tx);
   if (!rows[0]) throw notShown(kind);
   return { kind, id, ...rows[0] };
+}
+
+/** Locks the posts whose ids a query selects, always in one order, and gives those ids. */
+export async function lockThreads(tx: Db, postIds: RawBuilder<unknown>): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from posts where id in (${postIds}) order by id for no key update`.execute(tx);
+  return rows.map(({ id }) => id);
 }
 
 export async function lockOwn(tx: Db, viewer: Viewer, target: Target): Promise<Locked> {

@@ -10,6 +10,7 @@ import {
   type StoredImage,
   type WritingRow,
 } from '../community';
+import { WORDING } from './reports';
 
 const LISTS = {
   queue: { statuses: sql`('reported', 'held')`, order: sql`status = 'held' desc, flagged_at` },
@@ -21,7 +22,7 @@ type CaseRow = WritingRow & Omit<Case, 'author' | 'mine' | 'images'> & { images:
 const caseColumns = (kind: Target['kind']) =>
   sql.raw(`
     '${kind}' as kind, ${writingColumns(kind)}, posts.id as post_id, posts.title,
-    ${kind}.blocked_word, ${kind}.cleared, ${kind}.flagged_at`);
+    ${kind}.blocked_word, ${kind}.cleared, ${kind}.flagged_at, ${WORDING[kind]} as wording`);
 
 export async function readCases(
   context: Context,
@@ -35,7 +36,11 @@ export async function readCases(
       exists (select from suspensions where user_id = "authorId") as author_suspended,
       (select coalesce(json_agg(json_build_object('reason', reason, 'note', note) order by id), '[]')
         from reports
-        where kind = cases.kind and target_id = cases.id and outcome is distinct from 'unfounded') as reports
+        where kind = cases.kind and target_id = cases.id and outcome is distinct from 'unfounded') as reports,
+      array(
+        select quoted from reports
+        where kind = cases.kind and target_id = cases.id and quoted not in ('', cases.wording)
+        group by quoted order by min(id)) as reported_as
     from (
       select ${caseColumns('posts')}, images from posts where status in ${statuses}
       union all
@@ -47,7 +52,7 @@ export async function readCases(
   const { items, next } = await readPage(context.db, query, cursor);
   const toCase = (row: CaseRow): Case => ({
     ...row,
-    ...toWriting(caller, row),
+    ...toWriting(context, caller, row),
     status: row.status,
     images: signImages(context, caller, row),
   });

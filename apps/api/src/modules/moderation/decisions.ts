@@ -24,7 +24,7 @@ export const decide = (
     // Restoring overturns the reports that were upheld, too.
     await tx
       .updateTable('reports')
-      .set({ outcome: hidden ? 'upheld' : 'unfounded' })
+      .set(hidden ? { outcome: 'upheld' } : { outcome: 'unfounded', quoted: '' })
       .where((eb) => eb.and({ kind: target.kind, targetId: target.id }))
       .where('outcome', 'is distinct from', 'unfounded')
       .execute();

@@ -7,7 +7,7 @@ import { HOUR } from '../../durations';
 import { forbidden } from '../../http';
 import type { Erasure } from '../../module';
 import type { RateLimit } from '../../rateLimiter';
-import { changeWriting, lockWriting, queuedSince, requireConfirmedEmail } from '../community';
+import { changeWriting, lockHerThreads, lockWriting, queuedSince, requireConfirmedEmail } from '../community';
 
 const REPORTS: RateLimit = {
   name: 'reports',
@@ -15,6 +15,9 @@ const REPORTS: RateLimit = {
   window: HOUR,
   message: 'That’s a lot of reports at once.',
 };
+
+/** Selects all that a post or reply says. */
+export const WORDING = { posts: `posts.title || chr(10) || posts.body`, replies: 'replies.body' };
 
 export async function fileReport(
   { limits, transaction, clock }: Context,
@@ -32,9 +35,10 @@ export async function fileReport(
     const { kind, id: targetId, postId } = writing;
     const now = new Date(clock.now());
 
+    const quoted = sql<string>`(select ${sql.raw(WORDING[kind])} from ${sql.table(kind)} where id = ${targetId})`;
     const filed = await tx
       .insertInto('reports')
-      .values({ ...report, kind, targetId, postId, reporterId: member.id, createdAt: now })
+      .values({ ...report, quoted, kind, targetId, postId, reporterId: member.id, createdAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -55,11 +59,10 @@ export async function fileReport(
   });
 }
 
-/** Withdraws her reports, and drops what reporters wrote about her. A hold stays until it is reviewed. */
+/** Withdraws her reports, and drops what reports hold about her. A hold stays until it is reviewed. */
 export async function eraseReports(tx: Db, { userId, erasePosts }: Erasure): Promise<void> {
-  await sql`
-    select from posts where id in (select post_id from reports where reporter_id = ${userId})
-    order by id for no key update`.execute(tx);
+  // First, or a report of her could arrive once the others had been emptied.
+  await lockHerThreads(tx, userId);
   const withdrawn = await tx
     .deleteFrom('reports')
     .where('reporterId', '=', userId)
@@ -75,6 +78,6 @@ export async function eraseReports(tx: Db, { userId, erasePosts }: Erasure): Pro
 
     const aboutHer = sql<boolean>`kind = ${kind} and target_id in (select id from ${table} where author_id = ${userId})`;
     if (erasePosts) await tx.deleteFrom('reports').where(aboutHer).execute();
-    else await tx.updateTable('reports').set({ note: '' }).where(aboutHer).execute();
+    else await tx.updateTable('reports').set({ note: '', quoted: '' }).where(aboutHer).execute();
   }
 }

@@ -3,6 +3,7 @@ import type { Restriction, Target } from '@hair/core/community';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
+import { forbidden } from '../../http';
 import { lockWriting, milliseconds, otherAuthorOf, readPage } from '../community';
 import { record } from './log';
 
@@ -26,6 +27,7 @@ export const liftSuspension = (context: Context, moderator: Member, id: string) 
       .where('id', '=', id)
       .returning('userId')
       .executeTakeFirst();
+    if (lifted?.userId === moderator.id) throw forbidden('Another moderator has to lift your suspension.');
     if (lifted) await record(context, tx, { action: 'lift', moderator, memberId: lifted.userId });
   });
 

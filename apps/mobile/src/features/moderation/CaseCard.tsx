@@ -1,7 +1,7 @@
 import { DECISIONS_FOR, REPORT_REASON_NAMES, REPORT_REASONS, type Case } from '@hair/core/community';
 import { count } from '@hair/core/text';
 import { useNav } from '../../services/navigation';
-import { Badge, Button, Card, Divider, Row, Stack, Text, TextButton } from '../../ui';
+import { Badge, Button, Card, Divider, Notice, Row, Stack, Text, TextButton } from '../../ui';
 import { Byline, nameOf } from '../../widgets/community/Byline';
 import { PostImages } from '../../widgets/community/PostImages';
 import { useInvalidate } from '../../widgets/community/queries';
@@ -57,14 +57,16 @@ export function CaseCard({ item }: { item: Case }) {
 }
 
 /** Why it is here. */
-function Grounds({ reports, blockedWord, cleared }: Case) {
+function Grounds({ reports, reportedAs, blockedWord, cleared }: Case) {
   const reasons = REPORT_REASONS.flatMap((reason) => {
     const times = reports.filter((report) => report.reason === reason).length;
     return times === 0 ? [] : [`${REPORT_REASON_NAMES[reason]} (${times})`];
   });
   return (
     <Stack gap={4} style={{ marginVertical: 4 }}>
-      {blockedWord !== null && <Text variant="strong">Holds the blocked word “{blockedWord}”</Text>}
+      {blockedWord !== null && (
+        <Text variant="strong">Blocked word in the text or name: “{blockedWord}”</Text>
+      )}
       <Text variant="strong">{reports.length === 0 ? 'No reports' : count(reports.length, 'report')}</Text>
       {reasons.length > 0 && <Text variant="small">{reasons.join(' · ')}</Text>}
       {reports.map(
@@ -75,6 +77,9 @@ function Grounds({ reports, blockedWord, cleared }: Case) {
             </Text>
           ),
       )}
+      {reportedAs.map((wording) => (
+        <Notice key={wording} tone="caution" title="Before an edit, it said" message={wording} />
+      ))}
       {cleared && (
         <Text variant="small" color="good">
           A moderator cleared this before, and it hasn’t been edited since.

@@ -22,8 +22,10 @@ export function createHub(context: Context) {
   const due = new Set<Follower>();
   let working: Promise<void> | undefined;
 
+  const following = (id: string) => [...followers].filter(({ ids }) => ids.includes(id));
+
   const changes = createChangeListener(context, {
-    onChange: (id) => wake([...followers].filter(({ ids }) => ids.includes(id))),
+    onChange: (id) => wake(following(id)),
     onLoss: () => wake(followers),
   });
 
@@ -58,6 +60,7 @@ export function createHub(context: Context) {
   }, HEARTBEAT_MS).unref();
 
   return {
+    count: (id: string) => following(id).length,
     add(follower: Follower) {
       followers.add(follower);
       wake([follower]);

@@ -18,6 +18,8 @@ import { createHub, type Follower, type Hub } from './hub';
 const TIME_TO_SUBSCRIBE = 10 * SECOND;
 /** A reader this far behind is let go, and catches up when it reconnects. */
 const MAX_UNSENT_BYTES = 4_000_000;
+/** For one member in one process. Sockets take turns, so hers could otherwise hold up everyone's replies. */
+const MAX_SOCKETS = 20;
 const TRY_AGAIN_LATER = 1013;
 
 const badSubscription = () => new Refusal(400, 'invalid', 'Subscribe to a post first.');
@@ -38,6 +40,11 @@ function follow(context: Context, hub: Hub, socket: WebSocket, { postId, token, 
   const claims = context.accessTokens.read(token);
   if (!claims) {
     refuse(socket, tokenExpired());
+    return;
+  }
+
+  if (hub.count(claims.userId) >= MAX_SOCKETS) {
+    refuse(socket, new Refusal(429, 'rate_limited', 'That’s a lot of open posts.'));
     return;
   }
 

@@ -73,7 +73,7 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
 
   async function block() {
     const message =
-      'You won’t see each other’s posts and replies, and we won’t tell her. You can undo this in Me.';
+      'You won’t see each other’s posts and replies, and her replies come off your posts. We won’t tell her. You can undo this in Me.';
     if (!(await confirm({ title: `Block ${name}?`, message, confirm: 'Block', destructive: true }))) return;
     await change(communityRoutes.block, { params });
     toast(`${name} is blocked.`);
