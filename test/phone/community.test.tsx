@@ -1,4 +1,3 @@
-import { authRoutes } from '@hair/core/accounts';
 import { communityRoutes, moderationRoutes } from '@hair/core/community';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { sample } from '../support/samples';
@@ -23,20 +22,8 @@ const post = {
 };
 const thread = { post, replies: [], gone: [], cursor: 0, more: false };
 
-function open(path, role, replies) {
-  const member = {
-    id: '5f0c2a52-7f0e-4c3b-9a55-2d1d6c1f4b7a',
-    email: 'nia@example.com',
-    emailConfirmed: true,
-    displayName: 'Nia',
-    role,
-    createdAt: new Date(0).toISOString(),
-    premiumUntil: null,
-    lifetime: false,
-  };
-  const refresh = [authRoutes.refresh, () => ({ accessToken: 'access', refreshToken: 'refresh', member })];
-  return openApp({ path, member, records: [sample('profile')], replies: [refresh, ...replies] });
-}
+const open = (path, role, replies) =>
+  openApp({ path, member: { role }, records: [sample('profile')], replies });
 
 test('she opens a post from the feed, and a reply arrives over the socket', async () => {
   const socket = { send: jest.fn(), close: jest.fn() };
@@ -67,6 +54,7 @@ test('a moderator sees why a post is in the queue', async () => {
     postId: post.id,
     status: 'reported',
     reports: [{ reason: 'spam', note: '' }],
+    reportedAs: ['Buy my oil'],
     blockedWord: null,
     cleared: false,
     authorSuspended: false,
@@ -74,4 +62,5 @@ test('a moderator sees why a post is in the queue', async () => {
   const replies = [[moderationRoutes.queue, () => ({ items: [reported], next: null })]];
   await open('moderation', 'moderator', replies);
   expect(await screen.findByText('Spam or selling (1)')).toBeVisible();
+  expect(screen.getByText('Buy my oil')).toBeVisible();
 });

@@ -1,24 +1,11 @@
-import { accountRoutes, authRoutes } from '@hair/core/accounts';
+import { accountRoutes } from '@hair/core/accounts';
 import { exportRoutes } from '@hair/core/export';
 import { photoRoutes } from '@hair/core/photos';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { sample } from '../support/samples';
 import { openApp } from './support/openApp';
 
-const member = {
-  id: '0b6f1c1e-52a4-4f0e-8d55-6c1f4b7a2d1d',
-  email: 'nia@example.com',
-  emailConfirmed: true,
-  displayName: 'Nia',
-  role: 'member',
-  createdAt: '2026-01-01T12:00:00.000Z',
-  premiumUntil: null,
-  lifetime: false,
-};
-const refresh = [authRoutes.refresh, () => ({ accessToken: 'access', refreshToken: 'refresh', member })];
-
-const open = (path, replies = []) =>
-  openApp({ path, member, records: [sample('profile')], replies: [refresh, ...replies] });
+const open = (path, replies = []) => openApp({ path, member: {}, records: [sample('profile')], replies });
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a build with no provider says that purchases are unavailable, even with no signal', async () => {

@@ -18,10 +18,12 @@ const FREE_MEMBER: Member = {
 
 const pattern = ({ path }: Route) => new RegExp(`^${API_PREFIX}${path.replace(/:\w+/g, '[^/]+')}$`);
 
-/** Just enough of the API to sign up and sync. Requests and replies pass through the routes' own schemas. */
+/** Just enough of the API to sign up, stay signed in and sync. Requests and replies pass through the routes' own schemas. */
 export function standInServer(changes: Partial<Member> | undefined, extraReplies: Reply[]) {
   const member = { ...FREE_MEMBER, ...changes };
   const pushed: SyncRecord[] = [];
+
+  const signIn = () => ({ accessToken: 'access', refreshToken: 'refresh', member });
 
   function sync({ cursor, changes: records }) {
     pushed.push(...records);
@@ -36,7 +38,8 @@ export function standInServer(changes: Partial<Member> | undefined, extraReplies
 
   const replies: Reply[] = [
     ...extraReplies,
-    [authRoutes.signUp, () => ({ accessToken: 'access', refreshToken: 'refresh', member })],
+    [authRoutes.signUp, signIn],
+    [authRoutes.refresh, signIn],
     [syncRoute, sync],
   ];
 
