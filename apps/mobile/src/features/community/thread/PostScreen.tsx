@@ -1,8 +1,8 @@
 import { communityIdSchema, TOPIC_NAMES, type Reply } from '@hair/core/community';
-import { count } from '@hair/core/text';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState } from 'react';
-import { Badge, IconButton, ListScreen, Section, Text, useGoBack } from '../../../ui';
+import { Badge, IconButton, Text, useGoBack } from '../../../ui';
+import { ScreenFrame } from '../../../ui/Screen';
 import { Byline } from '../../../widgets/community/Byline';
 import { OutOfTouch } from '../../../widgets/community/OutOfTouch';
 import { PostImages } from '../../../widgets/community/PostImages';
@@ -11,6 +11,7 @@ import { NoPost, PostPending } from '../NoPost';
 import { OptionsSheet, type Outcome, type Subject } from './OptionsSheet';
 import { ReplyBox } from './ReplyBox';
 import { ReplyCard } from './ReplyCard';
+import { ReplyList } from './ReplyList';
 import { useThread } from './useThread';
 
 export default function PostScreen({ id }: { id: string }) {
@@ -21,6 +22,7 @@ function OpenPost({ id }: { id: string }) {
   const goBack = useGoBack();
   const { thread, error, refresh, reload } = useThread(id);
   const [subject, setSubject] = useState<Subject>();
+  const [jumping, setJumping] = useState(false);
   const openOptions = useCallback((writing: Reply) => setSubject({ kind: 'replies', writing }), []);
   if (!thread) return <PostPending error={error} onRetry={refresh} />;
   const { post, replies } = thread;
@@ -35,7 +37,7 @@ function OpenPost({ id }: { id: string }) {
 
   return (
     <>
-      <ListScreen
+      <ScreenFrame
         action={
           <IconButton
             label="Post options"
@@ -43,31 +45,35 @@ function OpenPost({ id }: { id: string }) {
             onPress={() => setSubject({ kind: 'posts', writing: post })}
           />
         }
-        items={replies}
-        renderItem={(reply) => (
-          <ReplyCard reply={reply} onHerPost={post.mine} onOptions={openOptions} onChanged={refresh} />
-        )}
-        empty={
-          <Text color="quiet">
-            {post.mine ? 'Replies show up here as they arrive.' : 'Been there? Tell her what worked for you.'}
-          </Text>
-        }
-        footer={<ReplyBox thread={thread} onSent={refresh} />}
+        footer={<ReplyBox thread={thread} onSent={() => refresh().then(() => setJumping(true))} />}
       >
-        {error !== undefined && <OutOfTouch error={error} onRetry={refresh} />}
-        <StatusNotice status={post.status} />
-        <Byline writing={post}>
-          <Badge label={TOPIC_NAMES[post.topic]} />
-        </Byline>
-        <Text variant="title" level={1}>
-          {post.title || 'Erased post'}
-        </Text>
-        {post.body === '' ? <Erased /> : <Text selectable>{post.body}</Text>}
-        <PostImages images={post.images} renew={refresh} />
-        <Section
-          title={replies.length === 0 ? 'No replies yet' : count(replies.length, 'reply', 'replies')}
-        />
-      </ListScreen>
+        <ReplyList
+          replies={replies}
+          jumping={jumping}
+          setJumping={setJumping}
+          renderReply={(reply) => (
+            <ReplyCard reply={reply} onHerPost={post.mine} onOptions={openOptions} onChanged={refresh} />
+          )}
+          empty={
+            <Text color="quiet">
+              {post.mine
+                ? 'Replies show up here as they arrive.'
+                : 'Been there? Tell her what worked for you.'}
+            </Text>
+          }
+        >
+          {error !== undefined && <OutOfTouch error={error} onRetry={refresh} />}
+          <StatusNotice status={post.status} />
+          <Byline writing={post}>
+            <Badge label={TOPIC_NAMES[post.topic]} />
+          </Byline>
+          <Text variant="title" level={1}>
+            {post.title || 'Erased post'}
+          </Text>
+          {post.body === '' ? <Erased /> : <Text selectable>{post.body}</Text>}
+          <PostImages images={post.images} renew={refresh} />
+        </ReplyList>
+      </ScreenFrame>
       {subject && <OptionsSheet {...subject} postId={post.id} onClose={closeOptions} />}
     </>
   );

@@ -2,7 +2,7 @@ import { communityRoutes, type Reply } from '@hair/core/community';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
-import { Card, IconButton, Row, Text, TextButton, useTheme } from '../../../ui';
+import { Card, IconButton, Row, Stack, Text, TextButton, useTheme } from '../../../ui';
 import { Byline, nameOf } from '../../../widgets/community/Byline';
 import { useChange } from '../../../widgets/community/queries';
 import { Erased, Fact, StatusNotice } from '../marks';
@@ -27,14 +27,17 @@ export const ReplyCard = memo(function ReplyCard({ reply, onHerPost, onOptions, 
 
   return (
     <Card role="article" style={helpful && { borderColor: colors.good }}>
-      <Byline writing={reply}>
+      <Row top gap={4}>
+        <Stack grow>
+          <Byline writing={reply} />
+        </Stack>
         <IconButton
           label={`Options for ${reply.mine ? 'your' : `${nameOf(reply)}’s`} reply`}
           icon={Ellipsis}
           color="quiet"
           onPress={() => onOptions(reply)}
         />
-      </Byline>
+      </Row>
       <StatusNotice status={reply.status} />
       {body === '' ? <Erased /> : <Text selectable>{body}</Text>}
       {(helpful || mayMark) && (
