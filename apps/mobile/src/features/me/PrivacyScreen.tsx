@@ -28,7 +28,7 @@ const TOPICS = [
     icon: Users,
     title: 'What others see',
     paragraphs: [
-      'Members see your posts and replies, with your display name, your curl pattern and any images you add. Moderators see what you report, and editors see products you share with the catalogue.',
+      'Members see your posts and replies, with your display name, your curl pattern and any images you add. Moderators see what you report, and what your post or reply said when someone reported it. Editors see products you share with the catalogue.',
     ],
   },
   {

@@ -20,7 +20,7 @@ import { FormButton, FormText, ListRow, RowGroup, Sheet, useFeedback } from '../
 import { nameOf } from '../../../widgets/community/Byline';
 import { useChange } from '../../../widgets/community/queries';
 import { DECISION_WORDS, useModeration } from '../../../widgets/community/useModeration';
-import { ReportForm } from './ReportForm';
+import { ReportForm, useReportForm } from './ReportForm';
 
 export interface Subject {
   kind: Target['kind'];
@@ -46,6 +46,7 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
   const noun = kind === 'posts' ? 'post' : 'reply';
   const name = nameOf(writing);
 
+  const report = useReportForm();
   const form = useZodForm(replyTextSchema, { body: writing.body });
   const saveEdit = submitter(form, async (text) => {
     await change(communityRoutes.saveReply, { params, body: { ...text, postId, curlPattern } });
@@ -87,7 +88,8 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
       cancel: 'Keep editing',
       destructive: true,
     };
-    if (form.getValues('body') === writing.body || (await confirm(question))) onClose();
+    const untouched = form.getValues('body') === writing.body && !report.getValues('note');
+    if (untouched || (await confirm(question))) onClose();
   }
 
   const titles = {
@@ -104,7 +106,7 @@ export function OptionsSheet({ kind, writing, postId, onClose }: Props) {
       {step === 'edit' && (
         <FormText autoFocus hideLabel control={form.control} name="body" label="Reply" lines={6} />
       )}
-      {step === 'report' && <ReportForm target={params} onSent={() => onClose('changed')} />}
+      {step === 'report' && <ReportForm form={report} target={params} onSent={() => onClose('changed')} />}
       {step === 'menu' && writing.mine && (
         <RowGroup>
           {writing.status !== 'hidden' && <ListRow icon={Pencil} title={`Edit ${noun}`} onPress={edit} />}

@@ -8,11 +8,18 @@ import { ConfirmEmail } from '../../../widgets/ConfirmEmail';
 
 const REASONS = optionsOf(REPORT_REASON_NAMES);
 
-export function ReportForm({ target, onSent }: { target: Target; onSent: () => void }) {
+export const useReportForm = () => useZodForm(reportSchema, { note: '' });
+
+interface Props {
+  form: ReturnType<typeof useReportForm>;
+  target: Target;
+  onSent: () => void;
+}
+
+export function ReportForm({ form, target, onSent }: Props) {
   const change = useChange();
   const { emailConfirmed } = useMember();
   const { toast } = useFeedback();
-  const form = useZodForm(reportSchema, { note: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });
 
   const submit = submitter(form, async (body) => {
