@@ -39,6 +39,9 @@ test('acceptance check 12: three reports hide a post and queue it', async ({
   await field(page, '8-digit code').fill(await api.mailedCode(reporter.email));
   await button(page, 'Confirm email').click();
   await choose(page, 'Harmful advice');
+  await field(page, 'Anything to add? (optional)').fill('It burned my scalp');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Send report').click();
   await expect(seen(page, 'This post isn’t available')).toBeVisible();
   await button(page, 'Back').click();
@@ -47,10 +50,11 @@ test('acceptance check 12: three reports hide a post and queue it', async ({
 
   const desk = await newDevice();
   await signIn(desk, await newMember({ role: 'moderator', displayName: 'Simone' }));
-  await desk.goto('/moderation');
+  await openTab(desk, 'Me');
+  await card(desk, 'Moderation queue').click();
   const queued = article(desk, 'Buy my growth oil');
   await expect(queued).toContainText(
-    /Hidden until reviewed.*3 reportsSpam or selling \(2\) · Harmful advice \(1\)/,
+    /Hidden until reviewed.*3 reportsSpam or selling \(2\) · Harmful advice \(1\)“It burned/,
   );
   await expect(button(queued, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 60);
   await button(queued, 'Suspend Zuri').click();
@@ -73,14 +77,15 @@ test('acceptance check 12: three reports hide a post and queue it', async ({
   await expect(card(page, 'Buy my growth oil')).toBeVisible();
 });
 
-test('her first post outlasts a restart and a lost reply, and is posted once', async ({
+test('her first post outlasts a restart and a lost reply, and her next is a growth comparison', async ({
   page,
   api,
   newMember,
   watch,
 }) => {
   watch.expectFailedRequests();
-  const nia = inCommunity(await newMember({ confirmed: false }));
+  const records = [sample('growthEntry', { date: daysAgo(90), lengthCm: 20 }), sample('growthEntry')];
+  const nia = inCommunity(await newMember({ confirmed: false, records }));
   await signIn(page, nia);
   await openTab(page, 'Community');
   await button(page, 'New post').click();
@@ -126,21 +131,15 @@ test('her first post outlasts a restart and a lost reply, and is posted once', a
   await openTab(page, 'Community');
   await expect(button(page, 'New post')).toBeVisible();
   expect(await nia.myPosts()).toEqual([]);
-});
 
-test('a growth comparison is posted as a length check, with a copy of its picture', async ({
-  page,
-  newMember,
-}) => {
-  const records = [sample('growthEntry', { date: daysAgo(90), lengthCm: 20 }), sample('growthEntry')];
-  const imani = await arrive(page, newMember, { records });
-  await page.goto('/growth/compare');
+  await openTab(page, 'Growth');
+  await button(page, 'Compare').click();
   await button(page, 'Post as a length check').click();
   await field(page, 'Your post').fill('Three months of twists.');
   await expect(page).toHaveURL('/community/new');
   await button(page, 'Post').click();
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
-  expect(await imani.myPosts()).toMatchObject([
+  expect(await nia.myPosts()).toMatchObject([
     { topic: 'length_check', title: expect.stringContaining('3 cm') },
   ]);
 });
@@ -179,13 +178,16 @@ test('replies arrive live, markup stays text, and a block can be undone', async 
   await button(page, `Block ${markup('name')}`).click();
   await button(page, 'Block').click();
   await expect(page.getByRole('article')).toHaveText([/Thank you/]);
-  await page.goto('/community/blocked');
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Me');
+  await button(page, 'Blocked members').click();
   await button(page, `Unblock: ${markup('name')}`).click();
   await expect(seen(page, 'You haven’t blocked anyone')).toBeVisible();
   expect(await imani.myPosts()).toMatchObject([{ replyCount: 3, newReplies: 0 }]);
 });
 
-test('the feed filters, searches, pages, and says when it needs a connection', async ({
+test('her reply to a long thread comes into view, and the feed pages, filters and searches', async ({
   page,
   context,
   api,
@@ -197,9 +199,19 @@ test('the feed filters, searches, pages, and says when it needs a connection', a
   await writers[0].post({ title: 'Banding for stretch', curlPattern: '3A', topic: 'length_check' });
   await writers[0].post({ title: 'Crunchy mousse', curlPattern: '3A', topic: 'product_letdown' });
   for (let count = 0; count < 21; count++) await writers[count % 3].post({ title: `Filler ${count}` });
+  const busy = await writers[1].post({ title: 'Bonnet or scarf?' });
+  for (let count = 0; count < 12; count++) await writers[2].reply(busy, `Vote ${count}\n`.repeat(12));
   await arrive(page, newMember, { profile: { curlPattern: '3A' } });
 
   await openTab(page, 'Community');
+  await card(page, 'Bonnet or scarf?').click();
+  await field(page, 'Your reply').fill('Both, always');
+  await button(page, 'Send reply').click();
+  await expect(article(page, 'Both, always')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Show 7 earlier').click();
+  await expect(article(page, 'Vote 0')).toBeInViewport();
+  await button(page, 'Back').click();
+
   await card(page, 'Filler 20').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1200);

@@ -7,6 +7,11 @@ import { checkList, heading, openScan, row } from './support/products';
 
 const yourPlan = (page) => seen(page, /^Your plan: /);
 
+async function openPremium(page) {
+  await openTab(page, 'Me');
+  await row(page, /^Premium/).click();
+}
+
 async function daysLater(page, days) {
   await page.clock.setFixedTime(Date.now() + days * DAY);
   await page.reload();
@@ -17,8 +22,7 @@ test('a refusal unlocks nothing, a monthly trial renews, and lifetime follows @a
   newMember,
 }) => {
   await signIn(page, await newMember());
-  await openTab(page, 'Me');
-  await row(page, /^Premium/).click();
+  await openPremium(page);
   await expect(page.getByRole('radio')).toHaveText([
     /Annual\$34.99 a year7 days free/,
     /Monthly\$4.99 a month7 days free/,
@@ -63,10 +67,12 @@ test('Premium opens each gate, and a lapse closes them and removes nothing @acco
   await unlockAtGate(page, 'Annual', { renews: false });
   await field(page, 'Product name').fill('Eleventh');
   await button(page, 'Save to shelf').click();
-  await expect(row(page, 'Eleventh')).toContainText('Avoid');
+  await expect(row(page, /^Eleventh/)).toContainText('Avoid');
   await button(page, 'Analyze shelf').click();
   await expect(heading(page, 'No clarifier')).toBeVisible();
-  await page.goto('/growth/entries');
+  await button(page, 'Back').click();
+  await openTab(page, 'Growth');
+  await row(page, /^Timeline/).click();
   await expect(seen(page, /cm stretched/)).toHaveCount(4);
 
   // The gates need no word from the API.
@@ -74,7 +80,8 @@ test('Premium opens each gate, and a lapse closes them and removes nothing @acco
   await page.route('**/api/**', (route) => route.abort());
   await daysLater(page, 8);
   await expect(seen(page, /cm stretched/)).toHaveCount(3);
-  await page.goto('/shelf');
+  await button(page, 'Back').click();
+  await openTab(page, 'Shelf');
   await expect(seen(page, '11 products in all')).toBeVisible();
   await button(page, 'Analyze shelf').click();
   await button(page, 'See Premium plans').click();
@@ -87,10 +94,15 @@ test('Premium opens each gate, and a lapse closes them and removes nothing @acco
   await expect(seen(page, 'Paid through')).toBeVisible();
 });
 
-test('a second trial is refused @account', async ({ page, newMember }) => {
+test('a second trial is refused, and Restore finds a purchase that was never recorded @account', async ({
+  page,
+  newMember,
+  watch,
+}) => {
+  watch.expectFailedRequests();
   const member = await newMember();
   await signIn(page, member);
-  await page.goto('/premium');
+  await openPremium(page);
   await expect(button(page, 'Start free trial')).toBeVisible();
   await redeem(member, transaction({ trial: true, expiresAt: new Date(Date.now() - DAY) }));
 
@@ -98,13 +110,7 @@ test('a second trial is refused @account', async ({ page, newMember }) => {
   await expect(page.getByRole('alert')).toHaveText('This account has already had its free trial.');
   await expect(button(page, 'Subscribe')).toBeVisible();
   await expect(yourPlan(page)).toHaveText('Your plan: Free');
-});
 
-test('Restore finds a purchase that the API never heard of @account', async ({ page, newMember, watch }) => {
-  watch.expectFailedRequests();
-  const member = await newMember();
-  await signIn(page, member);
-  await page.goto('/premium');
   await button(page, 'Restore purchases').click();
   await expect(seen(page, 'no active purchase to restore')).toBeVisible();
 
@@ -113,16 +119,17 @@ test('Restore finds a purchase that the API never heard of @account', async ({ p
   await expect(seen(page, 'no need to buy again')).toBeVisible();
 
   // Signing out makes the device forget the purchase, as reinstalling the app would.
-  await page.goto('/me');
+  await button(page, 'Back').click();
   await row(page, /^Account/).click();
   await row(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).not.toHaveURL(/account/);
-  await page.unroute('**/billing/receipts');
 
   await signIn(page, member);
-  await page.goto('/premium');
+  await openPremium(page);
   await expect(yourPlan(page)).toHaveText('Your plan: Free');
+  await page.unroute('**/billing/receipts');
   await button(page, 'Restore purchases').click();
+  await expect(seen(page, 'Your purchase is restored.')).toBeVisible();
   await expect(yourPlan(page)).toHaveText('Your plan: Lifetime');
 });
