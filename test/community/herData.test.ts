@@ -59,6 +59,14 @@ test('erasing her posts leaves none of their text, and keeps other members’ re
   });
 });
 
+test('an erased post stays in the feed only if it has replies', async () => {
+  const [her, other] = [await join(api), await join(api)];
+  const [answered] = [await her.post({ topic: 'length_check' }), await her.post({ topic: 'length_check' })];
+  await other.reply(answered);
+  await her.call(accountRoutes.delete, { body: { password: her.password, erasePosts: true } });
+  expect(await other.feed({ topic: 'length_check' })).toMatchObject([{ id: answered.id }]);
+});
+
 test('her posts and replies stay under no name, also on a screen that is open', async () => {
   const { her, other, post, theirs, leave } = await busyMember('Oluchi');
   const socket = await subscribe(api, other, theirs);

@@ -5,11 +5,11 @@ import { text } from '../text';
 import {
   communityIdSchema,
   cursorSchema,
+  listedPostSchema,
   MAX_POST_IMAGES,
   MAX_SEARCH_LENGTH,
   pageOf,
   pageQuerySchema,
-  postSchema,
   postTextSchema,
   replyTextSchema,
   reportSchema,
@@ -57,7 +57,7 @@ export const communityRoutes = {
     access,
     summary: 'A page of posts, newest first, each with the start of its body',
     query: feedFilterSchema.extend(pageQuerySchema.shape),
-    response: pageOf(postSchema),
+    response: pageOf(listedPostSchema),
   }),
   myPosts: route({
     method: 'GET',
@@ -65,7 +65,7 @@ export const communityRoutes = {
     access,
     summary: 'A page of her own posts, those with new replies first',
     query: pageQuerySchema,
-    response: pageOf(postSchema.extend({ newReplies: z.number() })),
+    response: pageOf(listedPostSchema.extend({ newReplies: z.number() })),
   }),
   thread: route({
     method: 'GET',

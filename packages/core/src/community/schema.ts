@@ -68,6 +68,10 @@ export const postSchema = writingSchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
+/** In a list, a post has only the start of its body, and only the thumbnails of its images. */
+export const listedPostSchema = postSchema.extend({ images: z.array(postImageSchema.omit({ full: true })) });
+export type ListedPost = z.infer<typeof listedPostSchema>;
+
 const replySchema = writingSchema.extend({
   /** Rises from each reply to the next, and never changes. */
   position: z.number(),

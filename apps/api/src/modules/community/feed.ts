@@ -1,4 +1,4 @@
-import type { FeedFilter, Page, Post } from '@hair/core/community';
+import type { FeedFilter, ListedPost, Page } from '@hair/core/community';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
@@ -24,7 +24,8 @@ interface Terms {
 const conditions = ({ viewerId, cursor, topic, curlPattern }: Terms) => ({
   // A moderator browses as any member does. What is out of sight reaches her through the queue.
   shown: maySee({ id: viewerId, role: 'member' }, 'posts'),
-  wanted: sql`seq < ${cursor}
+  // An erased post that nobody answered has nothing left to read.
+  wanted: sql`seq < ${cursor} and (title <> '' or reply_count > 0)
     ${topic ? sql`and topic = ${topic}` : sql``}
     ${curlPattern ? sql`and curl_pattern = ${curlPattern}` : sql``}`,
 });
@@ -84,7 +85,7 @@ export async function readFeed(
   context: Context,
   caller: Caller,
   { topic, curlPattern, search: typed, cursor = NEWEST }: FeedFilter & { cursor?: number },
-): Promise<Page<Post>> {
+): Promise<Page<ListedPost>> {
   const terms = { viewerId: caller.member.id, cursor, topic, curlPattern };
   const rows = await (typed ? search(context, terms, typed) : browse(context, terms));
   const page = rows.slice(0, PAGE_SIZE);

@@ -1,4 +1,4 @@
-import { TOPIC_NAMES, type Post } from '@hair/core/community';
+import { TOPIC_NAMES, type ListedPost } from '@hair/core/community';
 import { count } from '@hair/core/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -14,7 +14,7 @@ export const PostCard = memo(function PostCard({
   post,
   newReplies = 0,
 }: {
-  post: Post;
+  post: ListedPost;
   newReplies?: number;
 }) {
   const nav = useNav();

@@ -1,5 +1,4 @@
 import type { PostImage } from '@hair/core/community';
-import type { PhotoSize } from '@hair/core/photos';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -8,17 +7,19 @@ import { useAccount } from '../../services/account';
 import { Button, Icon, IconButton, Press, radius, themed } from '../../ui';
 import { FullScreen, Page } from '../photos/FullScreen';
 
-interface Props {
-  images: readonly PostImage[];
+type Thumbnail = Omit<PostImage, 'full'>;
+
+interface Props<Shown = Thumbnail> {
+  images: readonly Shown[];
   /** Fetches new links, since these last only minutes. It must keep its identity between renders. */
   renew: () => unknown;
 }
 
 const labelOf = (images: readonly PostImage[], index: number) => `Photo ${index + 1} of ${images.length}`;
 
-function Picture({ image, size, renew }: Pick<Props, 'renew'> & { image: PostImage; size: PhotoSize }) {
+function Picture({ link, whole, renew }: Pick<Props, 'renew'> & { link: string; whole?: boolean }) {
   const styles = useStyles();
-  const uri = useAccount().api.baseUrl + image[size];
+  const uri = useAccount().api.baseUrl + link;
   const [failed, setFailed] = useState<string>();
   const onError = useCallback(() => {
     setFailed(uri);
@@ -32,7 +33,7 @@ function Picture({ image, size, renew }: Pick<Props, 'renew'> & { image: PostIma
         <Image
           aria-hidden
           source={{ uri }}
-          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          resizeMode={whole ? 'contain' : 'cover'}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />
@@ -44,7 +45,7 @@ function Picture({ image, size, renew }: Pick<Props, 'renew'> & { image: PostIma
 function Mosaic({
   images,
   tile,
-}: Pick<Props, 'images'> & { tile: (image: PostImage, index: number) => ReactNode }) {
+}: Pick<Props, 'images'> & { tile: (image: Thumbnail, index: number) => ReactNode }) {
   const styles = useStyles();
   const columns = images.length === 4 ? 2 : images.length;
   if (columns === 0) return null;
@@ -65,11 +66,11 @@ function Mosaic({
 
 /** A post's images, for a card that is itself a button. */
 export const PostThumbnails = ({ images, renew }: Props) => (
-  <Mosaic images={images} tile={(image) => <Picture image={image} size="thumb" renew={renew} />} />
+  <Mosaic images={images} tile={(image) => <Picture link={image.thumb} renew={renew} />} />
 );
 
 /** A post's images, each of which opens on the whole screen. */
-export function PostImages({ images, renew }: Props) {
+export function PostImages({ images, renew }: Props<PostImage>) {
   const [viewing, view] = useState(-1);
   const viewed = images[viewing];
   const label = labelOf(images, viewing);
@@ -85,7 +86,7 @@ export function PostImages({ images, renew }: Props) {
             onPress={() => view(index)}
             style={StyleSheet.absoluteFill}
           >
-            <Picture image={image} size="thumb" renew={renew} />
+            <Picture link={image.thumb} renew={renew} />
           </Press>
         )}
       />
@@ -103,7 +104,7 @@ export function PostImages({ images, renew }: Props) {
               )
             }
           >
-            <Picture image={viewed} size="full" renew={renew} />
+            <Picture whole link={viewed.full} renew={renew} />
           </Page>
         </FullScreen>
       )}
