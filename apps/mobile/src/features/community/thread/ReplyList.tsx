@@ -31,7 +31,8 @@ export function ReplyList({ replies, renderReply, empty, jumping, setJumping, ch
   const earlier = replies.length - shown.length;
 
   function arrive() {
-    list.current?.getScrollResponder()?.scrollToEnd({ animated: false });
+    // A phone reports a layout before it has applied it.
+    requestAnimationFrame(() => list.current?.getScrollResponder()?.scrollToEnd({ animated: false }));
     setJumping(false);
   }
 
