@@ -1,4 +1,4 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pRetry from 'p-retry';
 import pg from 'pg';
@@ -41,9 +41,8 @@ export function connectDatabase(
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   // After `query_timeout` alone, a connection would return to the pool with half a transaction open.
-  pool.on('connect', ({ connection }) => {
-    const socket = connection.stream as Socket;
-    socket.setTimeout(silence, () => socket.destroy());
+  pool.on('connect', ({ connection: { stream } }) => {
+    if (stream instanceof Socket) stream.setTimeout(silence, () => stream.destroy());
   });
 
   const db = new Kysely<Tables>({
