@@ -9,7 +9,7 @@ import { Suspended } from '../Contact';
 import { useStanding } from '../standing';
 
 export const postFormSchema = postTextSchema.extend({ photos: z.array(z.instanceof(EditedPhoto)) });
-export type PostValues = z.infer<typeof postFormSchema>;
+type PostValues = z.infer<typeof postFormSchema>;
 
 const TOPIC_OPTIONS = optionsOf(TOPIC_NAMES);
 
