@@ -24,25 +24,19 @@ function strand({ turns, reach, zigzag }: CoilShape): string {
   return `M${points.join('L')}`;
 }
 
-interface Props extends Partial<CoilShape> {
+interface Props {
   height: number;
   color?: Color;
 }
 
-/** The app's motif. */
-export const Coil = memo(function Coil({
-  height,
-  color = 'primary',
-  turns = 4.5,
-  reach = 26,
-  zigzag,
-}: Props) {
+/** Hair as a line drawing. Its path is 100 high, and 36 to each side of the middle. */
+export function Strands({ path, height, color = 'primary' }: Props & { path: string }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={height * 0.72} height={height} viewBox="-36 0 72 100">
         <Path
-          d={strand({ turns, reach, zigzag })}
+          d={path}
           fill="none"
           stroke={colors[color]}
           strokeWidth={Math.max(2.4, 220 / height)}
@@ -52,4 +46,14 @@ export const Coil = memo(function Coil({
       </Svg>
     </View>
   );
+}
+
+/** The app's motif. */
+export const Coil = memo(function Coil({
+  turns = 4.5,
+  reach = 26,
+  zigzag,
+  ...look
+}: Props & Partial<CoilShape>) {
+  return <Strands path={strand({ turns, reach, zigzag })} {...look} />;
 });

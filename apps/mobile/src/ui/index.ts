@@ -2,7 +2,7 @@ export { Button, IconButton, TextButton } from './Button';
 export { Card, ListRow, RowGroup, RowText } from './Card';
 export { Chip, ChipChoice, ChipMultiChoice, optionsOf, toggled, type Option } from './Chips';
 export { CardChoice, CheckMark, CheckRow, ChoiceCard, SwitchRow } from './choices';
-export { Coil, type CoilShape } from './Coil';
+export { Coil, Strands, type CoilShape } from './Coil';
 export { useFeedback } from './feedback';
 export { FeedbackProvider } from './FeedbackProvider';
 export { Field, FieldError } from './Field';

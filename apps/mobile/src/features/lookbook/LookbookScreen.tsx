@@ -9,7 +9,6 @@ import {
   Badge,
   Button,
   Card,
-  Coil,
   EmptyState,
   ListScreen,
   radius,
@@ -23,6 +22,7 @@ import {
 } from '../../ui';
 import { Photo } from '../../widgets/photos';
 import { styleDates } from './styleDates';
+import { StyleDrawing } from './StyleDrawing';
 
 export default function LookbookScreen() {
   const nav = useNav();
@@ -50,7 +50,7 @@ export default function LookbookScreen() {
           <Layout>
             {style.photoIds[0] === undefined ? (
               <View style={thumb}>
-                <Coil height={48} />
+                <StyleDrawing name={style.styleName} height={60} />
               </View>
             ) : (
               <Photo id={style.photoIds[0]} size="thumb" label="Style photo" style={thumb} />

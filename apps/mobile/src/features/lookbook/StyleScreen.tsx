@@ -10,7 +10,6 @@ import { useToday } from '../../services/time';
 import {
   Button,
   Card,
-  Coil,
   ListRow,
   Press,
   RatingInput,
@@ -27,6 +26,7 @@ import {
 import { Missing } from '../../widgets/Missing';
 import { Photo, PhotoViewer } from '../../widgets/photos';
 import { styleDates } from './styleDates';
+import { StyleDrawing } from './StyleDrawing';
 
 function describePlan({ plannedTakedownDate: planned, pausesWashDay }: Style, today: Day) {
   if (planned === null)
@@ -85,7 +85,7 @@ export default function StyleScreen({ id }: Routes['Style']) {
               {count(daysWorn(style, today), 'day')}
             </Text>
           </Stack>
-          <Coil height={64} color="gold" />
+          <StyleDrawing name={style.styleName} height={64} color="gold" />
         </Row>
       </Card>
       {stillIn && (
