@@ -77,3 +77,24 @@ test('Today turns over at midnight, and asks about yesterday’s wash', async ({
   await button(page, 'Add a note').click();
   await expect(page.getByRole('radio', { name: '5 stars' })).toBeChecked();
 });
+
+test('long overdue in braids, she is offered a pause, and later her takedown', async ({
+  page,
+  newMember,
+}) => {
+  await page.clock.install();
+  const profile = { journey: 'transitioning', journeyDate: daysAgo(42) };
+  const records = [sample('wash', { date: daysAgo(12) }), sample('style', { styleName: 'Box braids' })];
+  await signIn(page, await newMember({ profile, records }));
+  await expect(seen(page, '6 weeks post-relaxer')).toBeVisible();
+
+  await button(page, 'In a protective style? Pause wash days').click();
+  await field(page, 'Planned takedown').fill(daysAgo(-2));
+  await page.getByRole('switch', { name: 'Pause wash days' }).check();
+  await button(page, 'Save style').click();
+  await expect(seen(page, 'In 2 days')).toBeVisible();
+
+  await page.clock.fastForward(2 * 86_400_000);
+  await page.getByRole('button', { name: 'Ready for takedown?' }).click();
+  await expect(button(page, 'Take down today')).toBeVisible();
+});

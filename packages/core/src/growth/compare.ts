@@ -3,7 +3,7 @@ import { count } from '../text';
 import type { GrowthEntry } from './schema';
 
 /** "5 days", "6 weeks", "4 months", "1 year 2 months". */
-function describeSpan(days: number): string {
+export function describeSpan(days: number): string {
   if (days < 14) return count(days, 'day');
   if (days < 56) return count(Math.round(days / 7), 'week');
   const months = Math.round((days * 12) / 365.25);

@@ -1,10 +1,13 @@
-import type { Day } from '@hair/core/calendar';
+import { daysBetween, type Day } from '@hair/core/calendar';
 import { useNav } from '../../services/navigation';
 import { useNextWash, useRun } from '../../services/wash';
 import { Button, Card, Coil, Row, Stack, Text, TextButton, useTextScale } from '../../ui';
 import { describeCountdown, describeRun } from './countdown';
 
-export function WashCard({ today }: { today: Day }) {
+/** By then she may be in braids rather than behind. */
+const LONG_OVERDUE_DAYS = 3;
+
+export function WashCard({ today, wornStyleId }: { today: Day; wornStyleId?: string }) {
   const nav = useNav();
   const run = useRun();
   const next = useNextWash(today);
@@ -42,6 +45,16 @@ export function WashCard({ today }: { today: Day }) {
           />
         )}
       </Row>
+      {!run && next && !next.awaitsTakedown && daysBetween(next.date, today) >= LONG_OVERDUE_DAYS && (
+        <TextButton
+          label="In a protective style? Pause wash days"
+          color="gold"
+          style={{ marginVertical: -8 }}
+          onPress={() =>
+            wornStyleId ? nav.navigate('EditStyle', { id: wornStyleId }) : nav.navigate('NewStyle')
+          }
+        />
+      )}
     </Card>
   );
 }
