@@ -53,7 +53,7 @@ export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenPr
       {!isTab && (
         <Row spread wrap gap={0} style={[column, { paddingTop: insets.top + 8 }]}>
           {onBack === null ? (
-            <View style={styles.back} />
+            <View />
           ) : (
             <Press onPress={onBack ?? goBack} style={styles.back}>
               <Icon shape={ChevronLeft} />

@@ -10,12 +10,14 @@ export const useTypeStyles = themed(({ fonts, textScale }) => {
     fontSize: size * textScale,
     lineHeight: line * textScale,
   });
-  // Large type grows less, as it does on phones, so a long word still fits its line.
-  const large = Math.min(1, MAX_HEADING_SCALE / textScale);
+  const serif = (variant: string, size: number, line: number) => {
+    const held = Math.min(1, (MAX_SCALE[variant] ?? textScale) / textScale);
+    return face(fonts.serif, size * held, line * held, '600');
+  };
   return {
-    display: face(fonts.serif, 36 * large, 44 * large, '600'),
-    title: face(fonts.serif, 28 * large, 34 * large, '600'),
-    heading: face(fonts.serif, 20, 26, '600'),
+    display: serif('display', 36, 44),
+    title: serif('title', 28, 34),
+    heading: serif('heading', 20, 26),
     body: face(fonts.sans, 16, 22, '400'),
     strong: face(fonts.sans, 16, 22, '700'),
     small: face(fonts.sans, 14, 20, '400'),
@@ -23,7 +25,8 @@ export const useTypeStyles = themed(({ fonts, textScale }) => {
   };
 });
 
-const MAX_HEADING_SCALE = 1.5;
+/** Large type grows less, as it does on phones, so a long word still fits its line. */
+const MAX_SCALE: Partial<Record<string, number>> = { display: 1.5, title: 1.5, heading: 1.7 };
 
 interface Props extends TextProps {
   variant?: keyof ReturnType<typeof useTypeStyles>;
@@ -39,7 +42,7 @@ export function Text({ variant = 'body', color = 'text', center, level, style, .
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? MAX_HEADING_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
       style={[
         type[variant],
         { color: colors[color], flexShrink: 1 },

@@ -19,7 +19,7 @@ export default function WelcomeScreen() {
         </>
       }
     >
-      <Card hero style={{ gap: 12, padding: 20, paddingVertical: 32 }}>
+      <Card hero style={{ flexGrow: 1, justifyContent: 'center', gap: 12, padding: 20, paddingVertical: 32 }}>
         <Row spread gap={0} style={{ marginBottom: 12 }}>
           {CURL_PATTERNS.map((pattern) => (
             <Stack key={pattern} grow style={{ alignItems: 'center' }}>

@@ -34,6 +34,7 @@ export default function GrowthScreen() {
   const { units } = useProfile();
   const { open, locked } = useGrowthEntries();
   const reminder = useReminderSwitch('progress_photo');
+  const nextPhoto = nextPhotoDay(open, today);
   const pair = thenAndNow(open);
   const photographed = open.filter((entry) => entry.photoId !== null);
   const shown = photographed.length > 2 && pair ? pair : photographed;
@@ -87,7 +88,7 @@ export default function GrowthScreen() {
           <RowGroup>
             <ListRow
               title="Timeline"
-              detail={`${count(open.length + locked.length, 'entry', 'entries')} · next photo ${formatDay(nextPhotoDay(open, today), today)}`}
+              detail={`${count(open.length + locked.length, 'entry', 'entries')} · next photo ${nextPhoto === today ? 'due today' : formatDay(nextPhoto, today)}`}
               onPress={() => nav.navigate('GrowthTimeline')}
             />
             <SwitchRow title="Monthly reminder" value={reminder.enabled} onChange={reminder.setEnabled} />

@@ -11,7 +11,7 @@ export const NO_ANSWERS: Answers = {
   dislikedIngredientIds: [],
   dislikedFamilies: [],
   dislikedWords: [],
-  units: 'cm',
+  units: new Intl.DateTimeFormat().resolvedOptions().locale.includes('-US') ? 'in' : 'cm',
   goalLengthCm: null,
 };
 

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { Icon, Press, radius, Row, Text, themed, type IconShape } from '../../ui';
+import { Icon, Press, radius, Row, Text, themed, useTextScale, type IconShape } from '../../ui';
 import type { ScanMode } from '.';
 
 const MODES: { mode: ScanMode; label: string; icon: IconShape }[] = [
@@ -16,6 +16,7 @@ export const isMode = (value: unknown): value is ScanMode => MODES.some(({ mode 
 
 export function ModeSwitch({ value, onChange }: { value: ScanMode; onChange: (mode: ScanMode) => unknown }) {
   const styles = useStyles();
+  const inPairs = useTextScale() > 1.3;
   return (
     <Row wrap gap={0} role="radiogroup" aria-label="How to read it" style={styles.track}>
       {MODES.map(({ mode, label, icon }) => {
@@ -26,11 +27,11 @@ export function ModeSwitch({ value, onChange }: { value: ScanMode; onChange: (mo
             key={mode}
             role="radio"
             aria-checked={chosen}
-            style={[styles.mode, chosen && styles.chosen]}
+            style={[styles.mode, inPairs && styles.half, chosen && styles.chosen]}
             onPress={() => onChange(mode)}
           >
             <Icon shape={icon} color={ink} />
-            <Text variant="label" color={ink}>
+            <Text variant="label" color={ink} center>
               {label}
             </Text>
           </Press>
@@ -43,5 +44,6 @@ export function ModeSwitch({ value, onChange }: { value: ScanMode; onChange: (mo
 const useStyles = themed(({ colors }) => ({
   track: { padding: 4, borderRadius: radius.card, backgroundColor: colors.soft },
   mode: { flexGrow: 1, alignItems: 'center', gap: 2, minWidth: 56, padding: 8, borderRadius: radius.small },
+  half: { width: '50%' },
   chosen: { backgroundColor: colors.primary },
 }));

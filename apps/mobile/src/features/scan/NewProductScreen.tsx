@@ -3,6 +3,7 @@ import { CATEGORIES, labelFormSchema, productFormSchema, type Bottle } from '@ha
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { useAccount } from '../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useNav, type Routes } from '../../services/navigation';
 import { useRecords } from '../../services/records';
@@ -37,6 +38,11 @@ export default function NewProductScreen({
     const code = codeOf(barcode);
     return code === null ? undefined : products.find((product) => product.barcode === code);
   });
+  const { sync } = useAccount();
+  // With no signal the catalogue was never asked, and may well know it.
+  const [unknown] = useState(() =>
+    barcode && sync.status.get().phase === 'unreachable' ? 'No signal to look it up' : 'This one’s new to us',
+  );
   const form = useZodForm(schema, {
     name: owned?.name ?? name,
     brand: owned?.brand ?? brand,
@@ -73,7 +79,7 @@ export default function NewProductScreen({
 
   return (
     <Screen
-      title={owned || (barcode && name) ? 'We just need its list' : 'This one’s new to us'}
+      title={owned || (barcode && name) ? 'We just need its list' : unknown}
       subtitle="One photo of the list gets you a verdict."
       footer={
         <>

@@ -50,7 +50,7 @@ export function PermissionNotice({ of, inUse }: Props) {
 
   return (
     <Notice tone="caution" icon={BellOff} {...words}>
-      {fix && <Button size="small" {...fix} />}
+      {fix && <Button size="small" style={{ marginTop: 4 }} {...fix} />}
     </Notice>
   );
 }

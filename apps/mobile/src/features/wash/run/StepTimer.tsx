@@ -39,7 +39,7 @@ export function StepTimer({ run }: { run: Run }) {
     <View style={[styles.dial, { width: size, minHeight: size }]}>
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle {...ring} stroke={colors.soft} fill={over ? colors.goodFill : 'none'} />
+          <Circle {...ring} stroke={colors.track} fill={over ? colors.goodFill : 'none'} />
           <Circle
             {...ring}
             fill="none"
