@@ -96,6 +96,18 @@ test('images go when they are edited out, their post is deleted, or it is never 
   expect(await filesOf(post)).toEqual([]);
 });
 
+test('nobody else can use, add to or clear the images of a post that she has not sent yet', async () => {
+  const [nia, zuri] = [await join(api), await join(api)];
+  const id = randomUUID();
+  const imageIds = [await nia.upload(id)];
+  await expect(zuri.post({ id })).rejects.toMatchObject({ status: 404 });
+  await expect(zuri.post({ id, imageIds })).rejects.toMatchObject({ status: 404 });
+  await expect(zuri.upload(id)).rejects.toMatchObject({ status: 404 });
+  expect((await nia.thread(await nia.post({ id, imageIds }))).post.images).toMatchObject([
+    { id: imageIds[0] },
+  ]);
+});
+
 test('My posts puts those with new replies first, until she has read them', async () => {
   const [nia, zuri] = [await join(api), await join(api, { role: 'moderator' })];
   const older = await nia.post({ title: 'Older' });

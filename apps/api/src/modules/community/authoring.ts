@@ -8,7 +8,7 @@ import { HOUR } from '../../durations';
 import { forbidden, Refusal } from '../../http';
 import type { RateLimit } from '../../rateLimiter';
 import { postAlbum, removePhotos, storePhoto } from '../media';
-import { keepOnlyImages } from './images';
+import { keepOnlyImages, refuseOthersDraft } from './images';
 import { requireWriter } from './standing';
 import { findBlockedWord, indexedText } from './words';
 import {
@@ -81,6 +81,7 @@ export async function uploadImage(
     bytes,
     async admit(tx) {
       if (await exists(tx, post)) await lockEditable(tx, member, post);
+      await refuseOthersDraft(tx, id, member.id);
     },
   });
 }
@@ -92,6 +93,7 @@ export const savePost = (
   { curlPattern, imageIds, ...text }: ParsedOf<typeof communityRoutes.savePost>['body'],
 ) =>
   saving(context, member, { kind: 'posts', id }, async (tx, now, existing) => {
+    await refuseOthersDraft(tx, id, member.id);
     const images = JSON.stringify(await keepOnlyImages(context, tx, id, imageIds));
     const allText = `${text.title}\n${text.body}`;
     const content = {

@@ -5,8 +5,18 @@ import { DAY } from '../../durations';
 import { Refusal } from '../../http';
 import { listPhotos, postAlbum, removePhotos } from '../media';
 import type { StoredImage } from './tables';
-import { maySee } from './visibility';
+import { maySee, notShown } from './visibility';
 import { lockId } from './writings';
+
+/** A post's id is hers from her first upload, before the post itself exists. */
+export async function refuseOthersDraft(tx: Db, postId: string, memberId: string): Promise<void> {
+  const others = tx
+    .selectFrom('photos')
+    .select('id')
+    .where((photo) => photo.and(postAlbum(postId)))
+    .where('userId', '!=', memberId);
+  if (await others.executeTakeFirst()) throw notShown('posts');
+}
 
 /** The uploads with these ids, in their order. Any others that the post had are removed. */
 export async function keepOnlyImages(
