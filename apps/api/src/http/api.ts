@@ -3,7 +3,7 @@ import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { validateWith } from './errors';
 import type { Endpoint } from './handle';
@@ -18,11 +18,10 @@ export async function api(
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validateWith);
   // Parsing a reply drops any column that its schema does not name.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (reply) => JSON.stringify(compiled.parse(reply));
+  });
   // Another site's form can post text, but not JSON.
   app.removeContentTypeParser('text/plain');
   app.addHook('onRequest', (_request, reply, done) => {
