@@ -11,7 +11,13 @@ import {
   whatToLogNext,
 } from '@hair/core/insights';
 import { describe, expect, test } from 'vitest';
-import { anyPattern, finds, firstProductHelps, simulate } from '../../bench/insights/diaries';
+import {
+  anyPattern,
+  finds,
+  firstProductHelps,
+  oneAfterAnother,
+  simulate,
+} from '../../bench/insights/diaries';
 import { label, product, saved, step, times, washesOf } from './helpers';
 
 const SHELF = [
@@ -39,6 +45,16 @@ describe('plain facts', () => {
       { name: 'Mask', average: 4.5, washes: { length: 2 } },
       { name: 'Deleted', average: 1 },
     ]);
+  });
+
+  test('a deleted bottle counts with its replacement, unless two brands share the name', () => {
+    const washes = washesOf([
+      [5, ['Mask']],
+      [4, ['new']],
+    ]);
+    const [hers, other] = ['new', 'other'].map((id) => product(id, '', { name: 'Mask', brand: id }));
+    expect(productAverages(diaryOf(washes, [hers]))).toMatchObject([{ average: 4.5 }]);
+    expect(productAverages(diaryOf(washes, [hers, other]))).toHaveLength(2);
   });
 
   test('one lucky wash does not top the list', () => {
@@ -167,6 +183,18 @@ describe('patterns', () => {
     expect(ids(times(40, (at) => [(at >= 20 ? 4 : 2) + (at % 2), from(at)]))).toEqual(['product-Mask']);
   });
 
+  test.each([
+    ['climb all year', ({ time }) => time],
+    ['follow the seasons', ({ time }) => Math.cos(2 * Math.PI * time) / 2],
+  ])(
+    'bottles that come and go get no credit for results that %s',
+    (_name, effect) => {
+      const diaries = simulate({ uses: oneAfterAnother, effect }, 'test', 300);
+      expect(diaries.filter(anyPattern).length).toBeLessThanOrEqual(15);
+    },
+    60_000,
+  );
+
   test('of 1,000 diaries, 65% find a product worth a point, and at most 5% see a pattern in noise', () => {
     const helped = simulate({ effect: firstProductHelps }, 'test', 1000);
     expect(helped.filter(finds('product-0', true)).length).toBeGreaterThanOrEqual(650);
@@ -181,8 +209,10 @@ test.each([
   [times(8, (at) => [5, at % 2 ? ['Mask'] : []]), 'Every wash so far is a 5'],
   [
     times(8, (at) => (at < 2 ? [5, ['Mask']] : [3, []])),
-    'Mask is the one to watch: rate a few more washes with it',
+    'Mask is the one to watch: rate a few more washes with it,',
   ],
+  [times(12, (at) => (at < 8 ? [3, []] : [4, ['Mask']])), 'rate a few more washes without it'],
+  [times(8, (at) => (at < 2 ? [1, ['Deleted']] : [4, at % 2 ? ['Gel'] : []])), 'Gel is the one to watch'],
 ])('with no pattern she is told what to log next (%#)', (rows, words) => {
   expect(whatToLogNext(diary(rows))).toContain(words);
 });

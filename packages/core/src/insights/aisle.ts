@@ -63,7 +63,7 @@ const likestFirst = <B>(all: readonly Alike<B>[]) => [...all].sort((a, b) => b.l
 
 export interface Closest {
   product: Saved<Product>;
-  degree: 'same' | 'close' | 'loose';
+  degree: 'same' | 'same_list' | 'close' | 'loose';
 }
 
 /** The product on her shelf that a bottle is, or else most resembles, if any does. */
@@ -72,11 +72,13 @@ export function closestOnShelf(bottle: Bottle, shelf: readonly Alike<Saved<Produ
     bottle,
     shelf.map((each) => each.bottle),
   );
-  if (owned) return { product: owned.product, degree: owned.by === 'identity' ? 'same' : 'close' };
+  if (owned) return { product: owned.product, degree: owned.by === 'identity' ? 'same' : 'same_list' };
   const [best] = likestFirst(shelf);
   if (!best || best.likeness < RESEMBLES) return undefined;
   return { product: best.bottle, degree: best.likeness >= CLOSELY ? 'close' : 'loose' };
 }
+
+const KINSHIP = { same: 'is', same_list: 'has the same list as', close: 'is a lot like', loose: undefined };
 
 /** Her patterns that bear on a bottle, each with the reason. */
 export function patternsTouched(
@@ -84,19 +86,15 @@ export function patternsTouched(
   { bottle, label, closest }: { bottle: Bottle; label: Label; closest: Closest | undefined },
 ): { pattern: Pattern; why: string }[] {
   const groups = groupsOf(label, bottle);
-  const twin = closest?.degree === 'loose' ? undefined : closest;
+  const kinship = closest && KINSHIP[closest.degree];
   const isTwin = (factor: Factor) =>
-    twin && factor.kind === 'product' && factor.product.key === productKey(twin.product);
+    kinship && factor.kind === 'product' && factor.product.key === productKey(closest.product);
 
   return patterns.flatMap((found) => {
     const pattern = found.opposite.some(isTwin) ? fromOtherSide(found) : found;
     const factors = [pattern.lead, ...pattern.same];
-    if (twin && factors.some(isTwin)) {
-      return {
-        pattern,
-        why: `This is ${twin.degree === 'same' ? '' : 'a lot like '}your ${twin.product.name}.`,
-      };
-    }
+    if (kinship && factors.some(isTwin))
+      return { pattern, why: `This ${kinship} your ${closest.product.name}.` };
     const shared = factors.filter((factor) => factor.kind === 'family' && groups.has(factor.group));
     return shared.length > 0 ? { pattern, why: `This has ${nameFactors(shared)}.` } : [];
   });

@@ -46,11 +46,20 @@ function productFinder(shelf: Shelf) {
   const byId = new Map<string, UsedProduct>();
   const byKey = new Map<string, UsedProduct>();
 
+  // A wash keeps only the name of a deleted bottle. That is enough when a single brand on her shelf has it.
+  let byName: Map<string, Saved<Product>[]> | undefined;
+  function keyOfDeleted(name: string): string {
+    const unbranded = (of: string) => productKey({ brand: '', name: of });
+    byName ??= fileUnder(shelf, (bottle) => [unbranded(bottle.name)]);
+    const [key, rival] = new Set(byName.get(unbranded(name))?.map(productKey));
+    return key !== undefined && rival === undefined ? key : unbranded(name);
+  }
+
   return ({ id, name }: WashStep['products'][number]): UsedProduct => {
     const known = byId.get(id);
     if (known) return known;
     const bottle = bottles.get(id);
-    const key = productKey(bottle ?? { brand: '', name });
+    const key = bottle ? productKey(bottle) : keyOfDeleted(name);
     const product = byKey.get(key) ?? { id, key, name: bottle?.name ?? name, bottles: [] };
     if (bottle) product.bottles.push(bottle);
     byId.set(id, product);

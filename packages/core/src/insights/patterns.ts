@@ -1,7 +1,8 @@
 import { chanceAmong } from './chance';
 import { comparisonsOf, FEWEST_WASHES, type Comparison, type Factor } from './comparisons';
 import { averageResult, fileUnder, type Diary, type LabelOf } from './diary';
-import { strengthBeside, type Column } from './rivals';
+import { driftIn } from './drift';
+import { chanceOfStrength, strengthBeside, type Column } from './rivals';
 
 export interface Pattern extends Comparison {
   id: string;
@@ -10,8 +11,6 @@ export interface Pattern extends Comparison {
   others: Diary;
   /** Products that come and go with it so often that they would explain the results about as well. */
   tangled: Factor[];
-  /** Its washes fall in a stretch when her results were moving the same way. */
-  duringDrift: boolean;
 }
 
 /** The chance, over all comparisons together, of showing a pattern to someone who has none. */
@@ -26,6 +25,9 @@ const SMALLEST_DIFFERENCE = 0.3;
 /** The t statistics at which something is a possible explanation, and at which it holds up beside others. */
 const POSSIBLE = 2;
 const HOLDS = 2.5;
+
+/** A yearly wave can mimic most of any one stretch of washes, so a stricter test would leave few real patterns. */
+const OUTLASTS_SEASON = 2.75;
 
 const resultsOf = (washes: Diary) => washes.map(({ result }) => result);
 
@@ -81,9 +83,9 @@ export function fromOtherSide(pattern: Pattern): Pattern {
 }
 
 /** Of two products that she strictly swaps, the one that goes with better results leads. */
-function patternOf(comparison: Comparison, caveats: Pick<Pattern, 'tangled' | 'duringDrift'>): Pattern {
+function patternOf(comparison: Comparison, tangled: Factor[]): Pattern {
   const better = differenceIn(comparison) > 0;
-  const pattern = { ...comparison, ...caveats, id: comparison.lead.id, others: othersOf(comparison), better };
+  const pattern = { ...comparison, tangled, id: comparison.lead.id, others: othersOf(comparison), better };
   const told = better ? pattern : fromOtherSide(pattern);
   return { ...told, id: told.lead.id };
 }
@@ -93,6 +95,7 @@ interface Candidate {
   comparison: Comparison;
   /** It still does once all the others are allowed for. */
   passes: boolean;
+  allowed: number;
   column: Column;
   strength: number;
   /** What is left of its strength when rivals are held level. */
@@ -115,6 +118,7 @@ export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, P
     candidates.push({
       comparison,
       passes: chance <= allowed,
+      allowed,
       column,
       strength: Math.abs(alone),
       beside: (rivals) => Math.sign(alone) * strengthBeside(results, column, rivals),
@@ -132,16 +136,17 @@ export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, P
       (product) => washesApart(column, product.column) < FEWEST_WASHES || beside([product.column]) < HOLDS,
     );
 
-  // When her results climb or sink steadily, whatever she bought last would otherwise get the credit.
-  const time = diary.map((_, index) => index);
-  const drift = Math.abs(strengthBeside(results, time, []));
-  const followsTime = ({ strength, beside }: Candidate) =>
-    drift >= POSSIBLE && beside([time]) < (drift > strength ? HOLDS : POSSIBLE / 2);
+  // Whatever she happened to own in her better months would otherwise get the credit for them.
+  const { trend, season } = driftIn(diary);
+  const followsTrend = ({ beside, allowed }: Candidate) =>
+    trend !== undefined && chanceOfStrength(Math.max(0, beside(trend)), diary.length - 3) > allowed;
+  const followsSeason = ({ beside }: Candidate) => season !== undefined && beside(season) < OUTLASTS_SEASON;
+  const doubts = [isSlight, mirrorsProduct, followsTrend, followsSeason];
 
   const kept: Candidate[] = [];
   for (const candidate of candidates) {
     yield;
-    if (!candidate.passes || [isSlight, mirrorsProduct, followsTime].some((is) => is(candidate))) continue;
+    if (!candidate.passes || doubts.some((applies) => applies(candidate))) continue;
     if (kept.length === 0 || candidate.beside(kept.map(({ column }) => column)) >= HOLDS) {
       kept.push(candidate);
     } else if (products.includes(candidate)) {
@@ -151,9 +156,7 @@ export function* patternSteps(diary: Diary, labelOf: LabelOf): Generator<void, P
         ?.tangled.push(lead, ...same.filter(({ kind }) => kind === 'product'));
     }
   }
-  return kept.map(({ comparison, tangled, beside }) =>
-    patternOf(comparison, { tangled, duringDrift: drift >= POSSIBLE && beside([time]) < HOLDS }),
-  );
+  return kept.map(({ comparison, tangled }) => patternOf(comparison, tangled));
 }
 
 /** What goes with better or worse results, strongest first. docs/insights.md gives the method. */

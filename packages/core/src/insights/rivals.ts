@@ -1,3 +1,5 @@
+import { errorFunction } from 'simple-statistics';
+
 /** One number for each rated wash. */
 export type Column = readonly number[];
 
@@ -27,3 +29,7 @@ export function strengthBeside(results: Column, column: Column, rivals: readonly
   const freedom = Math.max(0, results.length - axes.length - 1);
   return xy * Math.sqrt(freedom / Math.max(NOTHING, xx * yy - xy * xy));
 }
+
+/** How often luck gives a t statistic this far from 0. The logarithm turns Student's curve into the normal one. */
+export const chanceOfStrength = (strength: number, freedom: number): number =>
+  1 - errorFunction(Math.sqrt(((freedom - 0.5) * Math.log1p(strength ** 2 / freedom)) / 2));

@@ -58,8 +58,6 @@ export function patternCaveats(pattern: Pattern): string[] {
     families.length > 0 && `These are also your only washes with ${nameFactors(families)}.`,
     tangled.length > 0 &&
       `It’s hard to separate this from when you use ${nameFactors(tangled)}. Change one at a time to find out.`,
-    pattern.duringDrift &&
-      'Your results were shifting over the same stretch, so the season or your technique may play a part.',
   ].filter((caveat) => caveat !== false);
 }
 
@@ -75,20 +73,25 @@ export function whatToLogNext(diary: Diary): string {
 
   const overall = averageResult(diary);
   const [promising] = products
-    .filter(({ washes }) => washes.length < diary.length)
-    .map(({ name, average, washes: { length } }) => ({
+    .filter(
+      ({ washes, bottles }) =>
+        washes.length < diary.length && bottles.some(({ status }) => status === 'in_use'),
+    )
+    .map(({ name, average, washes }) => ({
       name,
-      used: length,
-      unused: diary.length - length,
-      promise: Math.abs(average - overall) * Math.sqrt(length / (diary.length - length)),
+      // After a run of washes with it, only a break can tell it from the time of year.
+      skip:
+        washes.length > diary.length / 2 ||
+        diary.slice(-FEWEST_WASHES).every((wash) => washes.includes(wash)),
+      promise: Math.abs(average - overall) * Math.sqrt(washes.length / (diary.length - washes.length)),
     }))
     .sort((a, b) => b.promise - a.promise);
   if (!promising) {
-    return `You use the same products every time. Swap or skip just one for ${FEWEST_WASHES} washes, and rate them.`;
+    return `Your latest products leave nothing to compare. Swap or skip just one for ${FEWEST_WASHES} washes, and rate them.`;
   }
   if (diary.every(({ result }) => result === overall)) {
     return `Every wash so far is a ${overall}, so nothing stands out. Keep rating them, the off days too.`;
   }
-  const { name, used, unused } = promising;
-  return `Nothing stands out from luck yet. ${name} is the one to watch: rate a few more washes ${used <= unused ? 'with' : 'without'} it, and keep the rest the same.`;
+  const { name, skip } = promising;
+  return `Nothing stands out from luck yet. ${name} is the one to watch: rate a few more washes ${skip ? 'without' : 'with'} it, and keep the rest the same.`;
 }
