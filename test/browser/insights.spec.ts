@@ -47,6 +47,13 @@ test('rated washes become a pattern, and a scan mentions it @insights', async ({
   await expect(row(page, 'holy grails')).toContainText('You gave it 5 for moisture.');
   await expect(row(page, sentence)).toContainText('This is a lot like your Honey Hair Mask.');
   await expect(seen(page, 'Caution for your hair')).toBeVisible();
+  await expect(seen(page, 'Open Beauty Facts')).toHaveCount(1);
+
+  await page.goto('/scan?mode=paste');
+  await checkList(page, shelf[0].data.ingredientText);
+  await expect(row(page, sentence)).toContainText('This has the same list as your Honey Hair Mask.');
+  await expect(seen(page, 'You gave it 5 for moisture.')).toBeVisible();
+  await expect(seen(page, /holy grail/i)).toHaveCount(1);
 });
 
 test('the demo year shows every part @insights', async ({ page, context, api }) => {
@@ -88,9 +95,13 @@ test('the demo year shows every part @insights', async ({ page, context, api }) 
   await page.goto('/scans/scan-0');
   await expect(row(page, 'Closest on your shelf')).toContainText('Both have');
   await expect(row(page, 'This has protein.')).toContainText('Goes with worse results');
-  await expect(row(page, /Cream Good$/)).toHaveCount(3);
-  await row(page, /Cream Good$/)
-    .first()
-    .click();
-  await expect(page.getByRole('dialog')).toContainText('Like the one you checked');
+  await expect(row(page, /Cream.* Good$/)).toHaveCount(3);
+  await row(page, /Holy grail Good$/).click();
+  await expect(seen(page, 'Good for your hair', { exact: true })).toBeVisible();
+  await back(page);
+  await expect(seen(page, 'Open Beauty Facts')).toHaveCount(1);
+  await row(page, /^Hydrating Curl Cream/).click();
+  await expect(heading(page, 'Hydrating Curl Cream')).toBeVisible();
+  await button(page, 'Add to shelf').click();
+  await expect(seen(page, 'Added to your shelf')).toBeVisible();
 });

@@ -1,23 +1,16 @@
-import type { CatalogProduct } from '@hair/core/catalogue';
-import {
-  likenessTo,
-  pickAlternatives,
-  sameKindAs,
-  sharedIngredients,
-  type Alike,
-  type Shelf,
-} from '@hair/core/insights';
+import { creditFor, type CatalogProduct } from '@hair/core/catalogue';
+import { likenessTo, pickAlternatives, sameKindAs, type Alike, type Shelf } from '@hair/core/insights';
 import { bottleOf, findOwned, type Bottle } from '@hair/core/shelf';
-import { listOf } from '@hair/core/text';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useCatalogue } from '../../services/catalogue';
 import type { Labels } from '../../services/labels';
+import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { sliced, useSliced } from '../../services/slices';
-import { Section, Sheet, Text } from '../../ui';
-import { FitNotes } from '../products/fit/FitNotes';
-import { VerdictBanner } from '../products/fit/VerdictBanner';
-import { brandAndCategory, ProductRow } from '../products/ProductRow';
+import { Section } from '../../ui';
+import { Credit } from '../products/Credit';
+import { ProductRow } from '../products/ProductRow';
+import { useSaveScan } from '../products/useSaveScan';
 
 interface Props {
   bottle: Bottle;
@@ -33,62 +26,36 @@ function* search(bottle: Bottle, catalogue: readonly CatalogProduct[], shelf: Sh
       good.push({ bottle: other, likeness: likeness(labels.label(other)) });
     yield;
   }
-  return pickAlternatives(bottle, good, shelf).map((other) => ({
-    other,
-    owned: findOwned(other, shelf)?.product.status === 'in_use',
-  }));
+  return pickAlternatives(bottle, good, shelf).map((other) => {
+    const owned = findOwned(other, shelf);
+    return { other, hers: owned?.by === 'identity' ? owned.product : undefined };
+  });
 }
 
 export function Alternatives({ bottle, labels }: Props) {
   const { products } = useCatalogue();
   const shelf = useRecords('product');
-  const [opened, open] = useState<Bottle>();
+  const nav = useNav();
+  const saveScan = useSaveScan();
   const found = useSliced(
     useMemo(() => sliced(search(bottle, products(), shelf, labels)), [bottle, products, shelf, labels]),
   );
 
-  return (
-    <>
-      {found !== undefined && found.length > 0 && (
-        <Section title="Similar, and good for your hair">
-          {found.map(({ other, owned }) => (
-            <ProductRow
-              key={other.catalogId}
-              product={other}
-              detail={owned ? 'Already on your shelf' : undefined}
-              onPress={() => open(other)}
-            />
-          ))}
-        </Section>
-      )}
-      {opened && (
-        <AlternativeSheet other={opened} bottle={bottle} labels={labels} onClose={() => open(undefined)} />
-      )}
-    </>
-  );
-}
+  if (!found?.length) return null;
 
-/** A sheet, so that a look at the next bottle along neither leaves this result nor adds to her scans. */
-function AlternativeSheet({
-  other,
-  bottle,
-  labels,
-  onClose,
-}: Props & { other: Bottle; onClose: () => void }) {
-  const label = labels.label(other);
-  const shared = sharedIngredients(labels.label(bottle), label, labels.reader.share);
   return (
-    <Sheet title={other.name} onClose={onClose}>
-      <Text color="quiet">{brandAndCategory(other)}</Text>
-      <VerdictBanner fit={labels.fit(other)} />
-      {shared.length > 0 && <Text>Like the one you checked, it has {listOf(shared)}.</Text>}
-      <FitNotes label={label} category={other.category} />
-      <Section title="Ingredients">
-        <Text variant="small">{other.ingredientText}</Text>
-        <Text variant="small" color="quiet">
-          Formulas change, so check the bottle before you buy.
-        </Text>
-      </Section>
-    </Sheet>
+    <Section title="Similar, and good for your hair">
+      {found.map(({ other, hers }) => (
+        <ProductRow
+          key={other.catalogId}
+          product={{ ...hers, ...other }}
+          detail={hers?.status === 'in_use' ? 'Already on your shelf' : undefined}
+          // Pushed, so that Back returns to the bottle in her hand.
+          onPress={async () => nav.push('Result', { id: await saveScan(other, 'search') })}
+        />
+      ))}
+      {/* A catalogue product's result already ends with the credit. */}
+      {!creditFor(bottle.catalogId) && <Credit catalogIds={found.map(({ other }) => other.catalogId)} />}
+    </Section>
   );
 }

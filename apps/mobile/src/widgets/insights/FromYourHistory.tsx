@@ -8,6 +8,7 @@ import {
   washesWith,
   type Alike,
   type Closest,
+  type Diary,
   type Shelf,
 } from '@hair/core/insights';
 import { RATINGS, type Bottle, type Product } from '@hair/core/shelf';
@@ -20,6 +21,7 @@ import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { sliced, useSliced } from '../../services/slices';
 import { Card, Icon, Row, Section, Stack, Text } from '../../ui';
+import { useTextScale } from '../../ui/useTextScale';
 import { CategoryTile } from '../products/CategoryDrawing';
 import { Alternatives } from './Alternatives';
 import { PatternCard } from './PatternCard';
@@ -47,13 +49,15 @@ export function FromYourHistory({ bottle, labels }: Props) {
     label: labels.label(bottle),
     closest,
   });
+  const diary = useDiary();
   const { verdict } = labels.fit(bottle);
+  const card = closest && cardFor(closest, diary, { bottle, labels });
 
   return (
     <>
-      {(closest !== undefined || touched.length > 0) && (
+      {(card !== undefined || touched.length > 0) && (
         <Section title="From your history">
-          {closest && <ClosestCard closest={closest} bottle={bottle} labels={labels} />}
+          {card}
           {touched.map(({ pattern, why }) => (
             <PatternCard key={pattern.id} pattern={pattern} title={why} />
           ))}
@@ -64,45 +68,57 @@ export function FromYourHistory({ bottle, labels }: Props) {
   );
 }
 
-const DEGREES: Record<Closest['degree'], string> = {
-  same: 'You’ve had this one',
-  close: 'A lot like your',
-  loose: 'Closest on your shelf',
-};
-
-function describeOpinion(product: Product): string {
+/** Her stars for a product and her results with it, as far as she has any. */
+function experienceOf(product: Product, diary: Diary): string[] {
   const stars = RATINGS.flatMap((rating) => (product[rating] ? `${product[rating]} for ${rating}` : []));
+  const washes = washesWith(product, diary);
   return [
-    product.holyGrail && 'It’s one of your holy grails.',
-    product.status === 'retired' && 'You retired it.',
-    stars.length > 0 ? `You gave it ${listOf(stars)}.` : 'You haven’t rated it yet.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+    stars.length > 0 && `You gave it ${listOf(stars)}.`,
+    washes.length > 0 && `Washes with it average ${formatAverage(washes)} (${countWashes(washes.length)}).`,
+  ].filter((sentence) => sentence !== false);
 }
 
-function ClosestCard({ closest: { product, degree }, bottle, labels }: Props & { closest: Closest }) {
+function cardFor(closest: Closest, diary: Diary, props: Props) {
+  const experience = experienceOf(closest.product, diary).join(' ');
+  if (closest.degree === 'close' || closest.degree === 'loose') {
+    return <ClosestCard closest={closest} experience={experience} {...props} />;
+  }
+  // The top of the result already says that she has had it.
+  return experience === '' ? undefined : (
+    <Card>
+      <Text variant="strong">How it did for you</Text>
+      <Text variant="small">{experience}</Text>
+    </Card>
+  );
+}
+
+function ClosestCard({
+  closest: { product, degree },
+  experience,
+  bottle,
+  labels,
+}: Props & { closest: Closest; experience: string }) {
   const nav = useNav();
-  const washes = washesWith(product, useDiary());
+  const hasRoom = useTextScale() < 1.5;
   const shared = sharedIngredients(labels.label(bottle), labels.label(product), labels.reader.share);
   return (
     <Card onPress={() => nav.navigate('Product', { id: product.id })}>
       <Row>
-        <CategoryTile category={product.category} />
+        {hasRoom && <CategoryTile category={product.category} />}
         <Stack grow gap={0}>
           <Text variant="label" color="accent">
-            {DEGREES[degree]}
+            {degree === 'close' ? 'A lot like your' : 'Closest on your shelf'}
           </Text>
           <Text variant="strong">{product.name}</Text>
         </Stack>
         <Icon shape={ChevronRight} color="quiet" />
       </Row>
       <Text variant="small">
-        {describeOpinion(product)}
-        {washes.length > 0 &&
-          ` Washes with it average ${formatAverage(washes)} (${countWashes(washes.length)}).`}
+        {product.holyGrail && 'It’s one of your holy grails. '}
+        {product.status === 'retired' && 'You retired it. '}
+        {experience || 'You haven’t rated it yet.'}
       </Text>
-      {degree !== 'same' && shared.length > 0 && (
+      {shared.length > 0 && (
         <Text variant="small" color="quiet">
           Both have {listOf(shared)}.
         </Text>
