@@ -16,7 +16,7 @@ function remembered<Value>() {
 
 const diaries = remembered<Diary>();
 
-/** Her rated washes. It needs no label, so it is there for the first paint. */
+/** Her rated washes. It needs no label, so it never waits for the reader. */
 export function useDiary(): Diary {
   const washes = useRecords('wash');
   const shelf = useRecords('product');

@@ -30,6 +30,9 @@ export interface RatedWash {
 /** Her rated washes, oldest first. */
 export type Diary = readonly RatedWash[];
 
+/** A diary without its products and gaps, which take most of the time to work out. */
+export type Results = readonly Pick<RatedWash, 'wash' | 'result'>[];
+
 /** A longer gap is more likely a break from logging than from washing. */
 const LONGEST_GAP_DAYS = 90;
 
@@ -68,9 +71,15 @@ function productFinder(shelf: Shelf) {
   };
 }
 
+const oldestFirst = <W extends Wash>(washes: readonly W[]) =>
+  [...washes].sort((a, b) => newestWashFirst(b, a));
+
+export const washResults = (washes: readonly Wash[]): Results =>
+  oldestFirst(washes).flatMap((wash) => (wash.result === null ? [] : { wash, result: wash.result }));
+
 export function diaryOf(washes: readonly Saved<Wash>[], shelf: Shelf): Diary {
   const productOf = productFinder(shelf);
-  const ordered = [...washes].sort((a, b) => newestWashFirst(b, a));
+  const ordered = oldestFirst(washes);
   let gap: number | null = null;
 
   return ordered.flatMap((wash, index) => {
@@ -85,7 +94,7 @@ export function diaryOf(washes: readonly Saved<Wash>[], shelf: Shelf): Diary {
   });
 }
 
-export const averageResult = (washes: Diary): number =>
+export const averageResult = (washes: Results): number =>
   washes.reduce((sum, { result }) => sum + result, 0) / washes.length;
 
 /** Files each item under every one of its keys. */

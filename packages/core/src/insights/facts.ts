@@ -2,7 +2,15 @@ import type { Day } from '../calendar';
 import type { Saved } from '../records';
 import type { Bottle } from '../shelf';
 import { washName, type Routine } from '../wash';
-import { averageResult, fileUnder, productKey, type Diary, type RatedWash, type UsedProduct } from './diary';
+import {
+  averageResult,
+  fileUnder,
+  productKey,
+  type Diary,
+  type RatedWash,
+  type Results,
+  type UsedProduct,
+} from './diary';
 
 export interface Average {
   id: string;
@@ -67,7 +75,10 @@ export function bestWashes(diary: Diary): RatedWash[] {
 const MOST_POINTS = 20;
 
 /** Results over time. In a long diary each point is the average of about `washesEach` washes in a row. */
-export function resultTrend(diary: Diary): { washesEach: number; points: { date: Day; average: number }[] } {
+export function resultTrend(diary: Results): {
+  washesEach: number;
+  points: { date: Day; average: number }[];
+} {
   const washesEach = Math.ceil(diary.length / MOST_POINTS);
   const length = Math.ceil(diary.length / washesEach);
   const edge = (point: number) => Math.round((point * diary.length) / length);

@@ -1,13 +1,13 @@
 import { count, listOf } from '../text';
 import { FEWEST_WASHES, type Factor } from './comparisons';
-import { averageResult, type Diary } from './diary';
+import { averageResult, type Diary, type Results } from './diary';
 import { productAverages } from './facts';
 import { GROUP_NAMES } from './groups';
 import type { Pattern } from './patterns';
 
 export const countWashes = (amount: number): string => count(amount, 'wash', 'washes');
 
-export const formatAverage = (washes: Diary): string => averageResult(washes).toFixed(1);
+export const formatAverage = (washes: Results): string => averageResult(washes).toFixed(1);
 
 /** "Repair Milk, Silk Mask and 2 others". */
 export function nameAFew(things: readonly { name: string }[], most: number): string {

@@ -3,10 +3,10 @@ import {
   productAverages,
   routineAverages,
   type Average,
-  type Diary,
   type ProductAverage,
 } from '@hair/core/insights';
 import { useMemo } from 'react';
+import { useDiary } from '../../services/insights';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { ListRow, RowGroup, Section, Stack, Stars, Text, TextButton } from '../../ui';
@@ -42,7 +42,8 @@ const rowsOf = (averages: Average[]) => (
   </RowGroup>
 );
 
-export function Averages({ diary }: { diary: Diary }) {
+export function Averages() {
+  const diary = useDiary();
   const nav = useNav();
   const saved = useRecords('routine');
   const products = useMemo(() => productAverages(diary), [diary]);

@@ -1,14 +1,16 @@
 import { formatDay } from '@hair/core/calendar';
-import { bestWashes, type Diary } from '@hair/core/insights';
+import { bestWashes } from '@hair/core/insights';
 import { listOf } from '@hair/core/text';
 import { washName } from '@hair/core/wash';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo } from 'react';
+import { useDiary } from '../../services/insights';
 import { useNav } from '../../services/navigation';
 import { useToday } from '../../services/time';
 import { Button, Card, Row, RowText, Section, Stars, Text, TextButton } from '../../ui';
 
-export function BestWashes({ diary }: { diary: Diary }) {
+export function BestWashes() {
+  const diary = useDiary();
   const nav = useNav();
   const today = useToday();
   const best = useMemo(() => bestWashes(diary), [diary]);

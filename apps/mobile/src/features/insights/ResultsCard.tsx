@@ -1,5 +1,5 @@
 import { formatShortDay } from '@hair/core/calendar';
-import { averageResult, countWashes, formatAverage, resultTrend, type Diary } from '@hair/core/insights';
+import { averageResult, countWashes, formatAverage, resultTrend, type Results } from '@hair/core/insights';
 import { useMemo } from 'react';
 import { useToday } from '../../services/time';
 import { Badge, Card, Row, Stack, Stars, Text, TrendChart } from '../../ui';
@@ -10,14 +10,14 @@ const RECENT = 5;
 /** A little past one star and five, so that the line is never cut by an edge. */
 const RANGE = [0.8, 5.2] as const;
 
-export function ResultsCard({ diary }: { diary: Diary }) {
+export function ResultsCard({ results }: { results: Results }) {
   const today = useToday();
-  const { points, washesEach } = useMemo(() => resultTrend(diary), [diary]);
-  const [first = '', last = ''] = [diary[0], diary.at(-1)].map(
+  const { points, washesEach } = useMemo(() => resultTrend(results), [results]);
+  const [first = '', last = ''] = [results[0], results.at(-1)].map(
     (end) => end && formatShortDay(end.wash.date, today),
   );
-  const average = averageResult(diary);
-  const recent = diary.slice(-RECENT);
+  const average = averageResult(results);
+  const recent = results.slice(-RECENT);
 
   return (
     <Card>
@@ -27,11 +27,11 @@ export function ResultsCard({ diary }: { diary: Diary }) {
             Average result
           </Text>
           <Row gap={8}>
-            <Text variant="display">{formatAverage(diary)}</Text>
+            <Text variant="display">{formatAverage(results)}</Text>
             <Stars value={average} />
           </Row>
         </Stack>
-        {diary.length >= 2 * RECENT && (
+        {results.length >= 2 * RECENT && (
           <Badge
             label={`${formatAverage(recent)} in your last ${RECENT}`}
             tone={averageResult(recent) > average ? 'good' : 'neutral'}
@@ -49,7 +49,7 @@ export function ResultsCard({ diary }: { diary: Diary }) {
         />
       )}
       <Text variant="small" color="quiet">
-        {countRated(diary)}, from 1 to 5 stars.
+        {countRated(results)}, from 1 to 5 stars.
         {washesEach > 1 && ` Each point is about ${countWashes(washesEach)}.`}
       </Text>
     </Card>

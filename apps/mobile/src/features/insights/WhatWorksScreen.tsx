@@ -1,7 +1,8 @@
-import { whatToLogNext, type Diary } from '@hair/core/insights';
+import { washResults, whatToLogNext } from '@hair/core/insights';
 import { latestWash } from '@hair/core/wash';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
+import { useMemo } from 'react';
 import { useDiary, useFindings } from '../../services/insights';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
@@ -24,7 +25,8 @@ function useNextRating() {
 
 export default function WhatWorksScreen() {
   const nav = useNav();
-  const diary = useDiary();
+  const washes = useRecords('wash');
+  const results = useMemo(() => washResults(washes), [washes]);
   const nextRating = useNextRating();
   return (
     <Screen
@@ -34,8 +36,8 @@ export default function WhatWorksScreen() {
         <TextButton label="For your stylist" icon={Share} onPress={() => nav.navigate('StylistSummary')} />
       }
     >
-      {diary.length > 0 ? (
-        <ResultsCard diary={diary} />
+      {results.length > 0 ? (
+        <ResultsCard results={results} />
       ) : (
         <EmptyState
           title="It starts with one rated wash"
@@ -45,15 +47,16 @@ export default function WhatWorksScreen() {
         </EmptyState>
       )}
       <Later>
-        <Averages diary={diary} />
-        <BestWashes diary={diary} />
-        <Findings diary={diary} />
+        <Averages />
+        <BestWashes />
+        <Findings />
       </Later>
     </Screen>
   );
 }
 
-function Findings({ diary }: { diary: Diary }) {
+function Findings() {
+  const diary = useDiary();
   const findings = useFindings();
   const nextRating = useNextRating();
   if (!findings) return <Loading label="Reading your labels" />;

@@ -1,4 +1,4 @@
-import type { Diary } from '@hair/core/insights';
+import type { Results } from '@hair/core/insights';
 import { count } from '@hair/core/text';
 
-export const countRated = (washes: Diary): string => count(washes.length, 'rated wash', 'rated washes');
+export const countRated = (washes: Results): string => count(washes.length, 'rated wash', 'rated washes');
