@@ -5,6 +5,7 @@ import {
   dislikeOf,
   isDisliked,
   likenessTo,
+  ofLikestKind,
   pickAlternatives,
   shelfClues,
   stylistSummary,
@@ -71,6 +72,16 @@ describe('in the aisle', () => {
 
   test('sharing water and a preservative is no resemblance', () => {
     expect(closest(made('Other', 'Squalane, Kaolin'), product('Unlabeled'))).toBeUndefined();
+  });
+
+  test('a label with no category is taken for the kind of product that it most resembles', () => {
+    const catalogue = alike([
+      made('Unsorted', 'Mango Butter, Glycerin, Panthenol, Honey', { category: 'other' }),
+      made('Shampoo', 'Sodium Laureth Sulfate, Mango Butter', { category: 'shampoo' }),
+      made('Likest', 'Mango Butter, Honey', { category: 'conditioner' }),
+      made('Plain', 'Cetearyl Alcohol', { category: 'conditioner' }),
+    ]);
+    expect(ofLikestKind(catalogue).map((each) => each.bottle.name)).toEqual(['Likest', 'Plain']);
   });
 
   test('three alternatives at most, and none that let her down', () => {

@@ -104,6 +104,12 @@ export function patternsTouched(
 export const sameKindAs = <B extends Pick<Bottle, 'category'>>({ category }: Bottle, all: readonly B[]) =>
   category === 'other' ? all : all.filter((each) => each.category === category);
 
+/** Those of the same kind as the likest, so that a conditioner's label with no category brings no shampoos. */
+export function ofLikestKind(all: readonly Alike<Bottle>[]): Alike<Bottle>[] {
+  const [likest] = likestFirst(all.filter(({ bottle }) => bottle.category !== 'other'));
+  return all.filter(({ bottle }) => bottle.category === likest?.bottle.category);
+}
+
 /** The likest of the products that are good for her, apart from the bottle itself and those that let her down. */
 export function pickAlternatives(bottle: Bottle, good: readonly Alike<Bottle>[], shelf: Shelf): Bottle[] {
   const letdowns = shelf.filter(isLetdown);

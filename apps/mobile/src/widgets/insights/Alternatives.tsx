@@ -1,5 +1,12 @@
 import { creditFor, type CatalogProduct } from '@hair/core/catalogue';
-import { likenessTo, pickAlternatives, sameKindAs, type Alike, type Shelf } from '@hair/core/insights';
+import {
+  likenessTo,
+  ofLikestKind,
+  pickAlternatives,
+  sameKindAs,
+  type Alike,
+  type Shelf,
+} from '@hair/core/insights';
 import { bottleOf, findOwned, type Bottle } from '@hair/core/shelf';
 import { useMemo } from 'react';
 import { useCatalogue } from '../../services/catalogue';
@@ -19,11 +26,14 @@ interface Props {
 
 function* search(bottle: Bottle, catalogue: readonly CatalogProduct[], shelf: Shelf, labels: Labels) {
   const likeness = likenessTo(labels.label(bottle), labels.reader.share);
-  const good: Alike<Bottle>[] = [];
+  const compared: Alike<Bottle>[] = [];
   for (const product of sameKindAs(bottle, catalogue)) {
     const other = bottleOf({ ...product, catalogId: product.id });
-    if (labels.fit(other).verdict === 'good')
-      good.push({ bottle: other, likeness: likeness(labels.label(other)) });
+    yield compared.push({ bottle: other, likeness: likeness(labels.label(other)) });
+  }
+  const good: Alike<Bottle>[] = [];
+  for (const each of ofLikestKind(compared)) {
+    if (labels.fit(each.bottle).verdict === 'good') good.push(each);
     yield;
   }
   return pickAlternatives(bottle, good, shelf).map((other) => {
