@@ -46,7 +46,7 @@ export function themed<const T extends Record<string, ViewStyle | TextStyle | Im
   const sheets = new WeakMap<Theme, T>();
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? (StyleSheet.create(define(theme)) as T);
+    const sheet = sheets.get(theme) ?? StyleSheet.create(define(theme));
     sheets.set(theme, sheet);
     return sheet;
   };

@@ -5,8 +5,17 @@ import { useState } from 'react';
 import { useMember, useService } from '../../services/account';
 import { useObserved, usePlatform } from '../../services/app';
 import { useClock, usePremium, useToday } from '../../services/time';
-import { Button, FieldError, Loading, Notice, Screen, Text, TextButton, useGoBack } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import {
+  Button,
+  FieldError,
+  Loading,
+  Notice,
+  Screen,
+  Text,
+  TextButton,
+  useGoBack,
+  useTextScale,
+} from '../../ui';
 import { RemoteFailure } from '../../widgets/RemoteFailure';
 import { PlanChoice } from './PlanChoice';
 import { billingService } from './service';
@@ -22,7 +31,7 @@ export default function PremiumScreen() {
   const largeText = useTextScale() > 1.3;
   const status = useObserved(useService(billingService).status);
   const standing = premiumStanding(useMember(), status?.subscription ?? null, useClock().now());
-  const { offers, failure, waiting, buy, restore } = useCheckout();
+  const { offers, working, failure, waiting, buy, restore } = useCheckout();
   const [picked, setPicked] = useState<Plan>();
   const [changing, setChanging] = useState(false);
 
@@ -50,6 +59,7 @@ export default function PremiumScreen() {
           {offer ? (
             <Button
               label={describeOffer(offer, today).action}
+              busy={working}
               onPress={() => buy(offer).then(() => setChanging(false))}
             />
           ) : (

@@ -3,8 +3,7 @@ import { FREE_GROWTH_ENTRIES, FREE_SHELF_SIZE, type PremiumStanding } from '@hai
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Layers from 'lucide-react-native/icons/layers';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { Card, Coil, Icon, Row, Stack, Text } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Card, Coil, Icon, Row, Stack, Text, useTextScale } from '../../ui';
 import { describeStanding } from './words';
 
 const BENEFITS = [

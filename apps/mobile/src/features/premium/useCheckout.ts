@@ -18,6 +18,7 @@ export function useCheckout() {
   const { toast } = useFeedback();
   const { lifetime, premiumUntil } = useMember();
   const offers = useQuery({ queryKey: ['offers'], queryFn: billing.offers });
+  const [working, setWorking] = useState(false);
   const [failure, setFailure] = useState<string>();
   const [wait, setWait] = useState<{ message: string; entitlement: string }>();
   // A wait is over once her Premium changes.
@@ -25,12 +26,15 @@ export function useCheckout() {
 
   async function attempt(work: () => Promise<void>) {
     setFailure(undefined);
+    setWorking(true);
     await work().catch((error: unknown) => setFailure(describeError(error)));
     await offers.refetch();
+    setWorking(false);
   }
 
   return {
     offers,
+    working,
     failure,
     waiting: wait?.entitlement === entitlement ? wait.message : undefined,
     buy: (offer: Offer) =>
