@@ -5,7 +5,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
-import { Card, Icon, Row, Screen, Stack, Text } from '../../ui';
+import { Card, Icon, Row, Screen, Text } from '../../ui';
 
 const TOPICS = [
   {
@@ -61,32 +61,29 @@ const TOPICS = [
 export default function PrivacyScreen() {
   return (
     <Screen title="Privacy">
-      {/* The page has no control, and a keyboard needs something to focus in order to scroll. */}
-      <Stack role="article" tabIndex={0}>
-        <Card hero>
-          <Text variant="heading" color="gold" level={2}>
-            Your data is not sold
-          </Text>
-          <Text color="onHero">
-            We add no analytics and no advertising. What you keep here is used to run the app for you.
-          </Text>
+      <Card hero>
+        <Text variant="heading" color="gold" level={2}>
+          Your data is not sold
+        </Text>
+        <Text color="onHero">
+          We add no analytics and no advertising. What you keep here is used to run the app for you.
+        </Text>
+      </Card>
+      {TOPICS.map(({ icon, title, paragraphs }) => (
+        <Card key={title}>
+          <Row gap={8}>
+            <Icon shape={icon} color="primary" />
+            <Text variant="strong" level={2}>
+              {title}
+            </Text>
+          </Row>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph} color="quiet">
+              {paragraph}
+            </Text>
+          ))}
         </Card>
-        {TOPICS.map(({ icon, title, paragraphs }) => (
-          <Card key={title}>
-            <Row gap={8}>
-              <Icon shape={icon} color="primary" />
-              <Text variant="strong" level={2}>
-                {title}
-              </Text>
-            </Row>
-            {paragraphs.map((paragraph) => (
-              <Text key={paragraph} color="quiet">
-                {paragraph}
-              </Text>
-            ))}
-          </Card>
-        ))}
-      </Stack>
+      ))}
     </Screen>
   );
 }

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useMember } from '../../services/account';
 import { useNav } from '../../services/navigation';
 import { useProfile } from '../../services/records';
-import { Button, Card, Row, Stack, Text, TextButton } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Button, Card, Row, Stack, Text, TextButton, useTextScale } from '../../ui';
 import { CurlDrawing } from '../../widgets/CurlDrawing';
 import { NameSheet } from './NameSheet';
 

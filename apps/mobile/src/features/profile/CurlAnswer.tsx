@@ -1,10 +1,11 @@
 import { CURL_NAMES, CURL_PATTERNS } from '@hair/core/profile';
 import { StyleSheet } from 'react-native';
-import { ChoiceCard, Row, Text } from '../../ui';
+import { ChoiceCard, Row, Text, useTextScale } from '../../ui';
 import { CurlDrawing } from '../../widgets/CurlDrawing';
 import type { AnswerProps } from './answers';
 
 export function CurlAnswer({ answers, onChange }: AnswerProps) {
+  const minWidth = 88 * useTextScale();
   return (
     <Row role="radiogroup" aria-label="Curl pattern" wrap style={styles.grid}>
       {CURL_PATTERNS.map((curlPattern) => (
@@ -12,7 +13,7 @@ export function CurlAnswer({ answers, onChange }: AnswerProps) {
           key={curlPattern}
           selected={curlPattern === answers.curlPattern}
           onPress={() => onChange({ curlPattern })}
-          style={styles.card}
+          style={[styles.card, { minWidth }]}
         >
           <CurlDrawing pattern={curlPattern} height={68} />
           <Text variant="heading" style={styles.pattern}>

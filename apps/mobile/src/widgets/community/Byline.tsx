@@ -3,8 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTime } from '../../services/time';
-import { Icon, Row, Stack, Text, themed } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Icon, Row, Stack, Text, themed, useTextScale } from '../../ui';
 import { CurlDrawing } from '../CurlDrawing';
 
 export const nameOf = ({ author }: Pick<Writing, 'author'>): string => author?.displayName ?? DELETED_MEMBER;

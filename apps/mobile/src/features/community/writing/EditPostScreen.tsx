@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAccount } from '../../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
 import { useProfile } from '../../../services/records';
-import { Field, FormButton, Row, Screen, Stack, TextButton, useGoBack } from '../../../ui';
+import { Field, FormButton, Row, Screen, Stack, TextButton, useGoBack, useTextScale } from '../../../ui';
 import { PostThumbnails } from '../../../widgets/community/PostImages';
 import { useInvalidate } from '../../../widgets/community/queries';
 import { NoPost, PostPending } from '../NoPost';
@@ -29,6 +29,7 @@ function Editor({ post, renew }: { post: Post; renew: () => unknown }) {
   const { api } = useAccount();
   const { curlPattern } = useProfile();
   const goBack = useGoBack();
+  const textScale = useTextScale();
   const invalidate = useInvalidate();
   const [send] = useState(() => createPostSender(api));
   const [removed, setRemoved] = useState<string[]>([]);
@@ -55,7 +56,7 @@ function Editor({ post, renew }: { post: Post; renew: () => unknown }) {
           <Field label="Photos">
             <Row wrap top gap={8}>
               {kept.map((image, index) => (
-                <Stack key={image.id} gap={0} style={{ width: '31%' }}>
+                <Stack key={image.id} gap={0} style={{ width: '31%', minWidth: 72 * textScale }}>
                   <PostThumbnails images={[image]} renew={renew} />
                   <TextButton
                     label="Remove"
