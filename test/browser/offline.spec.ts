@@ -1,4 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { readRecords } from '../../apps/api/src/modules/sync';
 import { starterProducts } from '../../packages/core/src/catalogue/starter';
 import { portrait } from '../photos/pictures';
@@ -8,17 +7,13 @@ import { cachedPaths, takeUpdate, test, waitForOfflineCopy, writeNextVersion } f
 import { barcodePicture, labelPicture } from './support/packs';
 import { addPhoto, choosePicture, expectBlurredPortrait, photosOnServer } from './support/photos';
 import { heading, row } from './support/products';
+import { screens } from './support/screens';
 
-const FEATURES = new URL('../../apps/mobile/src/features/', import.meta.url);
 const NEED_A_SIGNAL = ['auth', 'catalogue', 'community', 'moderation'];
 
-const privatePaths = readdirSync(FEATURES)
-  .filter((feature) => !NEED_A_SIGNAL.includes(feature))
-  .flatMap(
-    (feature) =>
-      readFileSync(new URL(`${feature}/index.ts`, FEATURES), 'utf8').match(/(?<=path: ')[^']+/g) ?? [],
-  )
-  .map(samplePath);
+const privatePaths = screens
+  .filter(({ feature }) => !NEED_A_SIGNAL.includes(feature))
+  .map(({ path }) => samplePath(path));
 
 test('with no signal and an expired token, every private screen opens cold, and her saves arrive later', async ({
   page: online,
