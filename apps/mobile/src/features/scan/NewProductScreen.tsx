@@ -14,7 +14,7 @@ import { useListEntry } from '../../widgets/products/entry/useListEntry';
 import { ProductFields, SharedWithEditors } from '../../widgets/products/ProductFields';
 import { ShelfFull } from '../../widgets/products/ShelfFull';
 import { useShelving } from '../../widgets/products/useShelving';
-import { useSaveScan } from './useSaveScan';
+import { useSaveScan } from '../../widgets/products/useSaveScan';
 
 const schema = productFormSchema.extend({ barcode: barcodeSchema.or(z.literal('')) });
 

@@ -10,6 +10,7 @@ import { useRecord } from '../../services/records';
 import { FormButton, Row, Screen, TextButton } from '../../ui';
 import type { Input } from '../../widgets/products/entry/ListText';
 import { useListEntry } from '../../widgets/products/entry/useListEntry';
+import { useSaveScan } from '../../widgets/products/useSaveScan';
 import type { ScanMode } from '.';
 import { BarcodeMode } from './BarcodeMode';
 import { LabelMode, PhotoButtons } from './LabelMode';
@@ -17,7 +18,6 @@ import { isMode, ModeSwitch } from './ModeSwitch';
 import { PasteMode, Suggestions, TypeMode } from './textModes';
 import { TypedBarcode } from './TypedBarcode';
 import { useBarcodeLookup } from './useBarcodeLookup';
-import { useSaveScan } from './useSaveScan';
 
 export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
   const nav = useNav();

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useAccount, useService } from '../../services/account';
 import { catalogueService } from '../../services/catalogue';
 import { useNav } from '../../services/navigation';
-import { useSaveScan } from './useSaveScan';
+import { useSaveScan } from '../../widgets/products/useSaveScan';
 
 /** Opens a catalogue product's result or, if only its name is known, the form that asks for its list. */
 export function useOpenCatalogProduct(source: 'barcode' | 'search') {
