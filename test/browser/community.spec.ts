@@ -16,7 +16,7 @@ async function arrive(page, newMember, wanted?) {
   return member;
 }
 
-test('acceptance check 12: three reports hide a post and queue it', async ({
+test('three reports hide a post and queue it @acceptance-12', async ({
   page,
   api,
   newMember,

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { spawnSync } from 'node:child_process';
 import sharp from 'sharp';
-import { withReadersPage } from '../../tools/read-photos/readers-page';
+import { withReadersPage } from '../../tools/read-photos/readersPage';
 import { barcodePicture, labelPicture } from './support/packs';
 
 test('a tilted, upside-down label reads on a second try after its model failed to load', async ({

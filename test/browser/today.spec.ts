@@ -4,7 +4,7 @@ import { button, expect, field, seen, signIn, test } from './support/fixtures';
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 
-test('acceptance 7: unchecking today leaves a streak of 2; a habit is also renamed, paused and deleted', async ({
+test('unchecking today leaves a streak of 2; a habit is also renamed, paused and deleted @acceptance-7', async ({
   page,
   newMember,
 }) => {

@@ -54,7 +54,7 @@ async function middleOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('acceptance 5: removing one step and adding another saves four, and she can keep the change', async ({
+test('removing one step and adding another saves four, and she can keep the change @acceptance-5', async ({
   page,
   api,
   newMember,
@@ -143,7 +143,7 @@ test('a reload in the middle of a run loses nothing, and a run left open asks fo
   expect(wash.durationMin).toBe(80);
 });
 
-test('acceptance 6: a wash logged for yesterday is next due in 6 days, even once its routine is gone', async ({
+test('a wash logged for yesterday is next due in 6 days, even once its routine is gone @acceptance-6', async ({
   page,
   newMember,
 }) => {

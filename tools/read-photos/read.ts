@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import type { Findings, Kind } from './findings';
-import { withReadersPage } from './readers-page';
+import { withReadersPage } from './readersPage';
 
 export type Outcome<K extends Kind> = Findings[K] | { error: string };
 

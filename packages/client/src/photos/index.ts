@@ -1,2 +1,2 @@
-export { createPhotos, type Photos } from './photos';
+export { createPhotos } from './photos';
 export type { PhotoData, PhotoFiles } from './store';

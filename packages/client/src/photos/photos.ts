@@ -12,8 +12,6 @@ import { uploadPhotos } from './uploads';
 /** How long a kept photo waits for the record that will show it. */
 const UNCLAIMED_MS = 60 * 60_000;
 
-export type Photos = ReturnType<typeof createPhotos>;
-
 /** Keeps the photos that her records show both on this device and on the server, and no others. */
 export function createPhotos(
   account: Account,

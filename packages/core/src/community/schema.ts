@@ -35,7 +35,6 @@ export const reportSchema = z.object({
 
 /** All that one member learns of another. Null is a deleted member. */
 const authorSchema = z.object({ displayName: z.string(), curlPattern: z.enum(CURL_PATTERNS) }).nullable();
-export type Author = z.infer<typeof authorSchema>;
 
 /** What posts and replies have in common. Times are milliseconds since 1970. */
 export const writingSchema = z.object({

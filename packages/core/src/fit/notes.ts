@@ -4,7 +4,7 @@ import type { Category } from '../shelf/schema';
 import { listOf } from '../text';
 import { itemName } from './assess';
 import { watchFor } from './dislikes';
-import { NOTE_RULES, type NoteRule, type Use } from './note-rules';
+import { NOTE_RULES, type NoteRule, type Use } from './noteRules';
 
 export interface FitNote {
   tone: NoteRule['tone'];

@@ -14,7 +14,7 @@ export interface CheckIndex {
   byHabit: ReadonlyMap<string, DoneDays>;
 }
 
-export const NO_CHECKS: CheckIndex = { checks: [], byHabit: new Map() };
+const NO_CHECKS: CheckIndex = { checks: [], byHabit: new Map() };
 const NEVER: DoneDays = new Set();
 
 export const doneDaysOf = (index: CheckIndex, habitId: string): DoneDays =>

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Ingredient } from '../ingredients';
-import { withoutPlantParts } from './plant-names';
+import { withoutPlantParts } from './plantNames';
 import type { Reference } from './reference';
 import { mostCost, SLIP, spell } from './spelling';
 

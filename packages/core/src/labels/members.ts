@@ -6,7 +6,7 @@ import { fold, wordsOf } from './key';
 import { COMPOUND, type Named, type Names } from './names';
 import type { Reference } from './reference';
 import { remembering } from './remembering';
-import { splitRunOn } from './run-on';
+import { splitRunOn } from './runOn';
 import { isProse, NOT_CONTENTS } from './words';
 
 export interface Member {

@@ -3,7 +3,7 @@ import { bracketPairs, maskBrackets, splitOutsideBrackets } from './brackets';
 import { classify } from './classes';
 import type { Guesser } from './guess';
 import { keyOf, wordsOf } from './key';
-import { byPlant, withoutPlantParts } from './plant-names';
+import { byPlant, withoutPlantParts } from './plantNames';
 import type { Reference } from './reference';
 import { remembering } from './remembering';
 import { withoutQualifiers } from './words';

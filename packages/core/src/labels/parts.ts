@@ -8,7 +8,7 @@ import { wordsOf } from './key';
 import { createMemberReader, isNamed, isSurelyNamed, type Member } from './members';
 import { createNames, type Names } from './names';
 import type { Reference } from './reference';
-import { splitRunOn } from './run-on';
+import { splitRunOn } from './runOn';
 import type { Opener } from './separators';
 import { isCode, isProse, withoutQualifiers } from './words';
 

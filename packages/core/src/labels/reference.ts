@@ -1,9 +1,9 @@
 import type { Family, Ingredient, Role, Tag } from '../ingredients';
 import { keyOf, wordsOf } from './key';
-import { type Branch, keyTree } from './key-tree';
+import { type Branch, keyTree } from './keyTree';
 import { LIST } from './list';
 import PLANTS from './list/plants';
-import { addPlantNames, type Plant } from './plant-names';
+import { addPlantNames, type Plant } from './plantNames';
 import { remembering } from './remembering';
 
 export interface Reference {

@@ -1,4 +1,4 @@
-import { type Branch, codesOf, step, twigsOf } from './key-tree';
+import { type Branch, codesOf, step, twigsOf } from './keyTree';
 
 /** A known key that the letters from some start up to `end` spell, give or take misreadings worth `cost`. */
 export interface Spelling {

@@ -1,5 +1,5 @@
-export * from './any-way-up';
+export * from './anyWayUp';
 export * from './faces';
 export * from './geometry';
 export * from './join';
-export * from './reading-order';
+export * from './readingOrder';

@@ -3,7 +3,7 @@ import { isKind, recordSchemas, type RecordData } from './kinds';
 import { withUnknownFields } from './unknownFields';
 
 /** In characters of JSON: ten times the longest label. */
-export const MAX_RECORD_SIZE = 200_000;
+const MAX_RECORD_SIZE = 200_000;
 const MAX_DEPTH = 16;
 
 export const MALFORMED_RECORD = 'Part of this entry isn’t in a form we can save. Check it and try again.';

@@ -2,7 +2,7 @@ import { TRIAL_USED } from '@hair/core/premium';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { Refusal } from '../../http';
-import { explainMissingSignIn } from '../auth/authenticate';
+import { lockCaller } from '../account/lock';
 import type { Transaction } from './verifier';
 
 /** Her purchases: subscription periods from the one that ends last, then lifetime. */
@@ -47,13 +47,7 @@ export async function recordTransaction(
   now: number,
 ): Promise<void> {
   // Her receipts take turns here, so two trials cannot both find that she has had none.
-  const user = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!user) throw await explainMissingSignIn(tx, userId);
+  await lockCaller(tx, userId);
 
   const purchases = await readPurchases(tx, userId);
   const known = purchases.find((purchase) => purchase.transactionId === transactionId);

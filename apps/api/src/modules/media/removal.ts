@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database';
 import type { Job } from '../../jobs';
 import { folderOf, keyOf, postAlbum, rowsOf } from './albums';
-import { lockMember } from './store';
+import { lockUser } from '../account/lock';
 import type { Album } from './tables';
 
 interface Removal extends Album {
@@ -16,7 +16,7 @@ export const removeFiles: Job<Removal> = {
   name: 'remove-photo-files',
   run: ({ transaction, files }, { userId, ids, ...album }) =>
     transaction(async (tx) => {
-      await lockMember(tx, userId);
+      await lockUser(tx, userId);
       // A record that arrived since may show the same photo, which may have been uploaded again by now.
       const kept = new Set((await rowsOf(tx, album).execute()).map(({ id }) => id));
       if (album.album === 'posts' && kept.size === 0) return files.remove(folderOf(album));

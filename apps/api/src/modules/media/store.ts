@@ -4,7 +4,7 @@ import type { Db } from '../../database';
 import { HOUR } from '../../durations';
 import { Refusal } from '../../http';
 import type { RateLimit } from '../../rateLimiter';
-import { explainMissingSignIn } from '../auth/authenticate';
+import { lockCaller } from '../account/lock';
 import { keyOf, listPhotos, rowOf } from './albums';
 import { encodePhoto } from './encode';
 import type { PhotoAddress } from './tables';
@@ -26,10 +26,6 @@ interface Upload extends PhotoAddress {
 
 export const unusedPhoto = () =>
   new Refusal(409, PHOTO_UNUSED, 'That photo isn’t part of anything you’ve saved.');
-
-/** Puts her uploads, her pushes, the removal of her files and her erasure in one order. */
-export const lockMember = (tx: Db, userId: string) =>
-  tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().executeTakeFirst();
 
 async function checkTotal(tx: Db, userId: string) {
   const { total } = await tx
@@ -55,7 +51,7 @@ export async function storePhoto(
 
   // The row commits before any file is written, so a crash can leave no file that nothing would remove.
   await context.transaction(async (tx) => {
-    if (!(await lockMember(tx, userId))) throw await explainMissingSignIn(tx, userId);
+    await lockCaller(tx, userId);
     await admit(tx);
     if (before) return;
     const measures = { width, height, bytes: encoded.full.length + encoded.thumb.length };

@@ -11,7 +11,7 @@ import {
 import { idSchema } from '@hair/core/text';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
-import { explainMissingSignIn } from '../auth/authenticate';
+import { lockCaller } from '../account/lock';
 import { announcePhotos } from './photos';
 import { readHeld, readTotals, writeRecords } from './queries';
 import type { StoredRecord, Totals } from './tables';
@@ -87,13 +87,7 @@ export async function push(context: Context, tx: Db, userId: string, changes: Sy
   const checked = changes.map(check);
 
   // Under this lock her changes commit in the order of their numbers, so a cursor can skip none.
-  const user = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!user) throw await explainMissingSignIn(tx, userId);
+  await lockCaller(tx, userId);
 
   const before = await readTotals(tx, userId);
   const stored = await readHeld(

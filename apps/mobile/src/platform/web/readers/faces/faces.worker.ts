@@ -4,7 +4,7 @@ import { loadGraphModel } from '@tensorflow/tfjs-converter';
 import { env, setBackend } from '@tensorflow/tfjs-core';
 import { expose } from 'comlink';
 import { openPicture } from '../download';
-import { faceGraphUrl, faceWeightsUrl, meshGraphUrl, meshWeightsUrl } from '../model-files';
+import { faceGraphUrl, faceWeightsUrl, meshGraphUrl, meshWeightsUrl } from '../modelFiles';
 import { judgeFace, sightFaces } from './models';
 import { searchForFaces } from './search';
 

@@ -3,11 +3,11 @@ import engineScriptUrl from 'onnxruntime-web/ort-wasm-simd-threaded.mjs?url';
 import engineUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { download, openPicture } from '../download';
-import { charactersUrl, lineDetectorUrl, lineReaderUrl } from '../model-files';
+import { charactersUrl, lineDetectorUrl, lineReaderUrl } from '../modelFiles';
 import { createDecoder } from './decode';
-import { findLines } from './find-lines';
+import { findLines } from './findLines';
 import { toPlanes, type Model } from './model';
-import { readLines } from './read-lines';
+import { readLines } from './readLines';
 import { recognizeSteps } from './recognize';
 
 env.wasm.wasmPaths = { wasm: engineUrl, mjs: engineScriptUrl };

@@ -8,6 +8,9 @@ import { chromiumPath } from '../chromium';
 const HEADERS = {
   // No photo can leave the page, and no reader can reach for a CDN.
   'Content-Security-Policy': "default-src 'self' blob:; script-src 'self' 'wasm-unsafe-eval'",
+  // As the API serves the app. An isolated page may read labels on several threads.
+  'Cross-Origin-Opener-Policy': 'same-origin',
+  'Cross-Origin-Embedder-Policy': 'require-corp',
 };
 
 /** Builds a page around the web app's own readers and opens it in Chromium for as long as `use` runs. */

@@ -1,5 +1,5 @@
 import type { Point } from './geometry';
-import { inReadingOrder, printDirection } from './reading-order';
+import { inReadingOrder, printDirection } from './readingOrder';
 
 /** A line as a phone's recognizer reports it. The corners run clockwise from the top of its first letter. */
 export interface RecognizedLine {
