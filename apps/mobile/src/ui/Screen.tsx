@@ -11,6 +11,7 @@ import { SCROLLING } from './scrolling';
 import { Text } from './Text';
 import { themed } from './theme';
 import { COLUMN, TARGET } from './tokens';
+import { useSystemBack } from './useSystemBack';
 
 interface ScreenProps {
   title?: string;
@@ -47,6 +48,7 @@ export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenPr
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const isTab = useIsTab();
+  useSystemBack(onBack);
   const column = [styles.column, wide && styles.wide];
   return (
     <View role="main" style={styles.screen}>
