@@ -79,12 +79,15 @@ const useStyles = themed(({ colors }) => ({
     justifyContent: 'center',
     gap: 12,
     padding: 16,
+    // A tap goes through to the camera, which focuses there.
+    pointerEvents: 'box-none',
   },
   frame: {
     width: '86%',
     maxWidth: 320,
     flexBasis: 150,
     flexShrink: 1,
+    pointerEvents: 'none',
     borderRadius: radius.card,
     borderWidth: 3,
     borderColor: colors.gold,
