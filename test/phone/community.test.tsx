@@ -64,3 +64,15 @@ test('a moderator sees why a post is in the queue', async () => {
   expect(await screen.findByText('Spam or selling (1)')).toBeVisible();
   expect(screen.getByText('Buy my oil')).toBeVisible();
 });
+
+test('a feed that failed loads by itself when the phone is back in touch', async () => {
+  const feed = jest.fn(() => {
+    throw new TypeError('Network request failed');
+  });
+  const { platform } = await open('community', 'member', [[communityRoutes.feed, feed]]);
+  await screen.findByRole('button', { name: 'Try again' });
+
+  feed.mockReturnValue({ items: [post], next: null });
+  platform.client.wake();
+  expect(await screen.findByRole('button', { name: /One year/ })).toBeVisible();
+});

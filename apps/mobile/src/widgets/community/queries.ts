@@ -2,10 +2,9 @@ import type { InputOf, Route } from '@hair/core/api';
 import type { Page } from '@hair/core/community';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type * as z from 'zod';
 import { useAccount } from '../../services/account';
-import { usePlatform } from '../../services/app';
 
 /** The start of every community and moderation query's key. */
 export const COMMUNITY = 'community';
@@ -39,7 +38,6 @@ export type Pages<Item extends { id: string }> = ReturnType<typeof usePages<Item
 /** An endless list from the API, fetched only while its screen is the one in view. */
 export function usePages<Item extends { id: string }>(route: PagedRoute<Item>, filter: object = {}) {
   const { api } = useAccount();
-  const { onWake } = usePlatform().client;
   const queries = useQueryClient();
   const enabled = useIsFocused();
   const queryKey = [COMMUNITY, route.path, filter];
@@ -54,13 +52,7 @@ export function usePages<Item extends { id: string }>(route: PagedRoute<Item>, f
     staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > PAGES_WORTH_REFETCHING ? Infinity : 0),
     placeholderData: keepPreviousData,
   });
-  const { data, error, refetch, isStale } = query;
-
-  const refetchOnWake = enabled && (isStale || error !== null);
-  useEffect(
-    () => (refetchOnWake ? onWake(() => void refetch()) : undefined),
-    [refetchOnWake, onWake, refetch],
-  );
+  const { data, error } = query;
 
   // A list that is paged by offset can shift between two pages.
   const items = useMemo(
