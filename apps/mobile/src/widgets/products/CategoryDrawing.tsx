@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** The container that a kind of product usually comes in. */
-export const CategoryDrawing = memo(function CategoryDrawing({ category, size = 36 }: Props) {
+const CategoryDrawing = memo(function CategoryDrawing({ category, size = 36 }: Props) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 32 32">
       <Path
