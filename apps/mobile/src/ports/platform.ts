@@ -1,6 +1,7 @@
 import type { ClientPorts } from '@hair/client';
 import type { Scheme, UiHost } from '../ui';
 import type { DevicePorts } from './device';
+import type { Navigators } from './navigators';
 import type { OfflineCopy } from './offlineCopy';
 import type { PaymentProvider } from './payments';
 import type { PhotoPorts } from './photos';
@@ -11,6 +12,7 @@ import type { Notifier } from './reminders';
 export interface Platform {
   client: ClientPorts;
   ui: UiHost;
+  navigators: Navigators;
   device: DevicePorts;
   readers: ReaderPorts;
   photos: PhotoPorts;

@@ -1,42 +1,26 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { Platform, View } from 'react-native';
+import type { TabBarProps } from '../ports/navigators';
+import { usePlatform } from '../services/app';
 import { Attention } from './Attention';
 import { ScreenHost } from './ScreenHost';
-import { tabScreens, type ShellScreen } from './screens';
+import { tabScreens } from './screens';
 import { TabBar } from './TabBar';
 
-const Tabs = createMaterialTopTabNavigator();
-
-// In a browser a tab that had merely slid aside could still be reached by keyboard, so it is hidden instead.
-const slides = Platform.OS !== 'web';
+const tabBar = ({ state, navigation }: TabBarProps) => (
+  <>
+    <TabBar state={state} navigation={navigation} />
+    <Attention />
+  </>
+);
 
 export function Home() {
+  const { Tabs } = usePlatform().navigators;
   return (
-    <Tabs.Navigator
-      tabBar={(props) => (
-        <>
-          <TabBar {...props} />
-          <Attention />
-        </>
-      )}
-      backBehavior={slides ? 'firstRoute' : 'fullHistory'}
-      screenOptions={{ lazy: true, swipeEnabled: slides, animationEnabled: false }}
-    >
+    <Tabs.Navigator tabBar={tabBar}>
       {tabScreens.map((screen) => (
         <Tabs.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-          {() => <TabScene screen={screen} />}
+          {() => <ScreenHost screen={screen} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
-  );
-}
-
-function TabScene({ screen }: { screen: ShellScreen }) {
-  const shown = useNavigationState((state) => slides || state.routes[state.index]?.name === screen.name);
-  return (
-    <View style={{ flex: 1, display: shown ? 'flex' : 'none' }}>
-      <ScreenHost screen={screen} />
-    </View>
   );
 }

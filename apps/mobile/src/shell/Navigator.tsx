@@ -1,14 +1,12 @@
-import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { memo, useState } from 'react';
+import { usePlatform } from '../services/app';
 import type { Stage } from '../services/feature';
 import { useTheme } from '../ui';
 import { Home } from './Home';
 import type { createLinks } from './links';
 import { ScreenHost } from './ScreenHost';
 import { features, stackScreens } from './screens';
-
-const Stack = createNativeStackNavigator<ParamListBase>();
 
 const documentTitle = {
   formatter: (options?: { title?: string }) => [options?.title, 'Natural Hair'].filter(Boolean).join(' · '),
@@ -21,6 +19,7 @@ interface Props {
 
 export const Navigator = memo(function Navigator({ stage, enter }: Props) {
   const { colors, scheme } = useTheme();
+  const { Stack } = usePlatform().navigators;
   const [links] = useState(() => enter(stage));
   const theme = {
     ...DefaultTheme,
@@ -29,8 +28,8 @@ export const Navigator = memo(function Navigator({ stage, enter }: Props) {
   };
   return (
     <NavigationContainer {...links} theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {stage === 'member' && <Stack.Screen name="Home" component={Home} />}
+      <Stack.Navigator>
+        {stage === 'member' && <Stack.Screen name="Home">{() => <Home />}</Stack.Screen>}
         {stackScreens(stage).map((screen) => (
           <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
             {({ route }) => <ScreenHost screen={screen} params={route.params} />}

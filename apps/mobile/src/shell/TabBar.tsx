@@ -1,11 +1,11 @@
-import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabBarProps } from '../ports/navigators';
 import { COLUMN, Press, TARGET, Text, themed } from '../ui';
 
 /** Labels keep their natural widths so that all five fit a small phone, and scroll when text is large. */
-export function TabBar({ state, navigation }: MaterialTopTabBarProps) {
+export function TabBar({ state, navigation }: TabBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();

@@ -2,6 +2,7 @@ import { Appearance } from 'react-native';
 import type { Platform } from '../../ports/platform';
 import { nativeClientPorts } from './client';
 import { nativeDevice } from './device';
+import { nativeNavigators } from './navigators';
 import { nativeNotifier } from './notifier';
 import { nativePhotos } from './photos';
 import { nativeReaders } from './readers';
@@ -10,6 +11,7 @@ import { nativeUi } from './ui';
 export const nativePlatform = (serverUrl: string): Platform => ({
   client: nativeClientPorts(serverUrl),
   ui: nativeUi,
+  navigators: nativeNavigators,
   device: nativeDevice,
   readers: nativeReaders,
   photos: nativePhotos,

@@ -1,6 +1,7 @@
 import type { Platform } from '../../ports/platform';
 import { webClientPorts } from './client';
 import { webDevice } from './device';
+import { webNavigators } from './navigators';
 import { webNotifier } from './notifier';
 import { keepOfflineCopy } from './offlineCopy';
 import { webPhotos } from './photos';
@@ -15,6 +16,7 @@ export function webPlatform(): Platform {
   return {
     client,
     ui: webUi,
+    navigators: webNavigators,
     device: webDevice,
     readers: webReaders,
     photos: webPhotos,

@@ -18,7 +18,8 @@ function workChoices(event: KeyboardEvent) {
 }
 
 const HEADINGS = 'h1, h2';
-const isShown = (element: Element) => element.getClientRects().length > 0;
+const isShown = (element: Element) =>
+  !element.closest('[aria-hidden=true]') && element.getClientRects().length > 0;
 
 /** The controls that have had the focus, latest first. */
 let trail: HTMLElement[] = [];

@@ -36,6 +36,29 @@ main > :focus-visible:not(input, textarea) {
   outline: none;
 }
 
+.pages {
+  position: relative;
+  z-index: 0;
+  flex: 1;
+}
+.page {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+/* Out of reach like `display: none`, but its layout is kept for her return. */
+.page[aria-hidden='true'] {
+  z-index: -1;
+  content-visibility: hidden;
+}
+@supports not (content-visibility: hidden) {
+  .page[aria-hidden='true'] {
+    display: none;
+  }
+}
+
 .picker {
   position: relative;
   border-radius: 12px;

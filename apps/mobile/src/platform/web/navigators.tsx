@@ -1,0 +1,59 @@
+// In a browser the phones' navigators hide a screen with `display: none`. Back then has to lay it out afresh,
+// and the tabs, finding that they have no width, unmount all but one.
+import {
+  createNavigatorFactory,
+  StackRouter,
+  TabRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import type { Navigators, StackProps, TabsProps } from '../../ports/navigators';
+
+/** Drawn when first shown, and from then on kept as she left it. */
+function Page({ shown, children }: { shown: boolean; children: ReactNode }) {
+  const [visited, setVisited] = useState(shown);
+  if (shown && !visited) setVisited(true);
+  return (
+    <div className="page" aria-hidden={!shown}>
+      {visited && children}
+    </div>
+  );
+}
+
+interface PagesProps {
+  state: { index: number; routes: readonly { key: string }[] };
+  descriptors: Record<string, { render: () => ReactNode }>;
+}
+
+const Pages = ({ state, descriptors }: PagesProps) => (
+  <div className="pages">
+    {state.routes.map(({ key }, index) => (
+      <Page key={key} shown={index === state.index}>
+        {descriptors[key]?.render()}
+      </Page>
+    ))}
+  </div>
+);
+
+function Stack({ children }: StackProps) {
+  const { state, descriptors, render } = useNavigationBuilder(StackRouter, { children });
+  return render(<Pages state={state} descriptors={descriptors} />);
+}
+
+function Tabs({ tabBar, children }: TabsProps) {
+  const { state, navigation, descriptors, render } = useNavigationBuilder(TabRouter, {
+    children,
+    backBehavior: 'fullHistory',
+  });
+  return render(
+    <>
+      {tabBar({ state, navigation })}
+      <Pages state={state} descriptors={descriptors} />
+    </>,
+  );
+}
+
+export const webNavigators: Navigators = {
+  Stack: createNavigatorFactory(Stack)() as Navigators['Stack'],
+  Tabs: createNavigatorFactory(Tabs)() as Navigators['Tabs'],
+};
