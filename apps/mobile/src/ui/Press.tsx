@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useFeedback } from './feedback';
 
-export interface PressProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+export interface PressProps extends Omit<
+  PressableProps,
+  'onPress' | 'onPressIn' | 'onPressOut' | 'style' | 'children'
+> {
   /** May be async. If it rejects, she is shown why. */
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
@@ -12,6 +15,8 @@ export interface PressProps extends Omit<PressableProps, 'onPress' | 'style' | '
 /** The base of everything that can be tapped. */
 export function Press({ onPress, style, role = 'button', ...rest }: PressProps) {
   const { fail, movedOn } = useFeedback();
+  // Not Pressable's own state, which in a browser also redraws it on every change of hover and focus.
+  const [pressed, setPressed] = useState(false);
   function press() {
     movedOn();
     Promise.resolve(onPress()).catch(fail);
@@ -20,7 +25,9 @@ export function Press({ onPress, style, role = 'button', ...rest }: PressProps) 
     <Pressable
       role={role}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />
   );

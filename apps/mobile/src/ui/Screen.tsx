@@ -1,6 +1,6 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
@@ -100,6 +100,13 @@ function Heading({ title, subtitle, action }: ScreenProps) {
   );
 }
 
+/** About as many of a screen's parts as fill its upper half. */
+const FIRST_PARTS = 2;
+
+/** A tap is answered with the top of the screen, and the rest is drawn just after. */
+const TopFirst = ({ children }: { children: ReactNode }) =>
+  Children.toArray(children).slice(0, useDeferredValue(Infinity, FIRST_PARTS));
+
 /** A screen whose content scrolls between Back and the footer. */
 export function Screen({ children, ...props }: ScreenProps) {
   const styles = useStyles();
@@ -110,7 +117,7 @@ export function Screen({ children, ...props }: ScreenProps) {
         contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
       >
         <Heading {...props} />
-        {children}
+        <TopFirst>{children}</TopFirst>
       </ScrollView>
     </ScreenFrame>
   );

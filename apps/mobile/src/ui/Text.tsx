@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { themed, useTheme } from './theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themed } from './theme';
 import type { Color } from './tokens';
 
 export const useTypeStyles = themed(({ fonts, textScale }) => {
@@ -28,6 +28,12 @@ export const useTypeStyles = themed(({ fonts, textScale }) => {
 /** Large type grows less, as it does on phones, so a long word still fits its line. */
 const MAX_SCALE: Partial<Record<string, number>> = { display: 1.5, title: 1.5, heading: 1.7 };
 
+// In a sheet, because a browser has to work an inline style out again for every piece of text.
+const useInks = themed(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color, flexShrink: 1 }])),
+);
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+
 interface Props extends TextProps {
   variant?: keyof ReturnType<typeof useTypeStyles>;
   color?: Color;
@@ -37,18 +43,13 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, level, style, ...rest }: Props) {
-  const { colors } = useTheme();
+  const inks = useInks();
   const type = useTypeStyles();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[
-        type[variant],
-        { color: colors[color], flexShrink: 1 },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[type[variant], inks[color], center && styles.center, style]}
       {...rest}
     />
   );
