@@ -27,18 +27,27 @@ export function sliced<T>(steps: Iterator<unknown, T>): Sliced<T> {
   return work;
 }
 
-/** The work's result, or undefined until it is done. None of it runs before the screen is drawn. */
+/** New work follows a change, and saving that change comes first. */
+const REDO_AFTER_MS = 300;
+
+/**
+ * The work's result, or undefined until it is first done. None of it runs before the screen is drawn.
+ * After a change the last result stays until the next is ready, so she keeps her place.
+ */
 export function useSliced<T>(work: Sliced<T> | undefined): T | undefined {
-  const [, setFinished] = useState<Sliced<T>>();
-  const outcome = work?.outcome;
+  const [outcome, setOutcome] = useState(work?.outcome);
+  if (work?.outcome && work.outcome !== outcome) setOutcome(work.outcome);
 
   useEffect(() => {
-    if (!work || outcome) return;
-    let timer = setTimeout(function turn() {
-      work.advance();
-      if (work.outcome) startTransition(() => setFinished(work));
-      else timer = setTimeout(turn, 0);
-    }, 0);
+    if (!work || (outcome && outcome === work.outcome)) return;
+    let timer = setTimeout(
+      function turn() {
+        work.advance();
+        if (work.outcome) startTransition(() => setOutcome(work.outcome));
+        else timer = setTimeout(turn, 0);
+      },
+      outcome ? REDO_AFTER_MS : 0,
+    );
     return () => clearTimeout(timer);
   }, [work, outcome]);
 

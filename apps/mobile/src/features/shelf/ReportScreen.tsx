@@ -2,7 +2,7 @@ import type { Saved } from '@hair/core/records';
 import { filterShelf, MIN_REPORT_PRODUCTS, shelfReport, type Product } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useProfile, useRecords } from '../../services/records';
@@ -42,14 +42,10 @@ function* analyze(products: readonly Saved<Product>[], labels: Labels) {
   return shelfReport(inUse, labels.label);
 }
 
-/** After a change the last report stays until the next is ready, so she keeps her place in it. */
 function useReport() {
   const products = useRecords('product');
   const labels = useLabels();
-  const latest = useSliced(useMemo(() => labels && sliced(analyze(products, labels)), [products, labels]));
-  const [report, setReport] = useState(latest);
-  if (latest !== undefined && latest !== report) setReport(latest);
-  return report;
+  return useSliced(useMemo(() => labels && sliced(analyze(products, labels)), [products, labels]));
 }
 
 function Report() {
