@@ -48,6 +48,7 @@ export function supportKeyboard() {
   document.addEventListener('focusin', remember);
   new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(recoverFocus);
+    // Just after the frame, which moving the focus would hold up.
+    frame = requestAnimationFrame(() => setTimeout(recoverFocus));
   }).observe(document.body, { subtree: true, childList: true });
 }

@@ -9,10 +9,16 @@ import {
 import { useState, type ReactNode } from 'react';
 import type { Navigators, StackProps, TabsProps } from '../../ports/navigators';
 
-/** Drawn when first shown, and from then on kept as she left it. */
-function Page({ shown, children }: { shown: boolean; children: ReactNode }) {
+interface PageProps {
+  shown: boolean;
+  preloaded?: boolean;
+  children: ReactNode;
+}
+
+/** Drawn when first shown or preloaded, and from then on kept as she left it. */
+function Page({ shown, preloaded, children }: PageProps) {
   const [visited, setVisited] = useState(shown);
-  if (shown && !visited) setVisited(true);
+  if ((shown || preloaded) && !visited) setVisited(true);
   return (
     <div className="page" aria-hidden={!shown}>
       {visited && children}
@@ -21,14 +27,14 @@ function Page({ shown, children }: { shown: boolean; children: ReactNode }) {
 }
 
 interface PagesProps {
-  state: { index: number; routes: readonly { key: string }[] };
+  state: { index: number; routes: readonly { key: string }[]; preloadedRouteKeys?: string[] };
   descriptors: Record<string, { render: () => ReactNode }>;
 }
 
 const Pages = ({ state, descriptors }: PagesProps) => (
   <div className="pages">
     {state.routes.map(({ key }, index) => (
-      <Page key={key} shown={index === state.index}>
+      <Page key={key} shown={index === state.index} preloaded={state.preloadedRouteKeys?.includes(key)}>
         {descriptors[key]?.render()}
       </Page>
     ))}

@@ -1,6 +1,6 @@
 import '@fontsource-variable/figtree/wght.css';
 import '@fontsource/fraunces/600.css';
-import type { PickerProps, UiHost } from '../../ui';
+import { Later, type PickerProps, type UiHost } from '../../ui';
 import './page.css';
 
 /** The browser's own input lies unseen over the field, so its picker and keyboard support come with it. */
@@ -8,18 +8,21 @@ function Picker({ mode, label, value, min, max, onChange, children }: PickerProp
   return (
     <div className="picker">
       <div aria-hidden>{children}</div>
-      <input
-        type={mode}
-        aria-label={label}
-        required
-        value={value ?? ''}
-        min={min}
-        max={max}
-        onClick={(event) => event.currentTarget.showPicker()}
-        onChange={({ currentTarget }) => {
-          if (currentTarget.value) onChange(currentTarget.value);
-        }}
-      />
+      {/* A browser takes several frames to make its first date input. */}
+      <Later>
+        <input
+          type={mode}
+          aria-label={label}
+          required
+          value={value ?? ''}
+          min={min}
+          max={max}
+          onClick={(event) => event.currentTarget.showPicker()}
+          onChange={({ currentTarget }) => {
+            if (currentTarget.value) onChange(currentTarget.value);
+          }}
+        />
+      </Later>
     </div>
   );
 }
