@@ -1,6 +1,6 @@
 import { starterProducts } from '../../packages/core/src/catalogue/starter';
 import { sample } from '../support/samples';
-import { button, expect, field, seen, signIn, test } from './support/fixtures';
+import { button, expect, field, openTab, seen, signIn, test } from './support/fixtures';
 import { describeHair, signUp } from './support/onboarding';
 import { addToShelf, checkList, choice, flagCards, heading, openScan, row } from './support/products';
 
@@ -153,4 +153,33 @@ test('a catalogue product is found by name, and her own bottle overrules its lis
   await expect(row(page, name)).toContainText('Good');
   await button(page, 'Rate it').click();
   await expect(page.getByRole('switch', { name: 'Holy grail' })).toBeVisible();
+});
+
+test('her search outlasts a trip to another tab, and her list a scan that cannot be stored', async ({
+  page,
+  newMember,
+}) => {
+  await signIn(page, await newMember({ records: [sample('product')] }));
+  await openTab(page, 'Shelf');
+  await field(page, 'Search your products').fill('curl');
+  await openTab(page, 'Today');
+  await button(page, 'Routines').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Shelf');
+  await expect(field(page, 'Search your products')).toHaveValue('curl');
+
+  await openScan(page, 'Paste');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (text, key) {
+      if (!text.includes('Water, Honey')) return put.call(this, text, key);
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('No room.', 'QuotaExceededError');
+    };
+  });
+  await checkList(page, 'Water, Honey');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(field(page, 'Ingredients')).toHaveValue('Water, Honey');
+  await button(page, 'Try again').click();
+  await expect(seen(page, 'Recognized 2 of 2')).toBeVisible();
 });

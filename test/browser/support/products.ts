@@ -26,4 +26,5 @@ export async function addToShelf(page, name) {
   await field(page, 'Product name').fill(name);
   await button(page, 'Save to shelf').click();
   await expect(heading(page, 'Your shelf')).toBeVisible();
+  await expect(page).toHaveURL('/shelf');
 }

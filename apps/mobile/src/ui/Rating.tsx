@@ -1,4 +1,5 @@
 import { count } from '@hair/core/text';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Row } from './layout';
@@ -20,7 +21,15 @@ const STARS = SCORES.map((_score, cell) => {
 });
 
 // Two paths for the whole row, because lists draw many of these.
-function StarRow({ filled, total, size }: { filled: number; total: number; size: number }) {
+const StarRow = memo(function StarRow({
+  filled,
+  total,
+  size,
+}: {
+  filled: number;
+  total: number;
+  size: number;
+}) {
   const { accent } = useTheme().colors;
   const outline = { stroke: accent, strokeWidth: 1.5, strokeLinejoin: 'round' } as const;
   return (
@@ -29,7 +38,7 @@ function StarRow({ filled, total, size }: { filled: number; total: number; size:
       {filled < total && <Path d={STARS.slice(filled, total).join('')} fill="none" {...outline} />}
     </Svg>
   );
-}
+});
 
 /** Shows a rating out of five. */
 export function Stars({ value, size = 16 }: { value: number; size?: number }) {

@@ -107,21 +107,26 @@ const FIRST_PARTS = 2;
 const TopFirst = ({ children }: { children: ReactNode }) =>
   Children.toArray(children).slice(0, useDeferredValue(Infinity, FIRST_PARTS));
 
-/** A screen whose content scrolls between Back and the footer. */
-export function Screen({ children, ...props }: ScreenProps) {
+/** The scrolling part of a screen, with its heading. */
+export function ScreenBody({ children, ...props }: ScreenProps) {
   const styles = useStyles();
   return (
-    <ScreenFrame {...props}>
-      <ScrollView
-        {...SCROLLING}
-        contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
-      >
-        <Heading {...props} />
-        <TopFirst>{children}</TopFirst>
-      </ScrollView>
-    </ScreenFrame>
+    <ScrollView
+      {...SCROLLING}
+      contentContainerStyle={[styles.column, styles.content, props.wide && styles.wide]}
+    >
+      <Heading {...props} />
+      <TopFirst>{children}</TopFirst>
+    </ScrollView>
   );
 }
+
+/** A screen whose content scrolls between Back and the footer. */
+export const Screen = (props: ScreenProps) => (
+  <ScreenFrame {...props}>
+    <ScreenBody {...props} />
+  </ScreenFrame>
+);
 
 interface ListProps<Item>
   extends ScreenProps, Pick<FlatListProps<Item>, 'onEndReached' | 'onRefresh' | 'refreshing'> {

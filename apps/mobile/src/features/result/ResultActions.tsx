@@ -4,7 +4,6 @@ import {
   isFromCatalogue,
   isNewsTo,
   mergeCorrections,
-  type Owned,
   type Product,
   type ProductForm,
   type Scan,
@@ -17,17 +16,14 @@ import { SharedWithEditors } from '../../widgets/products/ProductFields';
 import { useProductUpdate } from '../../widgets/products/useProductUpdate';
 import { useShelving } from '../../widgets/products/useShelving';
 import { AddSheet } from './AddSheet';
+import { useOwned } from './useOwned';
 
-interface Props {
-  scan: Saved<Scan>;
-  owned: Owned<Saved<Product>> | undefined;
-}
-
-export function ResultActions({ scan, owned }: Props) {
+export function ResultActions({ scan }: { scan: Saved<Scan> }) {
+  const owned = useOwned(scan);
   const nav = useNav();
   const goBack = useGoBack();
   const { records } = useAccount();
-  const { toast } = useFeedback();
+  const { toast, fail } = useFeedback();
   const { full, shelve } = useShelving();
   const update = useProductUpdate();
   const [asking, setAsking] = useState(false);
@@ -38,13 +34,11 @@ export function ResultActions({ scan, owned }: Props) {
   const toShelf = () => nav.popTo('Home', { screen: 'Shelf' });
 
   async function add(details: Partial<ProductForm> = {}) {
-    const [id] = await Promise.all([
-      shelve({ ...scan, ...details }, { share }),
-      records.update('scan', scan.id, details),
-    ]);
+    const id = await shelve({ ...scan, ...details }, { share });
     setAsking(false);
     toShelf();
     toast('Added to your shelf', { label: 'Rate it', onPress: () => nav.navigate('Product', { id }) });
+    records.update('scan', scan.id, details).catch(fail);
   }
 
   async function relabel(product: Saved<Product>) {

@@ -1,11 +1,11 @@
 import type { Saved } from '@hair/core/records';
-import { findOwned, isFromCatalogue, scanName, type Scan } from '@hair/core/shelf';
+import { isFromCatalogue, scanName, type Scan } from '@hair/core/shelf';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
-import { useRecord, useRecords } from '../../services/records';
+import { useRecord } from '../../services/records';
 import { ChipChoice, Later, Loading, Screen, TextButton } from '../../ui';
 import { FromYourHistory } from '../../widgets/insights/FromYourHistory';
 import { Missing } from '../../widgets/Missing';
@@ -36,8 +36,6 @@ export default function ResultScreen({ id }: { id: string }) {
 function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
   const nav = useNav();
   const { records } = useAccount();
-  const products = useRecords('product');
-  const owned = useMemo(() => findOwned(scan, products), [scan, products]);
   // Decided once, so that the chips do not vanish under her thumb.
   const [asksCategory] = useState(scan.name === '' || scan.category === 'other');
   const label = labels.label(scan);
@@ -56,10 +54,10 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
           onPress={() => nav.navigate('CompareProducts', { first: scan.id })}
         />
       }
-      footer={<ResultActions scan={scan} owned={owned} />}
+      footer={<ResultActions scan={scan} />}
     >
       <VerdictBanner fit={fit} />
-      {owned && <OwnedNotice owned={owned} />}
+      <OwnedNotice scan={scan} />
       <FlagCards label={label} fit={fit} />
       {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
       <Later>

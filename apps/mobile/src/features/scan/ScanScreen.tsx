@@ -42,12 +42,23 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
     if (getValues('ingredientText').trim() === discarded) reset();
   }, [discarded, getValues, reset]);
 
+  function showResult(id: string) {
+    Keyboard.dismiss();
+    nav.navigate('Result', { id });
+  }
+
   const check = submitter(form, async ({ ingredientText }) => {
     const corrections = checked?.corrections.filter(({ text }) => ingredientText.includes(text));
-    const id = await saveScan({ ingredientText, corrections }, mode);
-    Keyboard.dismiss();
-    setLast({ id, text: ingredientText });
-    nav.navigate('Result', { id });
+    try {
+      setLast({
+        id: await saveScan({ ingredientText, corrections }, mode, showResult),
+        text: ingredientText,
+      });
+    } catch (error) {
+      // The result has gone with the scan. Her text is here, and so is the reason.
+      nav.popTo('Scan', undefined, { merge: true });
+      throw error;
+    }
   });
 
   function choose(next: ScanMode) {

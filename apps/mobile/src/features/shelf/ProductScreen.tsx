@@ -6,6 +6,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
+import { memo, useDeferredValue } from 'react';
 import { useAccount } from '../../services/account';
 import { useLabels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
@@ -36,12 +37,12 @@ import { IngredientList } from '../../widgets/products/fit/IngredientList';
 import { VerdictBanner } from '../../widgets/products/fit/VerdictBanner';
 import { brandAndCategory } from '../../widgets/products/ProductRow';
 
-interface PartProps {
+interface TakeProps {
   product: Saved<Product>;
   onChange: (changes: Partial<Product>) => Promise<void>;
 }
 
-function HerTake({ product, onChange }: PartProps) {
+function HerTake({ product, onChange }: TakeProps) {
   const textScale = useTextScale();
   return (
     <>
@@ -79,7 +80,8 @@ function HerTake({ product, onChange }: PartProps) {
   );
 }
 
-function FitToday({ product, onChange }: PartProps) {
+const FitToday = memo(function FitToday({ product }: { product: Saved<Product> }) {
+  const { records } = useAccount();
   const labels = useLabels();
   if (!labels) return <Loading label="Reading the label" />;
   const label = labels.label(product);
@@ -87,19 +89,17 @@ function FitToday({ product, onChange }: PartProps) {
   return (
     <>
       <VerdictBanner fit={fit} />
-      <Later>
-        <FlagCards label={label} fit={fit} />
-        <FitNotes label={label} category={product.category} />
-        <IngredientList
-          label={label}
-          fit={fit}
-          corrections={product.corrections}
-          onCorrect={(corrections) => onChange({ corrections })}
-        />
-      </Later>
+      <FlagCards label={label} fit={fit} />
+      <FitNotes label={label} category={product.category} />
+      <IngredientList
+        label={label}
+        fit={fit}
+        corrections={product.corrections}
+        onCorrect={(corrections) => records.update('product', product.id, { corrections })}
+      />
     </>
   );
-}
+});
 
 export default function ProductScreen({ id }: { id: string }) {
   const nav = useNav();
@@ -107,9 +107,11 @@ export default function ProductScreen({ id }: { id: string }) {
   const { records } = useAccount();
   const { confirm, toast } = useFeedback();
   const product = useRecord('product', id);
+  // Her stars answer first, and the long label below them follows.
+  const labeled = useDeferredValue(product ?? null, null);
   if (!product) return <Missing what="product" />;
 
-  const change: PartProps['onChange'] = (changes) => records.update('product', id, changes);
+  const change: TakeProps['onChange'] = (changes) => records.update('product', id, changes);
   const edit = () => nav.navigate('EditProduct', { id });
 
   async function remove() {
@@ -132,7 +134,7 @@ export default function ProductScreen({ id }: { id: string }) {
       action={<TextButton label="Edit" icon={Pencil} onPress={edit} />}
     >
       <HerTake product={product} onChange={change} />
-      {product.ingredientText !== '' && <FitToday product={product} onChange={change} />}
+      {labeled && labeled.ingredientText !== '' && <FitToday product={labeled} />}
       <Later>
         <RowGroup>
           {product.ingredientText === '' && (

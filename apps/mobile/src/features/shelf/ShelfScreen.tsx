@@ -25,6 +25,8 @@ import { ShelfTally } from './ShelfTally';
 const { in_use, ...pastStatuses } = STATUS_NAMES;
 const FILTERS = optionsOf<ShelfFilter>({ in_use, holy_grail: 'Holy grails', ...pastStatuses, all: 'All' });
 
+const FIRST_ROWS = 3;
+
 const WHEN_EMPTY: Record<ShelfFilter, { title: string; message: string }> = {
   all: {
     title: 'Start with one bottle',
@@ -66,12 +68,14 @@ export default function ShelfScreen() {
       size: products.length,
     });
   }
-  const { filter, query } = useDeferredValue(view);
+  const { filter } = view;
+  const query = useDeferredValue(view.query);
   const found = useMemo(() => searchBottles(products, query), [products, query]);
   const shown = useMemo(() => filterShelf(found, filter), [found, filter]);
   const stocked = products.length > 0;
-  // The tab answers with its heading, and the rows, whose labels have to be read, follow.
-  const rows = useDeferredValue(true, false) ? shown : [];
+  // Each row's label has to be read. The tab answers with its heading, a filter with its first rows, and the rest follow.
+  const drawn = useDeferredValue<ShelfFilter | null>(filter, null);
+  const rows = drawn === filter ? shown : shown.slice(0, drawn ? FIRST_ROWS : 0);
 
   const empty =
     stocked && query.trim() !== '' ? (

@@ -1,5 +1,5 @@
 import type { InputOf, Route } from '@hair/core/api';
-import type { Page } from '@hair/core/community';
+import { communityRoutes, type ListedPost, type Page } from '@hair/core/community';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
@@ -29,6 +29,14 @@ export function useChange() {
     });
     await invalidate();
   };
+}
+
+/** The post as the feed last showed it, if it did. */
+export function useListedPost(id: string): ListedPost | undefined {
+  return useQueryClient()
+    .getQueriesData<InfiniteData<Page<ListedPost>>>({ queryKey: [COMMUNITY, communityRoutes.feed.path] })
+    .flatMap(([, feed]) => feed?.pages.flatMap(({ items }) => items) ?? [])
+    .find((post) => post.id === id);
 }
 
 type PagedRoute<Item> = Route & { response: z.ZodType<Page<Item>> };

@@ -1,11 +1,12 @@
-import { communityIdSchema, TOPIC_NAMES, type Reply } from '@hair/core/community';
+import { communityIdSchema, TOPIC_NAMES, type ListedPost, type Reply } from '@hair/core/community';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState } from 'react';
-import { Badge, IconButton, Text, useGoBack } from '../../../ui';
+import { Badge, IconButton, Loading, Screen, Text, useGoBack } from '../../../ui';
 import { ScreenFrame } from '../../../ui/Screen';
 import { Byline } from '../../../widgets/community/Byline';
 import { OutOfTouch } from '../../../widgets/community/OutOfTouch';
 import { PostImages } from '../../../widgets/community/PostImages';
+import { useListedPost } from '../../../widgets/community/queries';
 import { Erased, StatusNotice } from '../marks';
 import { NoPost, PostPending } from '../NoPost';
 import { OptionsSheet, type Outcome, type Subject } from './OptionsSheet';
@@ -18,13 +19,35 @@ export default function PostScreen({ id }: { id: string }) {
   return communityIdSchema.safeParse(id).success ? <OpenPost key={id} id={id} /> : <NoPost />;
 }
 
+const PostHeading = ({ post }: { post: ListedPost }) => (
+  <>
+    <Byline writing={post}>
+      <Badge label={TOPIC_NAMES[post.topic]} />
+    </Byline>
+    <Text variant="title" level={1}>
+      {post.title || 'Erased post'}
+    </Text>
+  </>
+);
+
+/** What she tapped shows at once, however weak the signal. */
+function Arriving({ id }: { id: string }) {
+  const listed = useListedPost(id);
+  return (
+    <Screen>
+      {listed && <PostHeading post={listed} />}
+      <Loading />
+    </Screen>
+  );
+}
+
 function OpenPost({ id }: { id: string }) {
   const goBack = useGoBack();
   const { thread, error, refresh, reload } = useThread(id);
   const [subject, setSubject] = useState<Subject>();
   const [jumping, setJumping] = useState(false);
   const openOptions = useCallback((writing: Reply) => setSubject({ kind: 'replies', writing }), []);
-  if (!thread) return <PostPending error={error} onRetry={refresh} />;
+  if (!thread) return error ? <PostPending error={error} onRetry={refresh} /> : <Arriving id={id} />;
   const { post, replies } = thread;
 
   function closeOptions(outcome?: Outcome) {
@@ -64,12 +87,7 @@ function OpenPost({ id }: { id: string }) {
         >
           {error !== undefined && <OutOfTouch error={error} onRetry={refresh} />}
           <StatusNotice status={post.status} />
-          <Byline writing={post}>
-            <Badge label={TOPIC_NAMES[post.topic]} />
-          </Byline>
-          <Text variant="title" level={1}>
-            {post.title || 'Erased post'}
-          </Text>
+          <PostHeading post={post} />
           {post.body === '' ? <Erased /> : <Text selectable>{post.body}</Text>}
           <PostImages images={post.images} renew={refresh} />
         </ReplyList>

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 12,
     padding: 16,
+    paddingTop: 12,
     paddingBottom: 44,
   },
 });

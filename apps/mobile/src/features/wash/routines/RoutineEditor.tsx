@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
-import { useLazy } from '../../../services/lazy';
+import { lazy, useLazy } from '../../../services/lazy';
 import { useRecords } from '../../../services/records';
 import {
   Button,
@@ -19,11 +19,13 @@ import {
   useFeedback,
   useGoBack,
 } from '../../../ui';
-import { ScreenFrame } from '../../../ui/Screen';
+import { ScreenBody, ScreenFrame } from '../../../ui/Screen';
 import { IntervalField } from '../IntervalField';
 import { StepSheet, type StepDraft } from '../steps/StepSheet';
-import { dragging } from './dragging';
 import { StepCard } from './StepCard';
+
+/** Dragging needs Reanimated, which is too heavy to load with the screens. */
+const dragging = lazy(() => import('./DraggableSteps'));
 
 type Step = Routine['steps'][number];
 
@@ -142,7 +144,9 @@ export function RoutineEditor({ title, opened, onSave, onDelete }: Props) {
           }
         />
       ) : (
-        <Loading />
+        <ScreenBody title={title}>
+          <Loading />
+        </ScreenBody>
       )}
       {editing === 'new' && (
         <StepSheet onSave={(draft) => place(stepOf(draft, newId()), steps.length)} onClose={close} />

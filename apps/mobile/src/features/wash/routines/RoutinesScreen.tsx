@@ -1,15 +1,10 @@
 import { templatesFor, type Routine } from '@hair/core/wash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect } from 'react';
 import { useNav } from '../../../services/navigation';
 import { useProfile } from '../../../services/records';
 import { Badge, Button, Card, Icon, ListScreen, Row, RowText, Section, Text } from '../../../ui';
 import { useRoutines } from '../useRoutines';
 import { describeRoutine } from '../words';
-import { dragging } from './dragging';
-
-/** Long enough for this screen to have slid in. */
-const PRELOAD_AFTER_MS = 400;
 
 interface CardProps {
   routine: Routine;
@@ -42,12 +37,6 @@ export default function RoutinesScreen() {
   const { routines } = useRoutines();
   const templates = templatesFor(useProfile());
   const unused = templates.filter(({ routine }) => !routines.some(({ name }) => name === routine.name));
-
-  useEffect(() => {
-    // Every tap here opens the editor, which tries again and reports a failure itself.
-    const timer = setTimeout(() => void dragging.load().catch(() => undefined), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <ListScreen

@@ -34,8 +34,9 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
     setStarting(true);
     try {
       const routineId = template ? await account.records.create('routine', template) : plan.routineId;
-      await runOf(account).set(startRun({ ...plan, routineId }, newId(), clock.now()));
+      const stored = runOf(account).set(startRun({ ...plan, routineId }, newId(), clock.now()));
       nav.replace('WashRun');
+      await stored;
     } catch (error) {
       setStarting(false);
       throw error;
