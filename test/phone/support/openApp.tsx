@@ -2,6 +2,7 @@ import { createClient } from '@hair/client';
 import type { Member } from '@hair/core/accounts';
 import { render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { nativeNavigators } from '../../../apps/mobile/src/platform/native/navigators';
 import { nativeUi } from '../../../apps/mobile/src/platform/native/ui';
 import type { Platform } from '../../../apps/mobile/src/ports/platform';
 import { createApp } from '../../../apps/mobile/src/shell/createApp';
@@ -38,6 +39,7 @@ export async function openApp({ path, member, records = [], replies = [], ...por
   const platform: Platform = {
     client: memoryPorts({ fetch: server.fetch }),
     ui: nativeUi,
+    navigators: nativeNavigators,
     device: standInDevice(),
     readers: standInReaders(),
     photos: standInPhotos(),
