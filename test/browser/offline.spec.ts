@@ -119,7 +119,8 @@ test('two tabs share her records, and a new version takes no form or code from e
   await button(writing, 'Save to shelf').click();
   await expect(seen(other, 'Half Typed')).toBeVisible();
   await waitForOfflineCopy(other);
-  const lost = await writing.evaluate(async (paths) => {
+  // Asked from the new tab: after a test has stopped a worker, Chromium can leave an older tab cut off from it.
+  const lost = await other.evaluate(async (paths) => {
     const failed = [];
     for (const path of paths)
       await fetch(path).then(

@@ -42,7 +42,11 @@ export const test = base.extend({
         return context;
       },
     });
+    // A worker's tests share one server, so its clock and catalogue are put back.
     api.clock.set(Date.now());
+    await api.context.pool.query(`
+      delete from catalog_products where source <> 'open_beauty_facts';
+      delete from ingredients`);
     expect(faults).toEqual([]);
   },
 
