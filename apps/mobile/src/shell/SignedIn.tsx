@@ -1,7 +1,7 @@
 import type { Account } from '@hair/client';
 import { PROFILE_ID } from '@hair/core/profile';
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, type ComponentProps } from 'react';
+import { useEffect, useSyncExternalStore, type ComponentProps } from 'react';
 import type { Platform } from '../ports/platform';
 import { accountService, useAccount, useService } from '../services/account';
 import { usePlatform } from '../services/app';
@@ -22,6 +22,13 @@ const queryService = accountService(
 
 const WARM_UP_DELAY_MS = 500;
 
+const anyScreenLoaded = () => screens.some(({ code }) => code.get());
+
+function onScreenLoaded(listener: () => void) {
+  const stops = screens.map(({ code }) => code.subscribe(listener));
+  return () => stops.forEach((stop) => stop());
+}
+
 /** Loads one thing at a time, so that taps get their turn. Whatever fails here is tried again when she opens it. */
 async function warmUp(account: Account, platform: Platform) {
   for (const feature of features) await feature.warmUp?.(account, platform);
@@ -40,14 +47,17 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
     [platform],
   );
 
+  // The delay counts from her first screen's arrival, so that on a slow phone it is drawn first.
+  const arrived = useSyncExternalStore(onScreenLoaded, anyScreenLoaded);
   useEffect(() => {
+    if (!arrived) return;
     const timer = setTimeout(() => {
       void warmUp(account, platform)
         .catch(() => undefined)
         .then(() => platform.offlineCopy?.fill());
     }, WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [account, platform]);
+  }, [account, platform, arrived]);
 
   return (
     <QueryClientProvider client={useService(queryService)}>
