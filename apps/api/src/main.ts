@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import pino from 'pino';
 import { migrate } from './database';
 import { exitWith, onShutdown } from './lifecycle';
 import { productionDependencies } from './production';
@@ -12,7 +13,9 @@ try {
   const { settings, database } = dependencies;
   await migrate(settings.databaseUrl);
 
-  const { app } = await createServer({ ...dependencies, webRoot });
+  // Lines are written in batches, and at exit, so that no request waits for a write of its own.
+  const logStream = pino.destination({ sync: false, minLength: 8192, periodicFlush: 200 });
+  const { app } = await createServer({ ...dependencies, webRoot, logStream });
   onShutdown(async () => {
     app.log.info('shutting down');
     await app.close();
