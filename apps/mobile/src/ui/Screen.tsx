@@ -100,12 +100,16 @@ function Heading({ title, subtitle, action }: ScreenProps) {
   );
 }
 
-/** About as many of a screen's parts as fill its upper half. */
+/** About as many of a screen's parts, or a list's rows, as fill its upper half. */
 const FIRST_PARTS = 2;
+const FIRST_ROWS = 3;
 
-/** A tap is answered with the top of the screen, and the rest is drawn just after. */
+/**
+ * A tap is answered with the top of the screen, and the rest is drawn just after.
+ * A tab is drawn whole, at the start or while her finger is still down.
+ */
 const TopFirst = ({ children }: { children: ReactNode }) =>
-  Children.toArray(children).slice(0, useDeferredValue(Infinity, FIRST_PARTS));
+  Children.toArray(children).slice(0, useDeferredValue(Infinity, useIsTab() ? undefined : FIRST_PARTS));
 
 /** The scrolling part of a screen, with its heading. */
 export function ScreenBody({ children, ...props }: ScreenProps) {
@@ -150,10 +154,11 @@ export function ListScreen<Item extends { id: string }>({
   ...props
 }: ListProps<Item>) {
   const styles = useStyles();
+  const whole = useDeferredValue(true, false);
   return (
     <ScreenFrame {...props}>
       <FlatList
-        data={items}
+        data={whole ? items : items.slice(0, FIRST_ROWS)}
         renderItem={({ item, index }) => renderItem(item, index)}
         ListHeaderComponent={
           <Stack>
@@ -162,8 +167,8 @@ export function ListScreen<Item extends { id: string }>({
           </Stack>
         }
         ListEmptyComponent={empty}
-        ListFooterComponent={end}
-        onEndReached={onEndReached}
+        ListFooterComponent={whole ? end : undefined}
+        onEndReached={whole ? onEndReached : undefined}
         onRefresh={onRefresh}
         refreshing={refreshing}
         initialNumToRender={6}
