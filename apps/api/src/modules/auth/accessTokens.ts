@@ -17,14 +17,8 @@ export function createAccessTokens(signer: Signer, clock: Clock): AccessTokens {
   const key = signer.sign('access-token', 'key');
   const sign = createSigner({ key, algorithm: 'HS256', expiresIn: LIFETIME });
   // Expiry is checked below, against the clock that was handed in. A device repeats one token for minutes, so
-  // verified ones are remembered, unhashed: the same memory holds the key that signs them.
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-    cache: 10_000,
-    cacheKeyBuilder: (token) => token,
-  });
+  // verified ones are remembered.
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: 10_000 });
 
   return {
     issue: ({ id, role }, signInId) =>
