@@ -2,7 +2,8 @@ import type { SyncRecord } from '@hair/core/sync';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 
-const PAGE_RECORDS = 1000;
+/** Storing a page can rewrite much of what the device already holds, so pages grow as it fills. */
+const pageRecords = (cursor: number) => Math.min(Math.max(cursor, 1000), 5000);
 /** In characters of data, and well above the largest record, so a page is never empty. */
 const PAGE_SIZE = 500_000;
 
@@ -25,7 +26,7 @@ export async function pull(db: Db, userId: string, from: number, seq: number): P
     .select(['kind', 'id', 'stamp', 'data', 'seq'])
     .select(sql<number>`sum(size) over (order by seq rows unbounded preceding)`.as('filled'))
     .orderBy('seq')
-    .limit(PAGE_RECORDS);
+    .limit(pageRecords(from));
   const records = await db
     .selectFrom(candidates.as('page'))
     .select(['kind', 'id', 'stamp', 'data', 'seq'])
