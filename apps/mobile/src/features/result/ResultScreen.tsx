@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
-import { useRecord } from '../../services/records';
+import { Unhurried, useRecord } from '../../services/records';
 import { ChipChoice, Later, Loading, Screen, TextButton } from '../../ui';
 import { FromYourHistory } from '../../widgets/insights/FromYourHistory';
 import { Missing } from '../../widgets/Missing';
@@ -57,7 +57,9 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
       footer={<ResultActions scan={scan} />}
     >
       <VerdictBanner fit={fit} />
-      <OwnedNotice scan={scan} />
+      <Unhurried value>
+        <OwnedNotice scan={scan} />
+      </Unhurried>
       <FlagCards label={label} fit={fit} />
       {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
       <Later>
@@ -74,7 +76,9 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
             )}
           </FitNotes>
         )}
-        <FromYourHistory bottle={scan} labels={labels} />
+        <Unhurried value>
+          <FromYourHistory bottle={scan} labels={labels} />
+        </Unhurried>
         <IngredientList
           label={label}
           fit={fit}

@@ -1,5 +1,5 @@
 import { CATEGORY_NAMES, type ProductForm } from '@hair/core/shelf';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { ChipChoice, FormText, optionsOf, Text } from '../../ui';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Name, brand and category, for the `FormProvider` around it. */
-export function ProductFields({ autoFocus, children }: Props) {
+export const ProductFields = memo(function ProductFields({ autoFocus, children }: Props) {
   const { control, setFocus } = useFormContext<ProductForm>();
   const { value, onChange } = useController({ control, name: 'category' }).field;
   return (
@@ -32,7 +32,7 @@ export function ProductFields({ autoFocus, children }: Props) {
       <ChipChoice label="Category" options={CATEGORY_OPTIONS} value={value} onChange={onChange} />
     </>
   );
-}
+});
 
 /** Goes right above the button that does it. */
 export const SharedWithEditors = () => (
