@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import {
+  createFormControl,
   useForm,
   type DefaultValues,
   type FieldPath,
@@ -18,6 +19,16 @@ export const useZodForm = <Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
   defaultValues: DefaultValues<Values>,
 ) => useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+
+/** Submits a form that nobody sees. The first use of the library and of a schema is slow, and hers is then the second. */
+export async function practiceForm<Values extends FieldValues>(
+  schema: z.ZodType<FieldValues, Values>,
+  values: DefaultValues<Values>,
+) {
+  await createFormControl({ resolver: zodResolver(schema), defaultValues: values }).handleSubmit(
+    () => undefined,
+  )();
+}
 
 // The return key and the button can both submit, so each form is let through once at a time.
 const submitting = new WeakSet();

@@ -1,3 +1,4 @@
+import { labelFormSchema } from '@hair/core/shelf';
 import type { Feature } from '../../services/feature';
 
 export type ScanMode = 'barcode' | 'label' | 'paste' | 'type';
@@ -20,5 +21,9 @@ export const scan: Feature = {
     FindProduct: { path: 'scan/search', title: 'Find a product', load: () => import('./FindProductScreen') },
     NewProduct: { path: 'scan/new', title: 'New product', load: () => import('./NewProductScreen') },
     EditScan: { path: 'scans/:id/edit', title: 'Edit the list', load: () => import('./EditScanScreen') },
+  },
+  async warmUp() {
+    const { practiceForm } = await import('../../services/forms');
+    await practiceForm(labelFormSchema, { ingredientText: 'Water' });
   },
 };
