@@ -14,6 +14,7 @@ export function createCopy(account: Account, { clock, timer }: Pick<ClientPorts,
   const ingredients = createTable<Ingredient>(account, 'catalogue.ingredients');
   const cursor = account.value<string>('catalogue.cursor');
   const inTurn = createQueue();
+  const pause = () => new Promise<void>((resolve) => timer(resolve, 0));
   let pulledAt = -Infinity;
 
   /** Resolves to whether there is more. The cursor is stored last, since storing a page twice does no harm. */
@@ -55,13 +56,13 @@ export function createCopy(account: Account, { clock, timer }: Pick<ClientPorts,
       const all = new Map([...starterProducts().map((product) => [product.id, product] as const), ...pulled]);
       return indexProducts(
         [...all.values()].filter((product) => product !== null),
-        () => new Promise((resolve) => timer(resolve, 0)),
+        pause,
       );
     }),
 
     reader: ingredients.derive(async (edits) => {
-      const { createReader } = await import('@hair/core/labels');
-      return createReader([...edits.values()]);
+      const { loadReader } = await import('@hair/core/labels');
+      return loadReader([...edits.values()], pause);
     }),
 
     refresh: ({ force = false } = {}) =>

@@ -6,7 +6,7 @@ import type { Label, LabelItem } from './label';
 import { isNamed, type Member } from './members';
 import { createPartReader } from './parts';
 import { listIn } from './prose';
-import { buildReference } from './reference';
+import { buildReference, type Reference } from './reference';
 import { createSearch } from './search';
 import { withoutDisclaimers } from './words';
 
@@ -31,7 +31,21 @@ const onOneLine = (text: string) => (text.includes('\n') ? text.replace(/\n+/g, 
 
 /** `edits` are editors' corrections and additions, which override the list by id. */
 export function createReader(edits: readonly Ingredient[] = []): Reader {
-  const reference = buildReference(edits);
+  const steps = buildReference(edits);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return readerOf(step.value);
+}
+
+/** The same reader. It awaits `pause` between slices, so that building it holds up no tap. */
+export async function loadReader(edits: readonly Ingredient[], pause: () => Promise<void>): Promise<Reader> {
+  const steps = buildReference(edits);
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await pause();
+  return readerOf(step.value);
+}
+
+function readerOf(reference: Reference): Reader {
   const { byId, byKey, looseKeys, share } = reference;
   const partsOf = createPartReader(reference);
 

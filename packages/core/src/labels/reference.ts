@@ -47,15 +47,22 @@ export function parseList(): { ingredient: Ingredient; share: number }[] {
   }));
 }
 
-export function buildReference(edits: readonly Ingredient[]): Reference {
+/** Ingredients whose names take a slow phone about a frame. */
+const SLICE = 1000;
+
+/** It yields wherever its caller may pause. */
+export function* buildReference(edits: readonly Ingredient[]): Generator<void, Reference> {
   const byId = new Map<string, Ingredient>();
   const shares = new Map<string, number>();
-  parseList()
+  const rows = parseList();
+  yield;
+  rows
     .sort((a, b) => b.share - a.share)
     .forEach(({ ingredient, share }) => {
       byId.set(ingredient.id, ingredient);
       shares.set(ingredient.id, share);
     });
+  yield;
   const words = new Set([...byId.keys()].join('-').split('-').concat(wordsOf(PLANTS)));
 
   for (const edit of edits) {
@@ -70,13 +77,19 @@ export function buildReference(edits: readonly Ingredient[]): Reference {
   const register = (ingredient: Ingredient) => {
     for (const name of namesOf(ingredient)) byKey.set(keyOf(name), ingredient);
   };
-  byId.forEach(register);
+  const all = Array.from(byId.values());
+  for (let from = 0; from < all.length; from += SLICE) {
+    yield;
+    all.slice(from, from + SLICE).forEach(register);
+  }
   // Again, so that an editor's names win over the list's.
   for (const edit of edits) register(byId.get(edit.id) ?? edit);
   byKey.delete('');
 
   const looseKeys = new Set<string>();
+  yield;
   const plants = addPlantNames({ byId, byKey, looseKeys });
+  yield;
   return {
     byId,
     byKey,
