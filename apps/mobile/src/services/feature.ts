@@ -13,6 +13,8 @@ export interface ScreenEntry<Params> {
   /** The default is `member`. */
   stage?: Stage;
   role?: 'moderator' | 'editor';
+  /** She may open it right after a start, so its code is loaded with the tabs’, ahead of the rest. */
+  early?: boolean;
   /** The screen is the module's default export, and takes its params as props. */
   load: () => Promise<{ default: ComponentType<Params> }>;
 }

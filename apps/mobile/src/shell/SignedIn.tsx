@@ -1,11 +1,12 @@
 import type { Account } from '@hair/client';
 import { PROFILE_ID } from '@hair/core/profile';
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore, type ComponentProps } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ComponentProps } from 'react';
 import type { Platform } from '../ports/platform';
 import { accountService, useAccount, useService } from '../services/account';
 import { usePlatform } from '../services/app';
 import { ProfileContext, useRecord } from '../services/records';
+import { prepareStyles, useTheme } from '../ui';
 import { Navigator } from './Navigator';
 import { features, screens } from './screens';
 
@@ -31,6 +32,7 @@ function onScreenLoaded(listener: () => void) {
 
 /** Loads one thing at a time, so that taps get their turn. Whatever fails here is tried again when she opens it. */
 async function warmUp(account: Account, platform: Platform) {
+  for (const screen of screens) if (screen.isTab || screen.early) await screen.code.load();
   for (const feature of features) await feature.warmUp?.(account, platform);
   for (const screen of screens) if (screen.stage === 'member' && !screen.role) await screen.code.load();
 }
@@ -47,12 +49,16 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
     [platform],
   );
 
+  const theme = useTheme();
+  const warmUpStyles = useEffectEvent(() => prepareStyles(theme));
+
   // The delay counts from her first screen's arrival, so that on a slow phone it is drawn first.
   const arrived = useSyncExternalStore(onScreenLoaded, anyScreenLoaded);
   useEffect(() => {
     if (!arrived) return;
     const timer = setTimeout(() => {
       void warmUp(account, platform)
+        .then(() => warmUpStyles())
         .catch(() => undefined)
         .then(() => platform.offlineCopy?.fill());
     }, WARM_UP_DELAY_MS);

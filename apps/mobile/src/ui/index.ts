@@ -22,7 +22,15 @@ export { EmptyState, Loading } from './states';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
-export { ThemeContext, themed, useProvided, useTheme, type PickerProps, type UiHost } from './theme';
+export {
+  prepareStyles,
+  ThemeContext,
+  themed,
+  useProvided,
+  useTheme,
+  type PickerProps,
+  type UiHost,
+} from './theme';
 export { COLUMN, palettes, radius, TARGET, tones, type Color, type Scheme, type Tone } from './tokens';
 export { TrendChart } from './TrendChart';
 export { useTextScale } from './useTextScale';

@@ -39,15 +39,23 @@ export function useProvided<T>(context: Context<T | null>): T {
 
 export const useTheme = (): Theme => useProvided(ThemeContext);
 
+const declared: ((theme: Theme) => unknown)[] = [];
+
+/** Makes the sheets of all loaded code ahead of their use. A browser restyles slowly just after a new rule. */
+export const prepareStyles = (theme: Theme): void => declared.forEach((sheetFor) => sheetFor(theme));
+
 /** Declares styles that depend on the theme, and returns the hook that reads them. */
 export function themed<const T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   define: (theme: Theme) => T,
 ): () => T {
   const sheets = new WeakMap<Theme, T>();
-  return function useStyles() {
-    const theme = useTheme();
+  function sheetFor(theme: Theme) {
     const sheet = sheets.get(theme) ?? StyleSheet.create(define(theme));
     sheets.set(theme, sheet);
     return sheet;
+  }
+  declared.push(sheetFor);
+  return function useStyles() {
+    return sheetFor(useTheme());
   };
 }

@@ -18,7 +18,12 @@ declare module '../../services/navigation' {
 
 export const wash: Feature = {
   screens: {
-    StartWash: { path: 'wash/start', title: 'Start wash day', load: () => import('./run/StartWashScreen') },
+    StartWash: {
+      path: 'wash/start',
+      title: 'Start wash day',
+      early: true,
+      load: () => import('./run/StartWashScreen'),
+    },
     WashRun: { path: 'wash/run', title: 'Wash day', load: () => import('./run/RunScreen') },
     WashFinished: {
       path: 'washes/:id/finished',
