@@ -33,6 +33,12 @@ async function checkFile(file: string): Promise<void> {
   }
 }
 
+// A command such as `head` closes the pipe once it has read enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
 const [file, ...extra] = process.argv.slice(2);
 if (file === '--help') console.log(USAGE);
 else if (file === undefined || extra.length > 0) {
