@@ -1,4 +1,3 @@
-import { authRoutes } from '@hair/core/accounts';
 import { barcodeRoute, submitProductRoute } from '@hair/core/catalogue';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CameraDeniedError } from '../../apps/mobile/src/ports/photos';
@@ -8,16 +7,6 @@ import { openApp } from './support/openApp';
 
 const barcode = '0412345678903';
 const LIST = 'Water, Glycerin, Hydrolyzed Silk';
-const member = {
-  id: '0b0f7c1e-3c55-4f0a-8f43-6f1d2a9e5b10',
-  email: 'imani@example.com',
-  emailConfirmed: true,
-  displayName: 'Imani',
-  role: 'member',
-  createdAt: '2025-01-01T12:00:00.000Z',
-  premiumUntil: null,
-  lifetime: false,
-};
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -25,13 +14,12 @@ const fill = async (label, text) => fireEvent.changeText(await screen.findByLabe
 async function open(path, records = [], ports = {}) {
   const submitted = [];
   const replies = [
-    [authRoutes.refresh, () => ({ accessToken: 'access', refreshToken: 'refresh', member })],
     [barcodeRoute, () => ({ product: null })],
     [submitProductRoute, (facts) => (submitted.push(facts), { ok: true })],
   ];
   const { platform, server } = await openApp({
     path,
-    member,
+    member: {},
     records: [sample('profile'), ...records],
     replies,
     ...ports,
