@@ -6,13 +6,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { OfflineCopy } from '../ports/offlineCopy';
 import { useAccount, useSyncStatus } from '../services/account';
 import { useObserved, usePlatform } from '../services/app';
 import { useNav } from '../services/navigation';
 import { useRefusals } from '../services/refusals';
-import { COLUMN, Icon, Press, TARGET, Text, tones, useTheme, type IconShape, type Tone } from '../ui';
+import { Box, COLUMN, Icon, Press, TARGET, Text, tones, useTheme, type IconShape, type Tone } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { describeSync } from '../widgets/SyncStatus';
 
@@ -62,7 +62,7 @@ function Strip({ icon, label, tone = 'caution', onPress }: StripProps) {
   const { ink, fill } = tones[tone];
   useAnnouncement(label);
   return (
-    <View role="status" style={{ backgroundColor: colors[fill] }}>
+    <Box role="status" style={{ backgroundColor: colors[fill] }}>
       <Press onPress={onPress} style={styles.strip}>
         <Icon shape={icon} color={ink} />
         <Text variant="label" color={ink} style={styles.label}>
@@ -70,7 +70,7 @@ function Strip({ icon, label, tone = 'caution', onPress }: StripProps) {
         </Text>
         <Icon shape={ChevronRight} color={ink} />
       </Press>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabBarProps } from '../ports/navigators';
-import { COLUMN, Press, TARGET, Text, themed } from '../ui';
+import { Box, COLUMN, Press, TARGET, Text, themed } from '../ui';
 
 /** Labels keep their natural widths so that all five fit a small phone, and scroll when text is large. */
 export function TabBar({ state, navigation }: TabBarProps) {
@@ -18,7 +18,7 @@ export function TabBar({ state, navigation }: TabBarProps) {
   }, [overflow, along]);
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingTop: insets.top + 4 }]}>
+    <Box role="navigation" style={[styles.bar, { paddingTop: insets.top + 4 }]}>
       <ScrollView
         ref={scroller}
         horizontal
@@ -27,7 +27,7 @@ export function TabBar({ state, navigation }: TabBarProps) {
         style={styles.column}
         contentContainerStyle={styles.fill}
       >
-        <View role="tablist" style={styles.tabs}>
+        <Box role="tablist" style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const selected = index === state.index;
             return (
@@ -50,9 +50,9 @@ export function TabBar({ state, navigation }: TabBarProps) {
               </Press>
             );
           })}
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Box } from './Box';
+import type { BoxProps } from './host';
 import { Icon, type IconShape } from './Icon';
 import { Divider, Stack } from './layout';
 import { Press } from './Press';
@@ -9,12 +10,12 @@ import { themed } from './theme';
 import { radius, type Color } from './tokens';
 import { useTextScale } from './useTextScale';
 
-interface SurfaceProps extends Pick<ViewProps, 'style' | 'children' | 'role' | 'aria-label' | 'testID'> {
+interface SurfaceProps extends Pick<BoxProps, 'style' | 'children' | 'role' | 'aria-label' | 'testID'> {
   onPress?: () => unknown;
 }
 
 const Surface = ({ onPress, ...rest }: SurfaceProps) =>
-  onPress ? <Press onPress={onPress} {...rest} /> : <View {...rest} />;
+  onPress ? <Press onPress={onPress} {...rest} /> : <Box {...rest} />;
 
 export function Card({ hero, style, ...rest }: SurfaceProps & { hero?: boolean }) {
   const styles = useCardStyles();
@@ -77,7 +78,7 @@ export function ListRow({ icon, trailing, danger, onPress, ...words }: ListRowPr
       {icon && !cramped && <Icon shape={icon} color={danger ? 'avoid' : 'primary'} />}
       <RowText {...words} color={danger ? 'avoid' : 'text'} />
       {stacked ? (
-        <View style={styles.below}>{trailing}</View>
+        <Box style={styles.below}>{trailing}</Box>
       ) : (
         (trailing ?? (onPress && <Icon shape={ChevronRight} color="quiet" />))
       )}

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from './Box';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconShape } from './Icon';
 import { Press, type PressProps } from './Press';
@@ -31,12 +32,12 @@ export function Chip({ label, selected, icon, ...rest }: ChipProps) {
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Press aria-checked={rest.role && selected} style={styles.target} {...rest}>
-      <View style={[styles.chip, selected && styles.selected]}>
+      <Box style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon shape={icon} color={ink} size={16} />}
         <Text variant="label" color={ink}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Press>
   );
 }
@@ -53,7 +54,7 @@ interface ChoiceProps<T> extends FieldProps {
 export function ChipChoice<T>({ options, value, onChange, scroll, ...field }: ChoiceProps<T>) {
   const styles = useStyles();
   const chips = (
-    <View
+    <Box
       role="radiogroup"
       aria-label={field.label}
       style={[styles.line, scroll ? styles.inset : styles.wrap]}
@@ -67,7 +68,7 @@ export function ChipChoice<T>({ options, value, onChange, scroll, ...field }: Ch
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Box>
   );
   return (
     <Field {...field}>
@@ -98,7 +99,7 @@ export function ChipMultiChoice<T>({ options, value, onChange, ...field }: Multi
   const styles = useStyles();
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} style={[styles.line, styles.wrap]}>
+      <Box role="group" aria-label={field.label} style={[styles.line, styles.wrap]}>
         {options.map((option) => {
           const selected = value.includes(option.value);
           return (
@@ -112,7 +113,7 @@ export function ChipMultiChoice<T>({ options, value, onChange, ...field }: Multi
             />
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Box } from './Box';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
 
@@ -33,7 +33,7 @@ interface Props {
 export function Strands({ path, height, color = 'primary' }: Props & { path: string }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={height * 0.72} height={height} viewBox="-36 0 72 100">
         <Path
           d={path}
@@ -44,7 +44,7 @@ export function Strands({ path, height, color = 'primary' }: Props & { path: str
           strokeLinejoin="round"
         />
       </Svg>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from './Box';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
 
@@ -17,13 +17,13 @@ interface Props {
 export const Icon = memo(function Icon({ shape: Shape, color = 'text', size = 20, filled }: Props) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Shape
         color={colors[color]}
         size={size}
         fill={filled ? colors[color] : 'none'}
         strokeWidth={size > 28 ? 1.5 : 2}
       />
-    </View>
+    </Box>
   );
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -10,11 +11,11 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
   const { colors } = useTheme();
   const { ink, fill } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
+    <Box style={[styles.badge, { backgroundColor: colors[fill] }]}>
       <Text variant="label" color={ink}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

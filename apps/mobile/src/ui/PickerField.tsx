@@ -4,10 +4,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
+import type { PickerProps } from './host';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { useTheme, type PickerProps } from './theme';
+import { useTheme } from './theme';
 
 const MODES = {
   date: { icon: Calendar, format: formatDay, empty: 'Pick a date' },

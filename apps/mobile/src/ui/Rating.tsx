@@ -1,7 +1,8 @@
 import { count } from '@hair/core/text';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Box } from './Box';
 import { Row } from './layout';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -43,9 +44,9 @@ const StarRow = memo(function StarRow({
 /** Shows a rating out of five. */
 export function Stars({ value, size = 16 }: { value: number; size?: number }) {
   return (
-    <View accessible role="img" aria-label={`${Number(value.toFixed(1))} of 5 stars`}>
+    <Box accessible role="img" aria-label={`${Number(value.toFixed(1))} of 5 stars`}>
       <StarRow filled={Math.round(value)} total={5} size={size} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { FlatList, ScrollView, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Outlet } from './layers';
 import { Row, Stack } from './layout';
@@ -51,11 +52,11 @@ export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenPr
   useSystemBack(onBack);
   const column = [styles.column, wide && styles.wide];
   return (
-    <View role="main" style={styles.screen}>
+    <Box role="main" style={styles.screen}>
       {!isTab && (
         <Row spread wrap gap={0} style={[column, { paddingTop: insets.top + 8 }]}>
           {onBack === null ? (
-            <View />
+            <Box />
           ) : (
             <Press onPress={onBack ?? goBack} style={styles.back}>
               <Icon shape={ChevronLeft} />
@@ -66,9 +67,10 @@ export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenPr
         </Row>
       )}
       {children}
-      <View
+      <Box
         style={[
           column,
+          styles.underToasts,
           footer
             ? [styles.footer, { marginBottom: Math.max(insets.bottom, 16) }]
             : { marginBottom: insets.bottom, bottom: 16 },
@@ -76,8 +78,8 @@ export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenPr
       >
         <Toasts />
         {footer}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -187,5 +189,6 @@ const useStyles = themed(({ colors }) => ({
   wide: { maxWidth: COLUMN.wide },
   content: { flexGrow: 1, gap: 12, paddingTop: 12, paddingBottom: 16 },
   back: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginLeft: -4, paddingRight: 16 },
+  underToasts: { position: 'relative' },
   footer: { gap: 8, paddingTop: 8 },
 }));

@@ -1,5 +1,6 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { themed } from './theme';
+import { StyleSheet } from 'react-native';
+import type { WordsProps } from './host';
+import { themed, useTheme } from './theme';
 import type { Color } from './tokens';
 
 export const useTypeStyles = themed(({ fonts, textScale }) => {
@@ -34,7 +35,7 @@ const useInks = themed(({ colors }) =>
 );
 const styles = StyleSheet.create({ center: { textAlign: 'center' } });
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof ReturnType<typeof useTypeStyles>;
   color?: Color;
   center?: boolean;
@@ -43,10 +44,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, level, style, ...rest }: Props) {
+  const { Words } = useTheme();
   const inks = useInks();
   const type = useTypeStyles();
   return (
-    <NativeText
+    <Words
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       style={[type[variant], inks[color], center && styles.center, style]}

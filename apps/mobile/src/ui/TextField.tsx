@@ -3,7 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { Box } from './Box';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -41,7 +42,7 @@ function Input({
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[box.box, style, focused && box.focused]}>
+    <Box style={[box.box, style, focused && box.focused]}>
       {leading}
       <TextInput
         multiline={lines > 1}
@@ -61,7 +62,7 @@ function Input({
         {...rest}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './Box';
 import type { Toast } from './feedback';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ export function ToastBar({
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View
+    <Box
       role={failure ? 'alert' : 'status'}
       style={[styles.bar, failure && styles.failure, !action && styles.passive]}
     >
@@ -37,7 +37,7 @@ export function ToastBar({
           </Text>
         </Press>
       )}
-    </View>
+    </Box>
   );
 }
 

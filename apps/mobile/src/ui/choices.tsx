@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { Box } from './Box';
 import { RowText, useCardStyles, type RowWords } from './Card';
 import type { Option } from './Chips';
 import { Field, type FieldProps } from './Field';
@@ -11,9 +11,9 @@ import { themed } from './theme';
 export function CheckMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, checked && styles.on]}>
+    <Box style={[styles.mark, checked && styles.on]}>
       {checked && <Icon shape={Check} color="onPrimary" size={16} />}
-    </View>
+    </Box>
   );
 }
 
@@ -83,9 +83,9 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
   return (
     <Press role="switch" aria-checked={value} onPress={() => onChange(!value)} style={row}>
       <RowText {...words} />
-      <View style={[styles.track, value && styles.on]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
-      </View>
+      <Box style={[styles.track, value && styles.on]}>
+        <Box style={[styles.thumb, value && styles.thumbOn]} />
+      </Box>
     </Press>
   );
 }

@@ -1,3 +1,4 @@
+export { Box } from './Box';
 export { Button, IconButton, TextButton } from './Button';
 export { Card, ListRow, RowGroup, RowText } from './Card';
 export { Chip, ChipChoice, ChipMultiChoice, optionsOf, toggled, type Option } from './Chips';
@@ -7,6 +8,7 @@ export { useFeedback } from './feedback';
 export { FeedbackProvider } from './FeedbackProvider';
 export { Field, FieldError } from './Field';
 export { FormButton, FormText } from './form';
+export type { BoxProps, PickerProps, TargetProps, UiHost, WordsProps } from './host';
 export { Icon, type IconShape } from './Icon';
 export { Outlet } from './layers';
 export { Later } from './Later';
@@ -22,15 +24,7 @@ export { EmptyState, Loading } from './states';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
-export {
-  prepareStyles,
-  ThemeContext,
-  themed,
-  useProvided,
-  useTheme,
-  type PickerProps,
-  type UiHost,
-} from './theme';
+export { prepareStyles, ThemeContext, themed, useProvided, useTheme } from './theme';
 export { COLUMN, palettes, radius, TARGET, tones, type Color, type Scheme, type Tone } from './tokens';
 export { TrendChart } from './TrendChart';
 export { useTextScale } from './useTextScale';

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
+import type { BoxProps } from './host';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import type { Space } from './tokens';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: Space;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
 
 export function Stack({ gap = 12, grow, style, ...rest }: StackProps) {
-  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
+  return <Box style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -54,7 +56,7 @@ export function Section({
 }
 
 export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useTheme().colors.soft }} />;
+  return <Box style={{ height: 1, backgroundColor: useTheme().colors.soft }} />;
 }
 
 // On the web an inline style beats a style sheet, and `gap` beats `columnGap`. These yield to a caller's style.

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './Box';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { themed, useTheme } from './theme';
@@ -8,11 +8,11 @@ import type { Color } from './tokens';
 export function Segments({ filled }: { filled: readonly boolean[] }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.row}>
+    <Box aria-hidden style={styles.row}>
       {filled.map((on, index) => (
-        <View key={index} style={[styles.track, styles.segment, on && styles.filled]} />
+        <Box key={index} style={[styles.track, styles.segment, on && styles.filled]} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -20,7 +20,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const styles = useStyles();
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -29,8 +29,8 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.track, styles.filled, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.track, styles.filled, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 
@@ -55,9 +55,9 @@ export function Measure({ label, value, fraction, color = 'accent' }: MeasurePro
           {value}
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.track, { width: `${fraction * 100}%`, backgroundColor: colors[color] }]} />
-      </View>
+      <Box style={styles.track}>
+        <Box style={[styles.track, { width: `${fraction * 100}%`, backgroundColor: colors[color] }]} />
+      </Box>
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Box } from './Box';
 import { Coil } from './Coil';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
@@ -17,10 +18,10 @@ interface Props {
 export function EmptyState({ title, message, icon, children }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.center}>
-      <View style={styles.disc}>
+    <Box style={styles.center}>
+      <Box style={styles.disc}>
         {icon ? <Icon shape={icon} color="primary" size={40} /> : <Coil height={64} />}
-      </View>
+      </Box>
       <Text variant="heading" level={2} center>
         {title}
       </Text>
@@ -28,7 +29,7 @@ export function EmptyState({ title, message, icon, children }: Props) {
         {message}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -36,14 +37,14 @@ export function Loading({ label }: { label?: string }) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.center}>
+    <Box style={styles.center}>
       <ActivityIndicator aria-label={label ?? 'Loading'} size="large" color={colors.primary} />
       {label !== undefined && (
         <Text color="quiet" center>
           {label}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

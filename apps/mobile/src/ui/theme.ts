@@ -1,28 +1,7 @@
-import { createContext, use, type ComponentType, type Context, type ReactNode } from 'react';
+import { createContext, use, type Context } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import type { UiHost } from './host';
 import type { Color, Scheme } from './tokens';
-
-export interface PickerProps {
-  mode: 'date' | 'time';
-  label: string;
-  /** YYYY-MM-DD or HH:mm. */
-  value: string | null;
-  /** The value as the field shows it. */
-  shown: string;
-  min?: string;
-  max?: string;
-  onChange: (value: string) => void;
-  children: ReactNode;
-}
-
-/** What the controls need from the platform. */
-export interface UiHost {
-  fonts: { serif: string; sans: string };
-  /** Her text size setting, where the platform does not apply it by itself. */
-  textScale: number;
-  /** Wraps a field so that pressing it opens the platform's own date or time picker. */
-  Picker: ComponentType<PickerProps>;
-}
 
 export interface Theme extends UiHost {
   scheme: Scheme;

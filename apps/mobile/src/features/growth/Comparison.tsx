@@ -5,7 +5,6 @@ import { count } from '@hair/core/text';
 import { useQuery } from '@tanstack/react-query';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { View } from 'react-native';
 import { HEADLINE_BAND } from '../../ports/photos';
 import { useService } from '../../services/account';
 import { usePlatform } from '../../services/app';
@@ -13,7 +12,7 @@ import { describeError } from '../../services/errors';
 import { useNav } from '../../services/navigation';
 import { photoService } from '../../services/photos';
 import { useProfile } from '../../services/records';
-import { Button, Card, Notice, radius, Row, Screen, Text, TextButton } from '../../ui';
+import { Box, Button, Card, Notice, radius, Row, Screen, Text, TextButton } from '../../ui';
 import { Photo } from '../../widgets/photos';
 import { OlderEntriesGate } from './OlderEntriesGate';
 
@@ -80,7 +79,7 @@ export function Comparison({
     >
       {picture.data ? (
         // The picture's headline is for sharing. Here the card says it, in text that can be enlarged and read aloud.
-        <View
+        <Box
           style={{
             aspectRatio: picture.data.width / (picture.data.height - HEADLINE_BAND),
             overflow: 'hidden',
@@ -95,7 +94,7 @@ export function Comparison({
               .join(', beside ')}
             style={{ aspectRatio: picture.data.width / picture.data.height }}
           />
-        </View>
+        </Box>
       ) : (
         // Thumbnails answer her tap while the full picture is drawn.
         <Row top gap={8} style={{ padding: 8, aspectRatio: 1.3 }}>

@@ -1,9 +1,8 @@
 import { formatDay } from '@hair/core/calendar';
 import { formatLength, POINT_NAMES, type GrowthEntry } from '@hair/core/growth';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { View } from 'react-native';
 import { useProfile } from '../../services/records';
-import { Icon, radius, Row, Stack, Text, themed } from '../../ui';
+import { Box, Icon, radius, Row, Stack, Text, themed } from '../../ui';
 import { Photo } from '../../widgets/photos';
 
 /** An entry in a list. */
@@ -22,9 +21,9 @@ export function EntryLine({
   return (
     <Row>
       {photoId === null ? (
-        <View style={styles.thumb}>
+        <Box style={styles.thumb}>
           <Icon shape={Ruler} color="primary" size={24} />
-        </View>
+        </Box>
       ) : (
         <Photo id={photoId} size="thumb" label="Progress photo" style={styles.thumb} />
       )}

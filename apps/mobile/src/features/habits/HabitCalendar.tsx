@@ -4,8 +4,7 @@ import { count, listOf, ordinal } from '@hair/core/text';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Card, IconButton, radius, Row, Stack, Text, themed } from '../../ui';
+import { Box, Card, IconButton, radius, Row, Stack, Text, themed } from '../../ui';
 
 /** Past this, seven columns of dates run together. */
 const MAX_SCALE = 1.4;
@@ -40,7 +39,7 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
         />
       </Row>
       <Stack accessible role="img" aria-label={inWords} gap={4}>
-        <View style={styles.week}>
+        <Box style={styles.week}>
           {WEEKDAYS.map((name) => (
             <Text
               key={name}
@@ -52,11 +51,11 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
               {name[0]}
             </Text>
           ))}
-        </View>
+        </Box>
         {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
+          <Box key={row} style={styles.week}>
             {week.map((day, column) => {
-              if (day === null) return <View key={column} style={styles.blank} />;
+              if (day === null) return <Box key={column} style={styles.blank} />;
               const on = checked.includes(day);
               return (
                 <Text
@@ -70,7 +69,7 @@ export function HabitCalendar({ done, today }: { done: DoneDays; today: Day }) {
                 </Text>
               );
             })}
-          </View>
+          </Box>
         ))}
       </Stack>
     </Card>

@@ -1,12 +1,12 @@
 import { daysWorn, latestFirst } from '@hair/core/lookbook';
 import { count } from '@hair/core/text';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { useToday } from '../../services/time';
 import {
   Badge,
+  Box,
   Button,
   Card,
   EmptyState,
@@ -49,9 +49,9 @@ export default function LookbookScreen() {
         <Card onPress={() => nav.navigate('Style', { id: style.id })} style={{ padding: 12 }}>
           <Layout>
             {style.photoIds[0] === undefined ? (
-              <View style={thumb}>
+              <Box style={thumb}>
                 <StyleDrawing name={style.styleName} height={60} />
-              </View>
+              </Box>
             ) : (
               <Photo id={style.photoIds[0]} size="thumb" label="Style photo" style={thumb} />
             )}

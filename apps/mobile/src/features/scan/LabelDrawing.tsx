@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { useTheme } from '../../ui';
+import { Box, useTheme } from '../../ui';
 
 /** The back of a bottle, with a viewfinder around its list. */
 export function LabelDrawing() {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={180} height={190} viewBox="0 0 180 190">
         <G fill="none" strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
           <Path
@@ -32,6 +31,6 @@ export function LabelDrawing() {
           />
         </G>
       </Svg>
-    </View>
+    </Box>
   );
 }

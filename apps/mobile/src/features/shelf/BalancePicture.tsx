@@ -1,8 +1,7 @@
 import { TRAITS, type FindingCode, type Product, type ShelfReport, type Trait } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { Card, Row, Stack, Text, useTextScale, useTheme } from '../../ui';
+import { Box, Card, Row, Stack, Text, useTextScale, useTheme } from '../../ui';
 import { OUTLINES } from '../../widgets/products/CategoryDrawing';
 
 const TRAIT_NAMES: Record<Trait, string> = {
@@ -39,8 +38,8 @@ function Plank({ products, total, color, wanting }: PlankProps) {
     Math.max(1, Math.round((products.length * PLACES) / Math.max(total, PLACES))),
   );
   return (
-    <View aria-hidden style={{ flexGrow: 1, flexBasis: 140, maxWidth: 300 }}>
-      <View style={{ aspectRatio: WIDTH / HEIGHT }}>
+    <Box aria-hidden style={{ flexGrow: 1, flexBasis: 140, maxWidth: 300 }}>
+      <Box style={{ aspectRatio: WIDTH / HEIGHT }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <G fill="none" stroke={color} strokeWidth={1.3} strokeLinecap="round" strokeLinejoin="round">
             {standing.map(({ category }, place) => (
@@ -50,8 +49,8 @@ function Plank({ products, total, color, wanting }: PlankProps) {
             <Path d={`M2 31.5H${WIDTH - 2}`} strokeWidth={3} opacity={0.4} />
           </G>
         </Svg>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -4,11 +4,11 @@ import type { Saved } from '@hair/core/records';
 import { count } from '@hair/core/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useService } from '../../services/account';
 import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';
-import { Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text, useTextScale } from '../../ui';
+import { Box, Card, CheckMark, Icon, Press, Segments, Stack, TARGET, Text, useTextScale } from '../../ui';
 
 /** Most of the card checks the habit off. Its streak leads to its history. */
 export const HabitCard = memo(function HabitCard({ habit, today }: { habit: Saved<Habit>; today: Day }) {
@@ -36,9 +36,9 @@ export const HabitCard = memo(function HabitCard({ habit, today }: { habit: Save
               </Text>
             )}
           </Text>
-          <View style={styles.week}>
+          <Box style={styles.week}>
             <Segments filled={recentDays(done, today)} />
-          </View>
+          </Box>
         </Stack>
       </Press>
       <Press

@@ -1,8 +1,8 @@
 import { dayOf, instantOf } from '@hair/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
-import { Button, Press, Sheet, useTheme, type PickerProps, type UiHost } from '../../ui';
+import { Platform, Pressable, Text, View } from 'react-native';
+import { Button, Press, Sheet, useTheme, type PickerProps, type TargetProps, type UiHost } from '../../ui';
 
 // Noon, and a day on which no clocks change, so that neither half of a Date can shift the other.
 const CONVERT = {
@@ -69,9 +69,16 @@ function Picker({ mode, label, value, shown, min, max, onChange, children }: Pic
   );
 }
 
+const Target = ({ style, ...rest }: TargetProps) => (
+  <Pressable style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} {...rest} />
+);
+
 export const nativeUi: UiHost = {
   fonts:
     Platform.OS === 'ios' ? { serif: 'ui-serif', sans: 'System' } : { serif: 'serif', sans: 'sans-serif' },
   textScale: 1,
+  Box: View,
+  Words: Text,
+  Target,
   Picker,
 };

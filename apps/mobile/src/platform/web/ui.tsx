@@ -1,6 +1,7 @@
 import '@fontsource-variable/figtree/wght.css';
 import '@fontsource/fraunces/600.css';
 import { Later, type PickerProps, type UiHost } from '../../ui';
+import { Box, Target, Words } from './elements';
 import './page.css';
 
 /** The browser's own input lies unseen over the field, so its picker and keyboard support come with it. */
@@ -30,5 +31,8 @@ function Picker({ mode, label, value, min, max, onChange, children }: PickerProp
 export const webUi: UiHost = {
   fonts: { serif: 'Fraunces, Georgia, serif', sans: '"Figtree Variable", system-ui, sans-serif' },
   textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
+  Box,
+  Words,
+  Target,
   Picker,
 };

@@ -1,9 +1,8 @@
 import { DELETED_MEMBER, formatAge, type Writing } from '@hair/core/community';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTime } from '../../services/time';
-import { Icon, Row, Stack, Text, themed, useTextScale } from '../../ui';
+import { Box, Icon, Row, Stack, Text, themed, useTextScale } from '../../ui';
 import { CurlDrawing } from '../CurlDrawing';
 
 export const nameOf = ({ author }: Pick<Writing, 'author'>): string => author?.displayName ?? DELETED_MEMBER;
@@ -22,13 +21,13 @@ export function Byline({ writing, children }: Props) {
   return (
     <Row wrap spread gap={8}>
       <Row style={[styles.who, { flexBasis: 170 * useTextScale() }]}>
-        <View style={[styles.avatar, mine && styles.own]}>
+        <Box style={[styles.avatar, mine && styles.own]}>
           {author ? (
             <CurlDrawing pattern={author.curlPattern} height={84} color={mine ? 'gold' : 'primary'} />
           ) : (
             <Icon shape={UserRound} color="quiet" />
           )}
-        </View>
+        </Box>
         <Stack grow gap={0}>
           <Text variant={author ? 'strong' : 'body'} color={author ? 'text' : 'quiet'}>
             {nameOf(writing)}

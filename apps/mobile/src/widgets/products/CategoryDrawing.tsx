@@ -1,8 +1,7 @@
 import type { Category } from '@hair/core/shelf';
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { radius, useTheme } from '../../ui';
+import { Box, radius, useTheme } from '../../ui';
 
 /** Each container stands on the line y = 29, in a drawing 32 square. */
 export const OUTLINES: Record<Category, string> = {
@@ -47,7 +46,7 @@ const CategoryDrawing = memo(function CategoryDrawing({ category, size = 36 }: P
 export function CategoryTile({ category, size = 36 }: Props) {
   const backgroundColor = useTheme().colors.soft;
   return (
-    <View
+    <Box
       style={{
         backgroundColor,
         borderRadius: radius.small,
@@ -56,6 +55,6 @@ export function CategoryTile({ category, size = 36 }: Props) {
       }}
     >
       <CategoryDrawing category={category} size={size} />
-    </View>
+    </Box>
   );
 }

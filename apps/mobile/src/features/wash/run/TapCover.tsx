@@ -18,7 +18,7 @@ export function TapCover({ tappedAt = Infinity, style, children }: Props) {
     return () => clearTimeout(timer);
   }, [tappedAt]);
   return (
-    <Stack gap={8} style={style}>
+    <Stack gap={8} style={[{ position: 'relative' }, style]}>
       {children}
       {tappedAt > lifted && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Stack>

@@ -3,8 +3,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Notice, ProgressBar, Row, Text, TextButton } from '../../../ui';
+import { Box, Button, Card, Notice, ProgressBar, Row, Text, TextButton } from '../../../ui';
 import type { ListEntry } from './useListEntry';
 
 export const CAMERA_DENIED = {
@@ -43,11 +42,11 @@ export function PhotoStatus({ entry, otherWays }: { entry: ListEntry; otherWays?
   }
   return (
     problem && (
-      <View role="alert">
+      <Box role="alert">
         <Notice tone="caution" {...PROBLEMS[problem]}>
           {problem !== 'blank' && otherWays}
         </Notice>
-      </View>
+      </Box>
     )
   );
 }

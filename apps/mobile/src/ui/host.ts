@@ -1,0 +1,47 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { AccessibilityProps, TextProps, ViewProps } from 'react-native';
+
+type Meaning = Pick<AccessibilityProps, 'role' | Extract<keyof AccessibilityProps, `aria-${string}`>>;
+
+export interface BoxProps extends Meaning, Pick<ViewProps, 'accessible' | 'children' | 'style' | 'testID'> {}
+
+export interface WordsProps
+  extends
+    Meaning,
+    Pick<
+      TextProps,
+      'allowFontScaling' | 'children' | 'maxFontSizeMultiplier' | 'numberOfLines' | 'selectable' | 'style'
+    > {}
+
+export interface TargetProps extends Meaning, Pick<BoxProps, 'children' | 'style' | 'testID'> {
+  disabled?: boolean;
+  onPress: () => void;
+  onTouchStart?: () => void;
+}
+
+export interface PickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** YYYY-MM-DD or HH:mm. */
+  value: string | null;
+  /** The value as the field shows it. */
+  shown: string;
+  min?: string;
+  max?: string;
+  onChange: (value: string) => void;
+  children: ReactNode;
+}
+
+/** What the controls need from the platform. */
+export interface UiHost {
+  fonts: { serif: string; sans: string };
+  /** Her text size setting, where the platform does not apply it by itself. */
+  textScale: number;
+  /** Lays its children out. To anchor one that is placed absolutely, it needs `position: 'relative'`. */
+  Box: ComponentType<BoxProps>;
+  Words: ComponentType<WordsProps>;
+  /** A box that takes a tap, and dims while it is held. */
+  Target: ComponentType<TargetProps>;
+  /** Wraps a field so that pressing it opens the platform's own date or time picker. */
+  Picker: ComponentType<PickerProps>;
+}
