@@ -1,10 +1,10 @@
 import { count } from '@hair/core/text';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import KeyRound from '@lucide/icons/icons/key-round';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OfflineCopy } from '../ports/offlineCopy';

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { useMember } from '../services/account';
 import { useLazy } from '../services/lazy';

@@ -1,5 +1,5 @@
 import { createClient, type Client } from '@hair/client';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
+import HardDrive from '@lucide/icons/icons/hard-drive';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { Platform } from '../ports/platform';
 import { AccountContext } from '../services/account';

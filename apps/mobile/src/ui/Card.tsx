@@ -1,4 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Box } from './Box';
 import type { BoxProps } from './host';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { ScrollView } from 'react-native';
 import { Box } from './Box';
 import { Field, type FieldProps } from './Field';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { Box } from './Box';
+import { Path, Svg } from './svg';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
 

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';

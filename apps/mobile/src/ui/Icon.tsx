@@ -1,29 +1,36 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
-import { Box } from './Box';
+import type { LucideIconData } from '@lucide/icons';
+import { createElement, memo } from 'react';
+import type { SvgTag } from './host';
+import { Svg } from './svg';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
 
-export type { LucideIcon as IconShape };
+export type { LucideIconData as IconShape };
 
 interface Props {
-  shape: LucideIcon;
+  shape: LucideIconData;
   color?: Color;
   size?: number;
   filled?: boolean;
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export const Icon = memo(function Icon({ shape: Shape, color = 'text', size = 20, filled }: Props) {
-  const { colors } = useTheme();
+export const Icon = memo(function Icon({ shape, color = 'text', size = 20, filled }: Props) {
+  const { colors, Box, svg } = useTheme();
   return (
     <Box aria-hidden>
-      <Shape
-        color={colors[color]}
-        size={size}
+      <Svg
+        width={size}
+        height={size}
+        viewBox="0 0 24 24"
         fill={filled ? colors[color] : 'none'}
+        stroke={colors[color]}
         strokeWidth={size > 28 ? 1.5 : 2}
-      />
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {shape.node.map(([tag, attributes]) => createElement(svg(tag as SvgTag), attributes))}
+      </Svg>
     </Box>
   );
 });

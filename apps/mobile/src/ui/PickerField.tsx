@@ -1,7 +1,7 @@
 import { formatDay, formatTimeOfDay } from '@hair/core/calendar';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
+import Calendar from '@lucide/icons/icons/calendar';
+import Clock from '@lucide/icons/icons/clock';
+import X from '@lucide/icons/icons/x';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import type { PickerProps } from './host';

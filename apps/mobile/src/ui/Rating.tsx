@@ -1,10 +1,10 @@
 import { count } from '@hair/core/text';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Box } from './Box';
 import { Row } from './layout';
 import { Press } from './Press';
+import { Path, Svg } from './svg';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { TARGET } from './tokens';

@@ -1,5 +1,5 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

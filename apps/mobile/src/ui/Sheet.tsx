@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Minus from '@lucide/icons/icons/minus';
+import Plus from '@lucide/icons/icons/plus';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Row } from './layout';

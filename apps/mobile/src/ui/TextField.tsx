@@ -1,7 +1,7 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { Box } from './Box';

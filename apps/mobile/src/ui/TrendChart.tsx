@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Row } from './layout';
+import { Path, Svg } from './svg';
 import { Text } from './Text';
 import { themed, useTheme } from './theme';
 
@@ -48,26 +48,22 @@ export const TrendChart = memo(function TrendChart({
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <View style={styles.plot}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 100 100"
-          preserveAspectRatio="none"
-          style={StyleSheet.absoluteFill}
-        >
-          <Path d={`${line}V100H0Z`} fill={colors.soft} />
-          {rule !== undefined && (
-            <Path d={`M0 ${top(rule)}H100`} {...dashes} vectorEffect="non-scaling-stroke" />
-          )}
-          <Path
-            d={line}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={3}
-            strokeLinejoin="round"
-            vectorEffect="non-scaling-stroke"
-          />
-        </Svg>
+        <View style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+            <Path d={`${line}V100H0Z`} fill={colors.soft} />
+            {rule !== undefined && (
+              <Path d={`M0 ${top(rule)}H100`} {...dashes} vectorEffect="non-scaling-stroke" />
+            )}
+            <Path
+              d={line}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={3}
+              strokeLinejoin="round"
+              vectorEffect="non-scaling-stroke"
+            />
+          </Svg>
+        </View>
         {marks.map((point, index) => (
           <View
             key={index}

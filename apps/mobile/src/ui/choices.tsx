@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { Box } from './Box';
 import { RowText, useCardStyles, type RowWords } from './Card';
 import type { Option } from './Chips';

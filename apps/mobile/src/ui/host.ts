@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ElementType, ReactNode } from 'react';
 import type { AccessibilityProps, TextProps, ViewProps } from 'react-native';
 
 type Meaning = Pick<AccessibilityProps, 'role' | Extract<keyof AccessibilityProps, `aria-${string}`>>;
@@ -18,6 +18,8 @@ export interface TargetProps extends Meaning, Pick<BoxProps, 'children' | 'style
   onPress: () => void;
   onTouchStart?: () => void;
 }
+
+export type SvgTag = 'svg' | 'g' | 'path' | 'circle' | 'ellipse' | 'line' | 'polygon' | 'polyline' | 'rect';
 
 export interface PickerProps {
   mode: 'date' | 'time';
@@ -42,6 +44,8 @@ export interface UiHost {
   Words: ComponentType<WordsProps>;
   /** A box that takes a tap, and dims while it is held. */
   Target: ComponentType<TargetProps>;
+  /** What draws an SVG element. */
+  svg: (tag: SvgTag) => ElementType;
   /** Wraps a field so that pressing it opens the platform's own date or time picker. */
   Picker: ComponentType<PickerProps>;
 }

@@ -22,6 +22,7 @@ export { ListScreen, Screen, useGoBack } from './Screen';
 export { Sheet } from './Sheet';
 export { EmptyState, Loading } from './states';
 export { Stepper } from './Stepper';
+export { Circle, G, Path, Svg } from './svg';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
 export { prepareStyles, ThemeContext, themed, useProvided, useTheme } from './theme';

@@ -1,6 +1,6 @@
 import type { Earlier } from '@hair/client';
 import { count } from '@hair/core/text';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
 import { useAccount, useMember } from '../services/account';
 import { Button, Card, EmptyState, useFeedback } from '../ui';
 

@@ -1,4 +1,4 @@
-import Crown from 'lucide-react-native/icons/crown';
+import Crown from '@lucide/icons/icons/crown';
 import { useNav } from '../services/navigation';
 import { Button, Card, Icon, Row, Text } from '../ui';
 

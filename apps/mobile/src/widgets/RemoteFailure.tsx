@@ -1,6 +1,6 @@
 import { UnreachableError } from '@hair/client';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { describeError } from '../services/errors';
 import { Button, EmptyState } from '../ui';
 

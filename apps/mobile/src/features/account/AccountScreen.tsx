@@ -1,8 +1,8 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
-import MailCheck from 'lucide-react-native/icons/mail-check';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import KeyRound from '@lucide/icons/icons/key-round';
+import LogOut from '@lucide/icons/icons/log-out';
+import Mail from '@lucide/icons/icons/mail';
+import MailCheck from '@lucide/icons/icons/mail-check';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useState } from 'react';
 import { useMember, useSyncStatus } from '../../services/account';
 import { useNav } from '../../services/navigation';

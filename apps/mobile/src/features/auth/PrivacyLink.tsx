@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useNav } from '../../services/navigation';
 import { TextButton } from '../../ui';
 

@@ -1,6 +1,6 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { useMember, useSyncStatus } from '../../services/account';
 import { EmptyState, ListRow, RowGroup, Screen } from '../../ui';

@@ -1,7 +1,7 @@
 import { CURL_PATTERNS } from '@hair/core/profile';
-import Droplets from 'lucide-react-native/icons/droplets';
-import ScanText from 'lucide-react-native/icons/scan-text';
-import Users from 'lucide-react-native/icons/users';
+import Droplets from '@lucide/icons/icons/droplets';
+import ScanText from '@lucide/icons/icons/scan-text';
+import Users from '@lucide/icons/icons/users';
 import { useNav } from '../../services/navigation';
 import { Button, Card, ListRow, Row, Screen, Stack, Text } from '../../ui';
 import { CurlDrawing } from '../../widgets/CurlDrawing';

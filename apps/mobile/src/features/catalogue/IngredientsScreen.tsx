@@ -1,6 +1,6 @@
 import { TAG_NAMES, type Ingredient } from '@hair/core/ingredients';
 import { count } from '@hair/core/text';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useService } from '../../services/account';
 import { catalogueService } from '../../services/catalogue';

@@ -1,7 +1,7 @@
 import { formatBarcode } from '@hair/core/barcodes';
 import type { EditorsProduct, ProductFilter } from '@hair/core/catalogue/editing';
 import { count } from '@hair/core/text';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { memo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import {

@@ -3,7 +3,7 @@ import { dayOf, formatDay } from '@hair/core/calendar';
 import type { EditorsProduct, QueueGroup } from '@hair/core/catalogue/editing';
 import type { Label } from '@hair/core/labels';
 import { count } from '@hair/core/text';
-import Barcode from 'lucide-react-native/icons/barcode';
+import Barcode from '@lucide/icons/icons/barcode';
 import { memo, useMemo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import { useReader } from '../../services/reader';

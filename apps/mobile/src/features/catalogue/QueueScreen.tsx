@@ -1,7 +1,7 @@
 import { count } from '@hair/core/text';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Search from 'lucide-react-native/icons/search';
-import SpellCheck from 'lucide-react-native/icons/spell-check';
+import FlaskConical from '@lucide/icons/icons/flask-conical';
+import Search from '@lucide/icons/icons/search';
+import SpellCheck from '@lucide/icons/icons/spell-check';
 import { useNav } from '../../services/navigation';
 import { Button, EmptyState, ListScreen, Row, Section } from '../../ui';
 import { NoItems, OutOfDate } from './listStates';

@@ -1,8 +1,8 @@
 import { communityRoutes, type FeedFilter } from '@hair/core/community';
 import { count } from '@hair/core/text';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import SearchX from 'lucide-react-native/icons/search-x';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useDeferredValue, useReducer } from 'react';
 import { useService } from '../../services/account';
 import { useObserved } from '../../services/app';

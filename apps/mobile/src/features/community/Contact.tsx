@@ -1,5 +1,5 @@
-import Mail from 'lucide-react-native/icons/mail';
-import PenOff from 'lucide-react-native/icons/pen-off';
+import Mail from '@lucide/icons/icons/mail';
+import PenOff from '@lucide/icons/icons/pen-off';
 import { Linking } from 'react-native';
 import { Notice, TextButton, type Color } from '../../ui';
 

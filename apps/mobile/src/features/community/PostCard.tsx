@@ -1,7 +1,7 @@
 import { TOPIC_NAMES, type ListedPost } from '@hair/core/community';
 import { count } from '@hair/core/text';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { memo } from 'react';
 import { useNav } from '../../services/navigation';
 import { Badge, Card, Row, Stack, Text } from '../../ui';

@@ -1,9 +1,9 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Camera from 'lucide-react-native/icons/camera';
-import Flag from 'lucide-react-native/icons/flag';
-import Heart from 'lucide-react-native/icons/heart';
-import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Sprout from 'lucide-react-native/icons/sprout';
+import Ban from '@lucide/icons/icons/ban';
+import Camera from '@lucide/icons/icons/camera';
+import Flag from '@lucide/icons/icons/flag';
+import Heart from '@lucide/icons/icons/heart';
+import MegaphoneOff from '@lucide/icons/icons/megaphone-off';
+import Sprout from '@lucide/icons/icons/sprout';
 import { ListRow, RowGroup } from '../../ui';
 
 const RULES = [

@@ -1,5 +1,5 @@
 import type { Writing } from '@hair/core/community';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { Badge, Icon, Notice, Row, Text, type Color, type IconShape } from '../../ui';
 
 const STATUSES = {

@@ -3,8 +3,8 @@ import { formatChange, formatLength, type compareEntries, type GrowthEntry } fro
 import type { Saved } from '@hair/core/records';
 import { count } from '@hair/core/text';
 import { useQuery } from '@tanstack/react-query';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Scissors from 'lucide-react-native/icons/scissors';
+import Ruler from '@lucide/icons/icons/ruler';
+import Scissors from '@lucide/icons/icons/scissors';
 import { HEADLINE_BAND } from '../../ports/photos';
 import { useService } from '../../services/account';
 import { usePlatform } from '../../services/app';

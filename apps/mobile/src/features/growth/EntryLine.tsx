@@ -1,6 +1,6 @@
 import { formatDay } from '@hair/core/calendar';
 import { formatLength, POINT_NAMES, type GrowthEntry } from '@hair/core/growth';
-import Ruler from 'lucide-react-native/icons/ruler';
+import Ruler from '@lucide/icons/icons/ruler';
 import { useProfile } from '../../services/records';
 import { Box, Icon, radius, Row, Stack, Text, themed } from '../../ui';
 import { Photo } from '../../widgets/photos';

@@ -1,14 +1,15 @@
 import { MEASURING_POINTS, POINT_NAMES, type MeasuringPoint } from '@hair/core/growth';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import {
   Card,
   ChipChoice,
   Field,
   optionsOf,
+  Path,
   Press,
   radius,
+  Svg,
   TARGET,
   Text,
   themed,

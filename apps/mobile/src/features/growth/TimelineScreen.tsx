@@ -1,6 +1,6 @@
 import { formatDay } from '@hair/core/calendar';
-import Lock from 'lucide-react-native/icons/lock';
-import Trash from 'lucide-react-native/icons/trash';
+import Lock from '@lucide/icons/icons/lock';
+import Trash from '@lucide/icons/icons/trash';
 import { useGrowthEntries } from '../../services/growth';
 import { useNav } from '../../services/navigation';
 import {

@@ -1,8 +1,8 @@
 import { addMonths, formatMonth, startOfMonth, WEEKDAYS, weeksOfMonth, type Day } from '@hair/core/calendar';
 import { isDone, type DoneDays } from '@hair/core/habits';
 import { count, listOf, ordinal } from '@hair/core/text';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useState } from 'react';
 import { Box, Card, IconButton, radius, Row, Stack, Text, themed } from '../../ui';
 

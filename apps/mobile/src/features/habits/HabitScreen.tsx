@@ -2,7 +2,7 @@ import { formatDay, formatWeekday } from '@hair/core/calendar';
 import { bestStreak, checkableDays, currentStreak, describeSchedule, isDone } from '@hair/core/habits';
 import { GOAL_NAMES } from '@hair/core/profile';
 import { count } from '@hair/core/text';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useService } from '../../services/account';
 import { habitService, useDoneDays } from '../../services/habits';
 import { useNav } from '../../services/navigation';

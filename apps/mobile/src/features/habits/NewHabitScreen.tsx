@@ -1,6 +1,6 @@
 import { EVERY_DAY, suggestedHabits, type Habit } from '@hair/core/habits';
 import { searchable } from '@hair/core/text';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';

@@ -2,7 +2,7 @@ import { formatDay } from '@hair/core/calendar';
 import { bestWashes } from '@hair/core/insights';
 import { listOf } from '@hair/core/text';
 import { washName } from '@hair/core/wash';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@lucide/icons/icons/repeat';
 import { useMemo } from 'react';
 import { useDiary } from '../../services/insights';
 import { useNav } from '../../services/navigation';

@@ -1,10 +1,10 @@
 import { dislikeOf, isDisliked, nameAFew, type Clue, type ShelfClues } from '@hair/core/insights';
 import { PROFILE_ID } from '@hair/core/profile';
 import { count } from '@hair/core/text';
-import Check from 'lucide-react-native/icons/check';
-import Eye from 'lucide-react-native/icons/eye';
-import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Check from '@lucide/icons/icons/check';
+import Eye from '@lucide/icons/icons/eye';
+import Plus from '@lucide/icons/icons/plus';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { Fragment, type ReactNode } from 'react';
 import { useAccount } from '../../services/account';
 import { useProfile } from '../../services/records';

@@ -1,5 +1,5 @@
 import { stylistSummary, summaryText, type SummaryPart } from '@hair/core/insights';
-import Share from 'lucide-react-native/icons/share';
+import Share from '@lucide/icons/icons/share';
 import { useState } from 'react';
 import { usePlatform } from '../../services/app';
 import { useGrowthEntries } from '../../services/growth';

@@ -1,7 +1,7 @@
 import { washResults, whatToLogNext } from '@hair/core/insights';
 import { latestWash } from '@hair/core/wash';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Share from 'lucide-react-native/icons/share';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Share from '@lucide/icons/icons/share';
 import { useMemo } from 'react';
 import { useDiary, useFindings } from '../../services/insights';
 import { useNav } from '../../services/navigation';

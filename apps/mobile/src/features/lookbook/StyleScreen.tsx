@@ -1,7 +1,7 @@
 import { daysBetween, formatDay, type Day } from '@hair/core/calendar';
 import { daysWorn, type Style } from '@hair/core/lookbook';
 import { count } from '@hair/core/text';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarClock from '@lucide/icons/icons/calendar-clock';
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useNav, type Routes } from '../../services/navigation';

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@hair/core/accounts';
-import Crown from 'lucide-react-native/icons/crown';
-import Download from 'lucide-react-native/icons/download';
-import Store from 'lucide-react-native/icons/store';
+import Crown from '@lucide/icons/icons/crown';
+import Download from '@lucide/icons/icons/download';
+import Store from '@lucide/icons/icons/store';
 import { useController } from 'react-hook-form';
 import { useAccount, useMember } from '../../services/account';
 import { useClient } from '../../services/app';

@@ -1,8 +1,8 @@
-import Braces from 'lucide-react-native/icons/braces';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Download from 'lucide-react-native/icons/download';
-import Images from 'lucide-react-native/icons/images';
-import Table from 'lucide-react-native/icons/table';
+import Braces from '@lucide/icons/icons/braces';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Download from '@lucide/icons/icons/download';
+import Images from '@lucide/icons/icons/images';
+import Table from '@lucide/icons/icons/table';
 import {
   Button,
   FieldError,

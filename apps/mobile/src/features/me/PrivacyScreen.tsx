@@ -1,10 +1,10 @@
 import { OPEN_BEAUTY_FACTS_CREDIT } from '@hair/core/catalogue';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Camera from 'lucide-react-native/icons/camera';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Server from 'lucide-react-native/icons/server';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Users from 'lucide-react-native/icons/users';
+import BookOpen from '@lucide/icons/icons/book-open';
+import Camera from '@lucide/icons/icons/camera';
+import DoorOpen from '@lucide/icons/icons/door-open';
+import Server from '@lucide/icons/icons/server';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Users from '@lucide/icons/icons/users';
 import { Card, Icon, Row, Screen, Text } from '../../ui';
 
 const TOPICS = [

@@ -1,6 +1,6 @@
 import { dayOf, formatMonth } from '@hair/core/calendar';
 import { CURL_NAMES, JOURNEY_NAMES, POROSITY_NAMES } from '@hair/core/profile';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useState } from 'react';
 import { useMember } from '../../services/account';
 import { useNav } from '../../services/navigation';

@@ -1,7 +1,7 @@
 import { moderationRoutes } from '@hair/core/community';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import PenOff from 'lucide-react-native/icons/pen-off';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import PenOff from '@lucide/icons/icons/pen-off';
+import ScrollText from '@lucide/icons/icons/scroll-text';
 import { useNav } from '../../services/navigation';
 import { Button, EmptyState, Row } from '../../ui';
 import { PagedScreen } from '../../widgets/community/PagedScreen';

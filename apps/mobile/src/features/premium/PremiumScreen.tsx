@@ -1,6 +1,6 @@
 import { canBuy, premiumStanding, type Plan } from '@hair/core/premium';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Store from 'lucide-react-native/icons/store';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Store from '@lucide/icons/icons/store';
 import { useState } from 'react';
 import { useMember, useService } from '../../services/account';
 import { useObserved, usePlatform } from '../../services/app';

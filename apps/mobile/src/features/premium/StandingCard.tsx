@@ -1,8 +1,8 @@
 import type { Day } from '@hair/core/calendar';
 import { FREE_GROWTH_ENTRIES, FREE_SHELF_SIZE, type PremiumStanding } from '@hair/core/premium';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Layers from 'lucide-react-native/icons/layers';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import Layers from '@lucide/icons/icons/layers';
+import ScanSearch from '@lucide/icons/icons/scan-search';
 import { Card, Coil, Icon, Row, Stack, Text, useTextScale } from '../../ui';
 import { describeStanding } from './words';
 

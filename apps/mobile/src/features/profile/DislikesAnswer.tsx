@@ -1,6 +1,6 @@
 import { FAMILY_NAMES, ingredientName } from '@hair/core/ingredients';
-import X from 'lucide-react-native/icons/x';
-import Plus from 'lucide-react-native/icons/plus';
+import X from '@lucide/icons/icons/x';
+import Plus from '@lucide/icons/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useReader } from '../../services/reader';
 import {

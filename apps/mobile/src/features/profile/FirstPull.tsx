@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useAccount, useSyncStatus } from '../../services/account';
 import { useNav } from '../../services/navigation';
 import { Button, EmptyState, Loading, ProgressBar, Screen, Text } from '../../ui';

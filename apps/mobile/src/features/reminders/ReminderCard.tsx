@@ -1,7 +1,7 @@
 import { readFacts } from '@hair/client/reminders';
 import { dayOf, formatNearDay, formatTimeOfDay } from '@hair/core/calendar';
 import type { ReminderType } from '@hair/core/reminders';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 import { useAccount, useService } from '../../services/account';
 import { useObserved, usePlatform } from '../../services/app';
 import { alertService, useReminderSwitch } from '../../services/reminders';

@@ -1,5 +1,5 @@
 import { REMINDER_TYPES } from '@hair/core/reminders';
-import Info from 'lucide-react-native/icons/info';
+import Info from '@lucide/icons/icons/info';
 import { usePlatform } from '../../services/app';
 import { useRecords } from '../../services/records';
 import { Notice, Screen } from '../../ui';

@@ -1,6 +1,6 @@
 import type { Saved } from '@hair/core/records';
 import { filterShelf, latestScans, scanName, type Product, type Scan } from '@hair/core/shelf';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLabels } from '../../services/labels';

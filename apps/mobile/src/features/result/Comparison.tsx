@@ -3,7 +3,7 @@ import { ingredientName, type Ingredient } from '@hair/core/ingredients';
 import type { Label } from '@hair/core/labels';
 import { betterFit, LEADING_POSITIONS, overlap, RATING_NAMES, RATINGS } from '@hair/core/shelf';
 import { count, ordinal } from '@hair/core/text';
-import Scale from 'lucide-react-native/icons/scale';
+import Scale from '@lucide/icons/icons/scale';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Labels } from '../../services/labels';

@@ -1,5 +1,5 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Info from 'lucide-react-native/icons/info';
+import Camera from '@lucide/icons/icons/camera';
+import Info from '@lucide/icons/icons/info';
 import { Notice, TextButton } from '../../ui';
 
 export function FormulaNotice({ onReadBottle }: { onReadBottle: () => void }) {

@@ -1,5 +1,5 @@
 import type { Owned, Product, ProductStatus, Scan } from '@hair/core/shelf';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { Icon } from '../../ui';
 import { useNav } from '../../services/navigation';
 import { ProductRow } from '../../widgets/products/ProductRow';

@@ -1,6 +1,6 @@
 import type { Saved } from '@hair/core/records';
 import { isFromCatalogue, scanName, type Scan } from '@hair/core/shelf';
-import Columns2 from 'lucide-react-native/icons/columns-2';
+import Columns2 from '@lucide/icons/icons/columns-2';
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useLabels, type Labels } from '../../services/labels';

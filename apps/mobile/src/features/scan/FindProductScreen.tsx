@@ -1,5 +1,5 @@
 import { bottleOf } from '@hair/core/shelf';
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useCatalogue } from '../../services/catalogue';
 import { useNav } from '../../services/navigation';

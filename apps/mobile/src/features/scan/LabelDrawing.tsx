@@ -1,5 +1,4 @@
-import Svg, { G, Path } from 'react-native-svg';
-import { Box, useTheme } from '../../ui';
+import { Box, G, Path, Svg, useTheme } from '../../ui';
 
 /** The back of a bottle, with a viewfinder around its list. */
 export function LabelDrawing() {

@@ -1,4 +1,4 @@
-import Camera from 'lucide-react-native/icons/camera';
+import Camera from '@lucide/icons/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Row, Text } from '../../ui';

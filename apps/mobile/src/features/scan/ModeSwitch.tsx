@@ -1,7 +1,7 @@
-import Camera from 'lucide-react-native/icons/camera';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Camera from '@lucide/icons/icons/camera';
+import ClipboardPaste from '@lucide/icons/icons/clipboard-paste';
+import Keyboard from '@lucide/icons/icons/keyboard';
+import ScanBarcode from '@lucide/icons/icons/scan-barcode';
 import { Icon, Press, radius, Row, Text, themed, useTextScale, type IconShape } from '../../ui';
 import type { ScanMode } from '.';
 

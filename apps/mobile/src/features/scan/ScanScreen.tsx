@@ -1,6 +1,6 @@
 import { labelFormSchema } from '@hair/core/shelf';
-import Clock from 'lucide-react-native/icons/clock';
-import Search from 'lucide-react-native/icons/search';
+import Clock from '@lucide/icons/icons/clock';
+import Search from '@lucide/icons/icons/search';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLocalValue } from '../../services/account';

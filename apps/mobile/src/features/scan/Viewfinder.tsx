@@ -1,6 +1,6 @@
 import { createFrameAgreement } from '@hair/core/barcodes';
 import { useIsFocused } from '@react-navigation/native';
-import Flashlight from 'lucide-react-native/icons/flashlight';
+import Flashlight from '@lucide/icons/icons/flashlight';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { BarcodeCameraProps } from '../../ports/readers';

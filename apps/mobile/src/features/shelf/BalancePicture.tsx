@@ -1,7 +1,6 @@
 import { TRAITS, type FindingCode, type Product, type ShelfReport, type Trait } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import Svg, { G, Path } from 'react-native-svg';
-import { Box, Card, Row, Stack, Text, useTextScale, useTheme } from '../../ui';
+import { Box, Card, G, Path, Row, Stack, Svg, Text, useTextScale, useTheme } from '../../ui';
 import { OUTLINES } from '../../widgets/products/CategoryDrawing';
 
 const TRAIT_NAMES: Record<Trait, string> = {

@@ -1,6 +1,6 @@
 import type { Saved } from '@hair/core/records';
 import type { Product } from '@hair/core/shelf';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { useNav } from '../../services/navigation';
 import { Card, Icon, Notice, Press, Row, RowText, Stack, Text, TextButton, type IconShape } from '../../ui';

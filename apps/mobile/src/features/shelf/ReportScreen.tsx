@@ -1,7 +1,7 @@
 import type { Saved } from '@hair/core/records';
 import { filterShelf, MIN_REPORT_PRODUCTS, shelfReport, type Product } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useMemo } from 'react';
 import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';

@@ -1,11 +1,11 @@
 import type { Saved } from '@hair/core/records';
 import { filterShelf, searchBottles, STATUS_NAMES, type Product, type ShelfFilter } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import Columns2 from 'lucide-react-native/icons/columns-2';
-import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Search from 'lucide-react-native/icons/search';
+import Columns2 from '@lucide/icons/icons/columns-2';
+import Clock from '@lucide/icons/icons/clock';
+import Plus from '@lucide/icons/icons/plus';
+import ScanLine from '@lucide/icons/icons/scan-line';
+import Search from '@lucide/icons/icons/search';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';

@@ -2,10 +2,10 @@ import { isWaryOfProtein } from '@hair/core/fit';
 import type { Profile } from '@hair/core/profile';
 import type { FindingCode, Product, ShelfReport } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Layers from 'lucide-react-native/icons/layers';
-import ScanText from 'lucide-react-native/icons/scan-text';
-import Wind from 'lucide-react-native/icons/wind';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Layers from '@lucide/icons/icons/layers';
+import ScanText from '@lucide/icons/icons/scan-text';
+import Wind from '@lucide/icons/icons/wind';
 import type { IconShape } from '../../ui';
 
 interface FindingWords {

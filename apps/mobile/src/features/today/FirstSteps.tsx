@@ -1,7 +1,7 @@
-import Camera from 'lucide-react-native/icons/camera';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import Bell from 'lucide-react-native/icons/bell';
+import Camera from '@lucide/icons/icons/camera';
+import ListOrdered from '@lucide/icons/icons/list-ordered';
+import ScanBarcode from '@lucide/icons/icons/scan-barcode';
+import Bell from '@lucide/icons/icons/bell';
 import { useLocalValue } from '../../services/account';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';

@@ -2,7 +2,7 @@ import type { Day } from '@hair/core/calendar';
 import { currentStreak, isDone, isDue, recentDays, type Habit } from '@hair/core/habits';
 import type { Saved } from '@hair/core/records';
 import { count } from '@hair/core/text';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useService } from '../../services/account';

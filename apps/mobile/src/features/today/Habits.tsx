@@ -1,9 +1,9 @@
 import type { Day } from '@hair/core/calendar';
 import { count } from '@hair/core/text';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Droplets from 'lucide-react-native/icons/droplets';
-import Plus from 'lucide-react-native/icons/plus';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import Droplets from '@lucide/icons/icons/droplets';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useHabits } from '../../services/habits';
 import { useNav } from '../../services/navigation';

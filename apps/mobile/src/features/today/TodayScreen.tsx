@@ -2,9 +2,9 @@ import { daysBetween, formatDay, formatWeekday, type Day } from '@hair/core/cale
 import { describeSpan } from '@hair/core/growth';
 import { describeWorn, wornStyle } from '@hair/core/lookbook';
 import type { Profile } from '@hair/core/profile';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ListOrdered from '@lucide/icons/icons/list-ordered';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useNav } from '../../services/navigation';
 import { useProfile, useRecords } from '../../services/records';
 import { useTime, useToday } from '../../services/time';

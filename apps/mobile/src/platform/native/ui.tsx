@@ -2,6 +2,7 @@ import { dayOf, instantOf } from '@hair/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
+import { Circle, Ellipse, G, Line, Path, Polygon, Polyline, Rect, Svg } from 'react-native-svg';
 import { Button, Press, Sheet, useTheme, type PickerProps, type TargetProps, type UiHost } from '../../ui';
 
 // Noon, and a day on which no clocks change, so that neither half of a Date can shift the other.
@@ -73,6 +74,18 @@ const Target = ({ style, ...rest }: TargetProps) => (
   <Pressable style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} {...rest} />
 );
 
+const SVG = {
+  svg: Svg,
+  g: G,
+  path: Path,
+  circle: Circle,
+  ellipse: Ellipse,
+  line: Line,
+  polygon: Polygon,
+  polyline: Polyline,
+  rect: Rect,
+};
+
 export const nativeUi: UiHost = {
   fonts:
     Platform.OS === 'ios' ? { serif: 'ui-serif', sans: 'System' } : { serif: 'serif', sans: 'sans-serif' },
@@ -80,5 +93,6 @@ export const nativeUi: UiHost = {
   Box: View,
   Words: Text,
   Target,
+  svg: (tag) => SVG[tag],
   Picker,
 };

@@ -34,5 +34,6 @@ export const webUi: UiHost = {
   Box,
   Words,
   Target,
+  svg: (tag) => tag,
   Picker,
 };

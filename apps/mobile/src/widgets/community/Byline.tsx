@@ -1,5 +1,5 @@
 import { DELETED_MEMBER, formatAge, type Writing } from '@hair/core/community';
-import UserRound from 'lucide-react-native/icons/user-round';
+import UserRound from '@lucide/icons/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTime } from '../../services/time';
 import { Box, Icon, Row, Stack, Text, themed, useTextScale } from '../../ui';

@@ -1,4 +1,4 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useState, type ComponentProps } from 'react';
 import { IconButton, ListScreen, Loading, Row } from '../../ui';
 import { RemoteFailure } from '../RemoteFailure';

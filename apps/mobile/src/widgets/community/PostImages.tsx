@@ -1,6 +1,6 @@
 import type { PostImage } from '@hair/core/community';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import X from 'lucide-react-native/icons/x';
+import ImageOff from '@lucide/icons/icons/image-off';
+import X from '@lucide/icons/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../services/account';

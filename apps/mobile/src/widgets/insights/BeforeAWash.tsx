@@ -1,8 +1,8 @@
 import { formatDay, type Day } from '@hair/core/calendar';
 import { adviceBeforeWash, countWashes, nameAFew, type Shelf, type WashAdvice } from '@hair/core/insights';
 import type { Wash } from '@hair/core/wash';
-import Layers from 'lucide-react-native/icons/layers';
-import Scale from 'lucide-react-native/icons/scale';
+import Layers from '@lucide/icons/icons/layers';
+import Scale from '@lucide/icons/icons/scale';
 import { useMemo } from 'react';
 import { useLabels, type Labels } from '../../services/labels';
 import { useRecords } from '../../services/records';

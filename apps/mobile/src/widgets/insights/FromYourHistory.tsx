@@ -13,7 +13,7 @@ import {
 } from '@hair/core/insights';
 import { RATINGS, type Bottle, type Product } from '@hair/core/shelf';
 import { listOf } from '@hair/core/text';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useMemo } from 'react';
 import { useDiary, useFindings } from '../../services/insights';
 import type { Labels } from '../../services/labels';

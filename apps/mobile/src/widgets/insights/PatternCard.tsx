@@ -8,9 +8,9 @@ import {
   type Diary,
   type Pattern,
 } from '@hair/core/insights';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import TrendingDown from '@lucide/icons/icons/trending-down';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useNav } from '../../services/navigation';
 import { Card, Icon, Measure, Row, Stack, Text, type Color } from '../../ui';
 

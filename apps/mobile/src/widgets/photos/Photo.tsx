@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@hair/core/photos';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CloudAlert from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import { useSyncExternalStore } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useService } from '../../services/account';

@@ -1,5 +1,5 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import X from 'lucide-react-native/icons/x';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useService } from '../../services/account';

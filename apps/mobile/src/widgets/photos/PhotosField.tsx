@@ -1,7 +1,7 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import ScanFace from 'lucide-react-native/icons/scan-face';
-import X from 'lucide-react-native/icons/x';
+import Camera from '@lucide/icons/icons/camera';
+import Images from '@lucide/icons/icons/images';
+import ScanFace from '@lucide/icons/icons/scan-face';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { PhotoSource } from '../../ports/photos';

@@ -1,7 +1,6 @@
 import type { Category } from '@hair/core/shelf';
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
-import { Box, radius, useTheme } from '../../ui';
+import { Box, Path, radius, Svg, useTheme } from '../../ui';
 
 /** Each container stands on the line y = 29, in a drawing 32 square. */
 export const OUTLINES: Record<Category, string> = {

@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useService } from '../../services/account';
 import { useObserved, usePlatform } from '../../services/app';
 import { alertService } from '../../services/reminders';

@@ -1,12 +1,12 @@
 import type { SyncStatus } from '@hair/client';
 import { dayOf, formatDay } from '@hair/core/calendar';
 import { count } from '@hair/core/text';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import CloudAlert from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import KeyRound from '@lucide/icons/icons/key-round';
 import type { Refusal } from '../../../services/refusals';
 import { useTime } from '../../../services/time';
 import { Card, Divider, EmptyState, ProgressBar, Row, Text } from '../../../ui';

@@ -1,4 +1,4 @@
-import ScanText from 'lucide-react-native/icons/scan-text';
+import ScanText from '@lucide/icons/icons/scan-text';
 import type { OfflineCopy } from '../../../ports/offlineCopy';
 import { useAccount, useSyncStatus } from '../../../services/account';
 import { useObserved, usePlatform } from '../../../services/app';

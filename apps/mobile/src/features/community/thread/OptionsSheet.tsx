@@ -5,12 +5,12 @@ import {
   type Target,
   type Writing,
 } from '@hair/core/community';
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import PenOff from 'lucide-react-native/icons/pen-off';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Shield from 'lucide-react-native/icons/shield';
-import Trash from 'lucide-react-native/icons/trash';
+import Ban from '@lucide/icons/icons/ban';
+import Flag from '@lucide/icons/icons/flag';
+import PenOff from '@lucide/icons/icons/pen-off';
+import Pencil from '@lucide/icons/icons/pencil';
+import Shield from '@lucide/icons/icons/shield';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useMember } from '../../../services/account';
 import { submitter, useZodForm } from '../../../services/forms';

@@ -1,5 +1,5 @@
 import { communityIdSchema, TOPIC_NAMES, type ListedPost, type Reply } from '@hair/core/community';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { useCallback, useState } from 'react';
 import { Badge, IconButton, Loading, Screen, Text, useGoBack } from '../../../ui';
 import { ScreenFrame } from '../../../ui/Screen';

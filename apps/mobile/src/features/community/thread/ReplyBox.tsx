@@ -1,7 +1,7 @@
 import { isRefusal, newId } from '@hair/client';
 import type { Thread } from '@hair/client/community';
 import { communityRoutes, replyTextSchema } from '@hair/core/community';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import SendHorizontal from '@lucide/icons/icons/send-horizontal';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../../services/account';

@@ -1,6 +1,6 @@
 import { communityRoutes, type Reply } from '@hair/core/community';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { memo } from 'react';
 import { Card, IconButton, Row, Stack, Text, TextButton, useTheme } from '../../../ui';
 import { Byline, nameOf } from '../../../widgets/community/Byline';

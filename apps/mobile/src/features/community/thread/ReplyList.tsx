@@ -1,6 +1,6 @@
 import type { Reply } from '@hair/core/community';
 import { count } from '@hair/core/text';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Section, Stack, TextButton } from '../../../ui';

@@ -2,7 +2,7 @@ import { formatDay, formatMonth, formatWeekday } from '@hair/core/calendar';
 import type { Saved } from '@hair/core/records';
 import { count } from '@hair/core/text';
 import { newestWashFirst, washName, type Wash } from '@hair/core/wash';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { memo, useMemo } from 'react';
 import { useNav } from '../../../services/navigation';
 import { useRecords } from '../../../services/records';

@@ -1,5 +1,5 @@
 import { MAX_STEPS, type WashStep } from '@hair/core/wash';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { CheckRow, Field, Row, RowGroup, Stack, TextButton, useTextScale } from '../../../ui';
 import { ProductsSheet } from '../steps/ProductsSheet';

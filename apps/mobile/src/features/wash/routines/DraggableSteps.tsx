@@ -1,5 +1,5 @@
 import type { Routine } from '@hair/core/wash';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';

@@ -1,6 +1,6 @@
 import { newId } from '@hair/client';
 import { MAX_STEPS, namedProducts, routineSchema, type Routine } from '@hair/core/wash';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useDeferredValue, useState } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';

@@ -1,5 +1,5 @@
 import { templatesFor, type Routine } from '@hair/core/wash';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useNav } from '../../../services/navigation';
 import { useProfile } from '../../../services/records';
 import { Badge, Button, Card, Icon, ListScreen, Row, RowText, Section, Text } from '../../../ui';

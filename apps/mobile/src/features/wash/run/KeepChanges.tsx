@@ -1,6 +1,6 @@
 import { newId } from '@hair/client';
 import { changesFromRoutine, stepsWithChanges, type Wash } from '@hair/core/wash';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useState } from 'react';
 import { useAccount } from '../../../services/account';
 import { useRecord, useRecords } from '../../../services/records';

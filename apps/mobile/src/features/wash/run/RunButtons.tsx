@@ -1,5 +1,5 @@
 import { currentStep, type Move, type Run, type Undoable } from '@hair/core/wash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { StyleSheet } from 'react-native';
 import { Button, Row, TextButton } from '../../../ui';
 import { TapCover } from './TapCover';

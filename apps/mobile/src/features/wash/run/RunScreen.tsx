@@ -12,8 +12,8 @@ import {
   type Run,
 } from '@hair/core/wash';
 import { useFocusEffect } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Plus from '@lucide/icons/icons/plus';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../services/account';

@@ -1,8 +1,7 @@
 import { formatMinutes, formatSeconds, MINUTE_MS, stepTimer, type Run } from '@hair/core/wash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { useTime } from '../../../services/time';
-import { Text, useTheme } from '../../../ui';
+import { Circle, Svg, Text, useTheme } from '../../../ui';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 const RADIUS = 47;

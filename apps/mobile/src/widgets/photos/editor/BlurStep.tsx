@@ -1,6 +1,6 @@
 import { confineCover, offeredCover, type Cover } from '@hair/core/photos';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import CircleX from 'lucide-react-native/icons/circle-x';
+import CirclePlus from '@lucide/icons/icons/circle-plus';
+import CircleX from '@lucide/icons/icons/circle-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Print } from '../../../ports/photos';

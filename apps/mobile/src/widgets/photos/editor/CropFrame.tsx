@@ -1,8 +1,7 @@
 import { moveCrop, pullCrop } from '@hair/core/photos';
 import type { Box, Point, Size } from '@hair/core/recognition';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../../ui';
+import { Path, Svg, useTheme } from '../../../ui';
 import { Draggable, Knob } from './Draggable';
 
 // Corners last, so that they win where a small crop makes the handles overlap.

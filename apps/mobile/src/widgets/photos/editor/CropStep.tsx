@@ -1,7 +1,7 @@
 import { moveCrop, scaleCrop, turn, turnedSize, UNFRAMED, type Framing } from '@hair/core/photos';
 import type { Box } from '@hair/core/recognition';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import RotateCw from '@lucide/icons/icons/rotate-cw';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { View } from 'react-native';
 import type { Print } from '../../../ports/photos';
 import { Button, Row, Stack, Text, TextButton } from '../../../ui';

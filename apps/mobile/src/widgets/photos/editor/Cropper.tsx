@@ -1,5 +1,5 @@
 import { PHOTO_SIDES, UNFRAMED } from '@hair/core/photos';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import ImageOff from '@lucide/icons/icons/image-off';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { Print } from '../../../ports/photos';
 import { usePlatform } from '../../../services/app';

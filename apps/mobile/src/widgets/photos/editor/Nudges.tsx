@@ -1,10 +1,10 @@
 import type { Point } from '@hair/core/recognition';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Minus from '@lucide/icons/icons/minus';
+import Plus from '@lucide/icons/icons/plus';
 import { IconButton, radius, Row, themed } from '../../../ui';
 
 const GROWTH = 1.12;

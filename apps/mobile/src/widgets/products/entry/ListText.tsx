@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ComponentRef, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { Row, Stack, TARGET, Text, TextButton, TextField, useFeedback } from '../../../ui';

@@ -1,7 +1,7 @@
-import Camera from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import Images from 'lucide-react-native/icons/images';
-import ScanText from 'lucide-react-native/icons/scan-text';
+import Camera from '@lucide/icons/icons/camera';
+import CameraOff from '@lucide/icons/icons/camera-off';
+import Images from '@lucide/icons/icons/images';
+import ScanText from '@lucide/icons/icons/scan-text';
 import type { ReactNode } from 'react';
 import { Box, Button, Card, Notice, ProgressBar, Row, Text, TextButton } from '../../../ui';
 import type { ListEntry } from './useListEntry';

@@ -1,8 +1,8 @@
 import { itemName, type Fit, type Flag } from '@hair/core/fit';
 import type { Label, LabelItem } from '@hair/core/labels';
 import { LEADING_POSITIONS } from '@hair/core/shelf';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Pencil from 'lucide-react-native/icons/pencil';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, ListRow, Press, Row, RowGroup, Section, Stack, Text } from '../../../ui';

@@ -1,9 +1,9 @@
 import type { Fit, Verdict } from '@hair/core/fit';
 import { count } from '@hair/core/text';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import OctagonX from 'lucide-react-native/icons/octagon-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleQuestionMark from '@lucide/icons/icons/circle-question-mark';
+import OctagonX from '@lucide/icons/icons/octagon-x';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { Icon, radius, Row, Stack, Text, tones, useTheme, type IconShape } from '../../../ui';
 import { VERDICTS } from '../VerdictBadge';
 
