@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Ingredient } from '../ingredients';
+import { inSlices } from './inSlices';
 import { withoutPlantParts } from './plantNames';
 import type { Reference } from './reference';
 import { mostCost, SLIP, spell } from './spelling';
@@ -73,10 +74,11 @@ const MOST_KEYS_A_SCRAP = 20;
 const numberIn = (text: string) => text.replace(/\D/g, '');
 
 /** Common keys by the scraps that they can be cut into. A damaged name still holds some of them whole. */
-function indexScraps({ byKey, share }: Reference): Map<string, string[]> {
+function* indexScraps({ byKey, share }: Reference): Generator<void, Map<string, string[]>> {
+  const common: string[] = [];
+  byKey.forEach(({ id }, key) => share(id) >= COMMON && common.push(key));
   const index = new Map<string, string[]>();
-  byKey.forEach(({ id }, key) => {
-    if (share(id) < COMMON) return;
+  yield* inSlices(common, (key) => {
     for (let start = 0; start < key.length; start += SCRAP) {
       const scrap = key.slice(Math.min(start, key.length - SCRAP), start + SCRAP);
       const keys = index.get(scrap);
@@ -87,9 +89,9 @@ function indexScraps({ byKey, share }: Reference): Map<string, string[]> {
   return index;
 }
 
-export function createGuesser(reference: Reference): Guesser {
+export function* buildGuesser(reference: Reference): Generator<void, Guesser> {
   const { byKey, share, tree, words } = reference;
-  const scraps = indexScraps(reference);
+  const scraps = yield* indexScraps(reference);
   const isKnown = (word: string) => word.length > 2 && words.has(word);
   /** Misreadings can only be in the other words, so a long name with one short odd word allows few. */
   const suspectLetters = (printed: readonly string[]) =>

@@ -3,7 +3,7 @@ import { hasClass } from './classes';
 import { clean } from './clean';
 import { cover, type Stretch } from './cover';
 import { entriesOf, type Entry } from './entries';
-import { createGuesser } from './guess';
+import type { Guesser } from './guess';
 import { wordsOf } from './key';
 import { createMemberReader, isNamed, isSurelyNamed, type Member } from './members';
 import { createNames, type Names } from './names';
@@ -64,8 +64,8 @@ function withoutGlosses(text: string, names: Names): string {
 }
 
 /** Returns a function that reads all of a text, pack prose included, into parts. */
-export function createPartReader(reference: Reference): (text: string) => Part[] {
-  const names = createNames(reference, createGuesser(reference));
+export function createPartReader(reference: Reference, guesser: Guesser): (text: string) => Part[] {
+  const names = createNames(reference, guesser);
   const membersOf = createMemberReader(reference, names);
   const guessBoldly = (text: string) => (isProse(wordsOf(text)) ? undefined : names.guess(text, 'far'));
 

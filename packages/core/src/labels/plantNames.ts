@@ -1,4 +1,5 @@
 import type { Ingredient } from '../ingredients';
+import { inSlices } from './inSlices';
 import { keyOf } from './key';
 import PLANTS from './list/plants';
 import type { Named } from './names';
@@ -29,21 +30,21 @@ const needsNoPart = ({ tags, role, everydayName }: Ingredient) =>
  * Adds "Coconut Oil" and "Cocos Nucifera (Coconut) Oil" for Cocos Nucifera Oil, and so on for every plant.
  * Returns the plants by each of their names. A name that two share goes to the commoner.
  */
-export function addPlantNames({
+export function* addPlantNames({
   byId,
   byKey,
   looseKeys,
-}: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): Map<string, Plant> {
+}: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): Generator<void, Map<string, Plant>> {
   const byLatin = new Map<string, Plant>();
-  for (const line of PLANTS.trim().split('\n')) {
+  yield* inSlices(PLANTS.trim().split('\n'), (line) => {
     const names = line.split(/[|;]/);
     byLatin.set(names[0] ?? '', { names: names.map(keyOf), usual: undefined });
-  }
+  });
   const add = (key: string, ingredient: Ingredient) => !byKey.has(key) && byKey.set(key, ingredient);
 
   const plants = new Map<string, Plant>();
   const shortened: { key: string; ingredient: Ingredient }[] = [];
-  byId.forEach((ingredient) => {
+  yield* inSlices(Array.from(byId.values()), (ingredient) => {
     const words = ingredient.inciName.split(' ');
     if (words.length < 3) return;
     const length = byLatin.has(words.slice(0, 3).join(' ')) ? 3 : 2;
@@ -64,7 +65,7 @@ export function addPlantNames({
       if (index > 0) addBoth((plant.names[0] ?? '') + name);
     });
   });
-  shortened.forEach(({ key, ingredient }) => {
+  yield* inSlices(shortened, ({ key, ingredient }) => {
     if (add(key, ingredient) && !needsNoPart(ingredient)) looseKeys.add(key);
   });
   return plants;

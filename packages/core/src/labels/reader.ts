@@ -1,6 +1,7 @@
 import type { Ingredient } from '../ingredients';
 import { type Correction, MAX_LABEL_LENGTH } from '../shelf/schema';
 import { classify } from './classes';
+import { buildGuesser } from './guess';
 import { keyOf } from './key';
 import type { Label, LabelItem } from './label';
 import { isNamed, type Member } from './members';
@@ -31,23 +32,24 @@ const onOneLine = (text: string) => (text.includes('\n') ? text.replace(/\n+/g, 
 
 /** `edits` are editors' corrections and additions, which override the list by id. */
 export function createReader(edits: readonly Ingredient[] = []): Reader {
-  const steps = buildReference(edits);
+  const steps = buildReader(edits);
   let step = steps.next();
   while (!step.done) step = steps.next();
-  return readerOf(step.value);
+  return step.value;
 }
 
 /** The same reader. It awaits `pause` between slices, so that building it holds up no tap. */
 export async function loadReader(edits: readonly Ingredient[], pause: () => Promise<void>): Promise<Reader> {
-  const steps = buildReference(edits);
+  const steps = buildReader(edits);
   let step = steps.next();
   for (; !step.done; step = steps.next()) await pause();
-  return readerOf(step.value);
+  return step.value;
 }
 
-function readerOf(reference: Reference): Reader {
+function* buildReader(edits: readonly Ingredient[]): Generator<void, Reader> {
+  const reference = yield* buildReference(edits);
   const { byId, byKey, looseKeys, share } = reference;
-  const partsOf = createPartReader(reference);
+  const partsOf = createPartReader(reference, yield* buildGuesser(reference));
 
   function itemOf(
     { text: printed, named }: Member,

@@ -1,4 +1,5 @@
 import type { Family, Ingredient, Role, Tag } from '../ingredients';
+import { inSlices } from './inSlices';
 import { keyOf, wordsOf } from './key';
 import { type Branch, keyTree } from './keyTree';
 import { LIST } from './list';
@@ -47,21 +48,17 @@ export function parseList(): { ingredient: Ingredient; share: number }[] {
   }));
 }
 
-/** Ingredients whose names take a slow phone about a frame. */
-const SLICE = 1000;
-
 /** It yields wherever its caller may pause. */
 export function* buildReference(edits: readonly Ingredient[]): Generator<void, Reference> {
   const byId = new Map<string, Ingredient>();
   const shares = new Map<string, number>();
   const rows = parseList();
   yield;
-  rows
-    .sort((a, b) => b.share - a.share)
-    .forEach(({ ingredient, share }) => {
-      byId.set(ingredient.id, ingredient);
-      shares.set(ingredient.id, share);
-    });
+  rows.sort((a, b) => b.share - a.share);
+  yield* inSlices(rows, ({ ingredient, share }) => {
+    byId.set(ingredient.id, ingredient);
+    shares.set(ingredient.id, share);
+  });
   yield;
   const words = new Set([...byId.keys()].join('-').split('-').concat(wordsOf(PLANTS)));
 
@@ -77,18 +74,13 @@ export function* buildReference(edits: readonly Ingredient[]): Generator<void, R
   const register = (ingredient: Ingredient) => {
     for (const name of namesOf(ingredient)) byKey.set(keyOf(name), ingredient);
   };
-  const all = Array.from(byId.values());
-  for (let from = 0; from < all.length; from += SLICE) {
-    yield;
-    all.slice(from, from + SLICE).forEach(register);
-  }
+  yield* inSlices(Array.from(byId.values()), register);
   // Again, so that an editor's names win over the list's.
   for (const edit of edits) register(byId.get(edit.id) ?? edit);
   byKey.delete('');
 
   const looseKeys = new Set<string>();
-  yield;
-  const plants = addPlantNames({ byId, byKey, looseKeys });
+  const plants = yield* addPlantNames({ byId, byKey, looseKeys });
   yield;
   return {
     byId,

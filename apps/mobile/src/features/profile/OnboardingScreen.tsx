@@ -6,7 +6,7 @@ import { useToday } from '../../services/time';
 import { Screen, Segments, Text } from '../../ui';
 import { EarlierOffer } from '../../widgets/EarlierOffer';
 import { useSignOut } from '../../widgets/useSignOut';
-import { NO_ANSWERS, type Answers } from './answers';
+import { noAnswers, type Answers } from './answers';
 import { FirstPull } from './FirstPull';
 import { QuestionPage } from './QuestionPage';
 import { problemWith, QUESTIONS } from './questions';
@@ -19,7 +19,7 @@ export default function OnboardingScreen({ part }: NonNullable<Routes['Onboardin
   const signOut = useSignOut();
   const today = useToday();
   const { pulled } = useSyncStatus();
-  const [answers = NO_ANSWERS, saveAnswers] = useLocalValue<Answers>('onboarding');
+  const [answers = noAnswers(), saveAnswers] = useLocalValue<Answers>('onboarding');
 
   // Her profile may already exist on another device.
   if (!pulled) return <FirstPull />;

@@ -5,7 +5,8 @@ type Unanswered = 'curlPattern' | 'porosity' | 'proteinSensitive' | 'journey';
 /** A profile on its way to being complete. */
 export type Answers = Omit<Profile, Unanswered> & Partial<Pick<Profile, Unanswered>>;
 
-export const NO_ANSWERS: Answers = {
+/** A function, because the first use of Intl is slow, and only onboarding should pay for it. */
+export const noAnswers = (): Answers => ({
   journeyDate: null,
   goals: [],
   dislikedIngredientIds: [],
@@ -13,7 +14,7 @@ export const NO_ANSWERS: Answers = {
   dislikedWords: [],
   units: new Intl.DateTimeFormat().resolvedOptions().locale.includes('-US') ? 'in' : 'cm',
   goalLengthCm: null,
-};
+});
 
 export interface AnswerProps {
   answers: Answers;
