@@ -2,6 +2,7 @@ import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import type { Plugin, UserConfig } from 'vite';
+import { codeSplitting, compileAhead } from './chunks.mts';
 
 const extensions = ['.mjs', '.js', '.ts', '.tsx', '.jsx', '.json'];
 // Libraries for React Native ship their browser versions as `.web` files.
@@ -47,7 +48,7 @@ export function webApp(root: URL, mode: string): UserConfig {
   return {
     root: fileURLToPath(root),
     publicDir: fileURLToPath(new URL('public', import.meta.url)),
-    plugins: [react(), worklets(), head],
+    plugins: [react(), worklets(), head, compileAhead],
     define,
     resolve,
     worker: { format: 'es' },
@@ -57,6 +58,7 @@ export function webApp(root: URL, mode: string): UserConfig {
       assetsInlineLimit: 0,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2000,
+      rolldownOptions: { output: { codeSplitting } },
     },
   };
 }
