@@ -155,6 +155,16 @@ test('a catalogue product is found by name, and her own bottle overrules its lis
   await expect(page.getByRole('switch', { name: 'Holy grail' })).toBeVisible();
 });
 
+const failToStoreOnce = (page, words) =>
+  page.evaluate((words) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (text, key) {
+      if (!text.includes(words)) return put.call(this, text, key);
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('No room.', 'QuotaExceededError');
+    };
+  }, words);
+
 test('her search outlasts a trip to another tab, and her list a scan that cannot be stored', async ({
   page,
   newMember,
@@ -169,17 +179,30 @@ test('her search outlasts a trip to another tab, and her list a scan that cannot
   await expect(field(page, 'Search your products')).toHaveValue('curl');
 
   await openScan(page, 'Paste');
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (text, key) {
-      if (!text.includes('Water, Honey')) return put.call(this, text, key);
-      IDBObjectStore.prototype.put = put;
-      throw new DOMException('No room.', 'QuotaExceededError');
-    };
-  });
+  await failToStoreOnce(page, 'Water, Honey');
   await checkList(page, 'Water, Honey');
   await expect(button(page, 'Try again')).toBeVisible();
   await expect(field(page, 'Ingredients')).toHaveValue('Water, Honey');
   await button(page, 'Try again').click();
   await expect(seen(page, 'Recognized 2 of 2')).toBeVisible();
+});
+
+test('a product that cannot be stored is offered again, under the name that she typed', async ({
+  page,
+  newMember,
+}) => {
+  await signIn(page, await newMember());
+  await openScan(page, 'Paste');
+  await checkList(page, 'Water, Honey');
+  await failToStoreOnce(page, 'Honey mist');
+  await button(page, 'Add to shelf').click();
+  await field(page, 'Product name').fill('Honey mist');
+  await button(page, 'Save to shelf').click();
+
+  await expect(heading(page, 'We couldn’t save Honey mist')).toBeVisible();
+  await expect(row(page, /^Honey mist/)).toBeHidden();
+  await button(page, 'Try again').click();
+  await expect(seen(page, 'Added to your shelf')).toBeVisible();
+  await page.reload();
+  await expect(row(page, /^Honey mist/)).toHaveCount(1);
 });

@@ -1,4 +1,4 @@
-import { button, expect, field, openTab } from './fixtures';
+import { button, expect, field, openTab, seen } from './fixtures';
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -26,5 +26,6 @@ export async function addToShelf(page, name) {
   await field(page, 'Product name').fill(name);
   await button(page, 'Save to shelf').click();
   await expect(heading(page, 'Your shelf')).toBeVisible();
+  await expect(seen(page, 'Added to your shelf')).toBeVisible();
   await expect(page).toHaveURL('/shelf');
 }

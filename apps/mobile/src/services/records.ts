@@ -7,14 +7,10 @@ import { useAccount } from './account';
 
 const CATCH_UP_MS = 150;
 
-/** Around parts of a screen that answer none of its taps. They hear of a change as late as a screen out of view. */
-export const Unhurried = createContext(false);
-
 /** A screen out of view hears of a change a moment later, so that the one she is using answers first. */
 function useChanges(kind: Kind) {
   const { subscribe } = useAccount().records.observe(kind);
   const screen = use(NavigationContext);
-  const unhurried = use(Unhurried);
   return useCallback(
     (redraw: () => void) => {
       if (!screen) return subscribe(redraw);
@@ -22,7 +18,7 @@ function useChanges(kind: Kind) {
       const stopOnFocus = screen.addListener('focus', redraw);
       const stopOnChange = subscribe(() => {
         clearTimeout(timer);
-        if (screen.isFocused() && !unhurried) redraw();
+        if (screen.isFocused()) redraw();
         else timer = setTimeout(redraw, CATCH_UP_MS);
       });
       return () => {
@@ -31,7 +27,7 @@ function useChanges(kind: Kind) {
         stopOnChange();
       };
     },
-    [subscribe, screen, unhurried],
+    [subscribe, screen],
   );
 }
 

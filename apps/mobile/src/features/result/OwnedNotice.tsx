@@ -1,9 +1,9 @@
-import type { Owned, Product, ProductStatus, Scan } from '@hair/core/shelf';
+import type { Saved } from '@hair/core/records';
+import type { Owned, Product, ProductStatus } from '@hair/core/shelf';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { Icon } from '../../ui';
 import { useNav } from '../../services/navigation';
 import { ProductRow } from '../../widgets/products/ProductRow';
-import { useOwned } from './useOwned';
 
 const HEADLINES: Record<Owned<Product>['by'], Record<ProductStatus, string>> = {
   identity: {
@@ -19,9 +19,8 @@ const HEADLINES: Record<Owned<Product>['by'], Record<ProductStatus, string>> = {
 };
 
 /** Saves her from buying again what she has, or gave up on. */
-export function OwnedNotice({ scan }: { scan: Scan }) {
+export function OwnedNotice({ owned }: { owned: Owned<Saved<Product>> | undefined }) {
   const nav = useNav();
-  const owned = useOwned(scan);
   if (!owned) return null;
   const { product, by } = owned;
   return (

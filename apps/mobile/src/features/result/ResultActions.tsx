@@ -4,26 +4,31 @@ import {
   isFromCatalogue,
   isNewsTo,
   mergeCorrections,
+  type Owned,
   type Product,
   type ProductForm,
   type Scan,
 } from '@hair/core/shelf';
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
+import { describeError } from '../../services/errors';
 import { useNav } from '../../services/navigation';
 import { Button, Row, useFeedback, useGoBack } from '../../ui';
 import { SharedWithEditors } from '../../widgets/products/ProductFields';
 import { useProductUpdate } from '../../widgets/products/useProductUpdate';
 import { useShelving } from '../../widgets/products/useShelving';
 import { AddSheet } from './AddSheet';
-import { useOwned } from './useOwned';
 
-export function ResultActions({ scan }: { scan: Saved<Scan> }) {
-  const owned = useOwned(scan);
+interface Props {
+  scan: Saved<Scan>;
+  owned: Owned<Saved<Product>> | undefined;
+}
+
+export function ResultActions({ scan, owned }: Props) {
   const nav = useNav();
   const goBack = useGoBack();
   const { records } = useAccount();
-  const { toast, fail } = useFeedback();
+  const { toast, fail, confirm } = useFeedback();
   const { full, shelve } = useShelving();
   const update = useProductUpdate();
   const [asking, setAsking] = useState(false);
@@ -33,12 +38,22 @@ export function ResultActions({ scan }: { scan: Saved<Scan> }) {
 
   const toShelf = () => nav.popTo('Home', { screen: 'Shelf' });
 
-  async function add(details: Partial<ProductForm> = {}) {
-    const id = await shelve({ ...scan, ...details }, { share });
-    setAsking(false);
+  /** She has left this screen by the time that storing fails, so what she typed is offered again from here. */
+  async function store(details: Partial<ProductForm>) {
+    const bottle = { ...scan, ...details };
+    try {
+      const id = await shelve(bottle, { share });
+      toast('Added to your shelf', { label: 'Rate it', onPress: () => nav.navigate('Product', { id }) });
+      records.update('scan', scan.id, details).catch(fail);
+    } catch (error) {
+      const title = `We couldn’t save ${bottle.name}`;
+      if (await confirm({ title, message: describeError(error), confirm: 'Try again' })) await store(details);
+    }
+  }
+
+  function add(details: Partial<ProductForm> = {}) {
     toShelf();
-    toast('Added to your shelf', { label: 'Rate it', onPress: () => nav.navigate('Product', { id }) });
-    records.update('scan', scan.id, details).catch(fail);
+    return store(details);
   }
 
   async function relabel(product: Saved<Product>) {
