@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import {
-  createFormControl,
   useForm,
   type DefaultValues,
   type FieldPath,
@@ -15,20 +14,15 @@ import { useFeedback } from '../ui';
 import { usePlatform } from './app';
 import { describeError } from './errors';
 
+/** A schema that depends on the screen's state is given as a function, so that it is built only to check the form. */
 export const useZodForm = <Values extends FieldValues, Parsed>(
-  schema: z.ZodType<Parsed, Values>,
+  schema: z.ZodType<Parsed, Values> | (() => z.ZodType<Parsed, Values>),
   defaultValues: DefaultValues<Values>,
-) => useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
-
-/** Submits a form that nobody sees. The first use of the library and of a schema is slow, and hers is then the second. */
-export async function practiceForm<Values extends FieldValues>(
-  schema: z.ZodType<FieldValues, Values>,
-  values: DefaultValues<Values>,
-) {
-  await createFormControl({ resolver: zodResolver(schema), defaultValues: values }).handleSubmit(
-    () => undefined,
-  )();
-}
+) =>
+  useForm<Values, unknown, Parsed>({
+    resolver: (...input) => zodResolver(typeof schema === 'function' ? schema() : schema)(...input),
+    defaultValues,
+  });
 
 // The return key and the button can both submit, so each form is let through once at a time.
 const submitting = new WeakSet();

@@ -7,6 +7,7 @@ import {
   ChipChoice,
   FormButton,
   FormText,
+  Later,
   optionsOf,
   PickerField,
   Screen,
@@ -77,57 +78,59 @@ export function EntryForm({ entry }: { entry?: Saved<GrowthEntry> }) {
             />
           )}
         />
-        <Stack>
-          <FormText
-            control={control}
-            name="lengthCm"
-            label={`Length (${unit})`}
-            hint="Measure the same section each time. In braids? Leave it empty."
-            {...LENGTH_FIELD}
-          />
-          <ChipChoice
-            label="Unit"
-            hideLabel
-            options={optionsOf(UNIT_NAMES)}
-            value={unit}
-            onChange={changeUnit}
-          />
-        </Stack>
-        {hasLength && (
-          <>
-            <Controller
+        <Later>
+          <Stack>
+            <FormText
               control={control}
-              name="measured"
-              render={({ field }) => (
-                <ChipChoice
-                  label="How did you measure?"
-                  hint="Coils can shrink by half or more, so we chart the two apart."
-                  options={optionsOf(MEASURED_NAMES)}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              )}
+              name="lengthCm"
+              label={`Length (${unit})`}
+              hint="Measure the same section each time. In braids? Leave it empty."
+              {...LENGTH_FIELD}
             />
-            <Controller
-              control={control}
-              name="point"
-              render={({ field }) => <PointPicker value={field.value} onChange={field.onChange} />}
+            <ChipChoice
+              label="Unit"
+              hideLabel
+              options={optionsOf(UNIT_NAMES)}
+              value={unit}
+              onChange={changeUnit}
             />
-          </>
-        )}
-        <Controller
-          control={control}
-          name="trimmed"
-          render={({ field }) => (
-            <SwitchRow
-              title="I had a trim"
-              detail="Since the entry before this one"
-              value={field.value}
-              onChange={field.onChange}
-            />
+          </Stack>
+          {hasLength && (
+            <>
+              <Controller
+                control={control}
+                name="measured"
+                render={({ field }) => (
+                  <ChipChoice
+                    label="How did you measure?"
+                    hint="Coils can shrink by half or more, so we chart the two apart."
+                    options={optionsOf(MEASURED_NAMES)}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
+                )}
+              />
+              <Controller
+                control={control}
+                name="point"
+                render={({ field }) => <PointPicker value={field.value} onChange={field.onChange} />}
+              />
+            </>
           )}
-        />
-        <FormText control={control} name="note" label="Note" lines={3} />
+          <Controller
+            control={control}
+            name="trimmed"
+            render={({ field }) => (
+              <SwitchRow
+                title="I had a trim"
+                detail="Since the entry before this one"
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <FormText control={control} name="note" label="Note" lines={3} />
+        </Later>
       </Stack>
     </Screen>
   );

@@ -61,7 +61,7 @@ export function useEntryForm(entry: Saved<GrowthEntry> | undefined) {
   });
 
   // An entry made in a later time zone stays editable.
-  const form = useZodForm(formSchema(unit, opened.date > today ? opened.date : today), {
+  const form = useZodForm(() => formSchema(unit, opened.date > today ? opened.date : today), {
     ...opened,
     photos: opened.photoId ? [opened.photoId] : [],
     lengthCm: lengthText(opened.lengthCm, unit),

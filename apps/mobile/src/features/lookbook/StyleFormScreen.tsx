@@ -44,7 +44,7 @@ function StyleForm({ style }: { style?: Saved<Style> }) {
   const { records } = useAccount();
   const photoStore = useService(photoService);
   const [opened] = useState<Style>(style ?? newStyle(today));
-  const form = useZodForm(formSchema(today), { ...opened, photos: opened.photoIds });
+  const form = useZodForm(() => formSchema(today), { ...opened, photos: opened.photoIds });
   const { control } = form;
   const takedown = useController({ control, name: 'takedownDate' });
   const plan = useController({ control, name: 'plannedTakedownDate' });

@@ -1,4 +1,3 @@
-import { labelFormSchema } from '@hair/core/shelf';
 import type { Feature } from '../../services/feature';
 
 export type ScanMode = 'barcode' | 'label' | 'paste' | 'type';
@@ -21,9 +20,5 @@ export const scan: Feature = {
     FindProduct: { path: 'scan/search', title: 'Find a product', load: () => import('./FindProductScreen') },
     NewProduct: { path: 'scan/new', title: 'New product', load: () => import('./NewProductScreen') },
     EditScan: { path: 'scans/:id/edit', title: 'Edit the list', load: () => import('./EditScanScreen') },
-  },
-  async warmUp() {
-    const { practiceForm } = await import('../../services/forms');
-    await practiceForm(labelFormSchema, { ingredientText: 'Water' });
   },
 };
