@@ -38,7 +38,8 @@ export function ProductRow({ product, detail = brandAndCategory(product), traili
   const textScale = useTextScale();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <CategoryTile category={product.category} />
+      {/* Very large words need the whole width. */}
+      {textScale <= 1.5 && <CategoryTile category={product.category} />}
       <Row grow wrap gap={8}>
         <Stack grow gap={0} style={{ minWidth: 96 * textScale }}>
           <Text variant="strong" numberOfLines={3}>
