@@ -1,0 +1,67 @@
+import { sample } from '../support/samples';
+import { button, expect, field, openTab, signIn, test } from './support/fixtures';
+import { choice, heading, row } from './support/products';
+
+test.use({ hasTouch: true, isMobile: true });
+
+async function finger(page) {
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: (point) => touch('touchStart', [point]),
+    moveTo: (point) => touch('touchMove', [point]),
+    up: () => touch('touchEnd', []),
+  };
+}
+
+test('a tap acts once, and may open the photo picker', async ({ page, newMember }) => {
+  await signIn(page, await newMember());
+  await page.getByRole('tab', { name: 'Shelf' }).tap();
+  await button(page, 'Check a product').tap();
+  await choice(page, 'Paste').tap();
+  await field(page, 'Ingredients').fill('Water, Honey');
+  // A second press would land on Add to shelf.
+  await button(page, 'Check ingredients').tap();
+  await expect(heading(page, 'Good for your hair')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.goto('/growth/new');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose photo').tap()]);
+  expect(chooser.isMultiple()).toBe(false);
+});
+
+test('a drag, or a touch on a list that is moving, is left for the browser to judge', async ({
+  page,
+  newMember,
+}) => {
+  const records = Array.from({ length: 20 }, (_, n) =>
+    sample('product', { id: `p${n}`, name: `Cream ${n}` }),
+  );
+  await signIn(page, await newMember({ records }));
+  await openTab(page, 'Shelf');
+  const first = row(page, /^Cream/).first();
+  const box = await first.boundingBox();
+  const point = { x: box.x + 100, y: box.y + box.height / 2 };
+  const { down, moveTo, up } = await finger(page);
+  await page.evaluate(() => {
+    window.clicks = [];
+    addEventListener('click', ({ isTrusted }) => window.clicks.push(isTrusted ? 'browser' : 'app'), true);
+  });
+  const clicks = () => page.evaluate(() => window.clicks);
+
+  await down(point);
+  await moveTo({ ...point, x: point.x - 60 });
+  await up();
+  await expect(heading(page, 'Your shelf')).toBeVisible();
+  expect(await clicks()).toEqual([]);
+
+  await first.evaluate(async (element) => {
+    const list = element.closest('main > [tabindex]');
+    let step = 0;
+    setInterval(() => list.scrollBy(0, ++step % 8 < 4 ? 1 : -1), 10);
+    await new Promise((resolve) => list.addEventListener('scroll', resolve));
+  });
+  await down(point);
+  await up();
+  await expect.poll(clicks).toEqual(['browser']);
+});
