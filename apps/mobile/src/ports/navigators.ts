@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 export interface TabBarProps {
   state: { index: number; routes: readonly { key: string; name: string }[] };
-  navigation: { navigate: (name: string) => void; preload: (name: string) => void };
+  navigation: { navigate: (name: string) => void };
 }
 
 export interface StackProps {

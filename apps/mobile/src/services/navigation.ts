@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { startTransition, useEffect, useState } from 'react';
 
 export const TABS = ['Today', 'Shelf', 'Growth', 'Community', 'Me'] as const;
 export type Tab = (typeof TABS)[number];
@@ -14,3 +15,16 @@ export interface Routes {
 
 export const useNav = () =>
   useNavigation<NativeStackNavigationProp<{ [Name in keyof Routes]: Routes[Name] }>>();
+
+/** Whether the screen is the one in view. It changes just after the tap that changed it has been answered. */
+export function useInView(): boolean {
+  const nav = useNav();
+  const [inView, setInView] = useState(() => nav.isFocused());
+  useEffect(() => {
+    const look = () => startTransition(() => setInView(nav.isFocused()));
+    const stops = [nav.addListener('focus', look), nav.addListener('blur', look)];
+    look();
+    return () => stops.forEach((stop) => stop());
+  }, [nav]);
+  return inView;
+}

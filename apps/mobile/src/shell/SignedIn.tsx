@@ -1,14 +1,13 @@
-import type { Account } from '@hair/client';
 import { PROFILE_ID } from '@hair/core/profile';
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore, type ComponentProps } from 'react';
-import type { Platform } from '../ports/platform';
 import { accountService, useAccount, useService } from '../services/account';
 import { usePlatform } from '../services/app';
 import { ProfileContext, useRecord } from '../services/records';
 import { prepareStyles, useTheme } from '../ui';
 import { Navigator } from './Navigator';
-import { features, screens } from './screens';
+import { screens } from './screens';
+import { warmUpService } from './warmUp';
 
 // A request is always tried, and its own failure tells a screen that there is no connection.
 const queryService = accountService(
@@ -21,20 +20,13 @@ const queryService = accountService(
     }),
 );
 
-const WARM_UP_DELAY_MS = 500;
+const WARM_UP_DELAY_MS = 100;
 
 const anyScreenLoaded = () => screens.some(({ code }) => code.get());
 
 function onScreenLoaded(listener: () => void) {
   const stops = screens.map(({ code }) => code.subscribe(listener));
   return () => stops.forEach((stop) => stop());
-}
-
-/** Loads one thing at a time, so that taps get their turn. Whatever fails here is tried again when she opens it. */
-async function warmUp(account: Account, platform: Platform) {
-  for (const screen of screens) if (screen.isTab || screen.early) await screen.code.load();
-  for (const feature of features) await feature.warmUp?.(account, platform);
-  for (const screen of screens) if (screen.stage === 'member' && !screen.role) await screen.code.load();
 }
 
 export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'enter'>) {
@@ -57,7 +49,8 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
   useEffect(() => {
     if (!arrived) return;
     const timer = setTimeout(() => {
-      void warmUp(account, platform)
+      void warmUpService(account, platform)
+        .load()
         .then(() => warmUpStyles())
         .catch(() => undefined)
         .then(() => platform.offlineCopy?.fill());

@@ -35,8 +35,6 @@ export function TabBar({ state, navigation }: TabBarProps) {
                 key={key}
                 role="tab"
                 aria-selected={selected}
-                // The tab is drawn while her finger is still down.
-                onTouchStart={() => navigation.preload(name)}
                 onPress={() => navigation.navigate(name)}
                 style={[styles.tab, selected && styles.selected]}
               >

@@ -13,11 +13,7 @@ export const nativeNavigators: Navigators = {
   Tabs: {
     Screen: Tabs.Screen,
     Navigator: (props) => (
-      <Tabs.Navigator
-        backBehavior="firstRoute"
-        screenOptions={{ lazy: true, animationEnabled: false }}
-        {...props}
-      />
+      <Tabs.Navigator backBehavior="firstRoute" screenOptions={{ animationEnabled: false }} {...props} />
     ),
   },
 };

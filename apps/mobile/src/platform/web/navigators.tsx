@@ -6,37 +6,20 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Navigators, StackProps, TabsProps } from '../../ports/navigators';
 
-interface PageProps {
-  shown: boolean;
-  preloaded?: boolean;
-  children: ReactNode;
-}
-
-/** Drawn when first shown or preloaded, and from then on kept as she left it. */
-function Page({ shown, preloaded, children }: PageProps) {
-  const [visited, setVisited] = useState(shown);
-  if ((shown || preloaded) && !visited) setVisited(true);
-  return (
-    <div className="page" aria-hidden={!shown}>
-      {visited && children}
-    </div>
-  );
-}
-
 interface PagesProps {
-  state: { index: number; routes: readonly { key: string }[]; preloadedRouteKeys?: string[] };
+  state: { index: number; routes: readonly { key: string }[] };
   descriptors: Record<string, { render: () => ReactNode }>;
 }
 
 const Pages = ({ state, descriptors }: PagesProps) => (
   <div className="pages">
     {state.routes.map(({ key }, index) => (
-      <Page key={key} shown={index === state.index} preloaded={state.preloadedRouteKeys?.includes(key)}>
+      <div key={key} className="page" aria-hidden={index !== state.index}>
         {descriptors[key]?.render()}
-      </Page>
+      </div>
     ))}
   </div>
 );

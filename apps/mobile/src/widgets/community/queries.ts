@@ -1,10 +1,10 @@
 import type { InputOf, Route } from '@hair/core/api';
 import { communityRoutes, type ListedPost, type Page } from '@hair/core/community';
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type * as z from 'zod';
 import { useAccount } from '../../services/account';
+import { useInView } from '../../services/navigation';
 
 /** The start of every community and moderation query's key. */
 export const COMMUNITY = 'community';
@@ -47,7 +47,7 @@ export type Pages<Item extends { id: string }> = ReturnType<typeof usePages<Item
 export function usePages<Item extends { id: string }>(route: PagedRoute<Item>, filter: object = {}) {
   const { api } = useAccount();
   const queries = useQueryClient();
-  const enabled = useIsFocused();
+  const enabled = useInView();
   const queryKey = [COMMUNITY, route.path, filter];
 
   const query = useInfiniteQuery({
