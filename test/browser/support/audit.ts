@@ -61,13 +61,20 @@ function findCutOffText(): string[] {
   return faults;
 }
 
+/** Runs in the page. A phone places an absolute element by its parent, and a browser would pass over a plain box. */
+const findUnanchored = (): string[] =>
+  [...document.querySelectorAll('main *, [aria-modal] *')]
+    .filter((element) => element.checkVisibility() && getComputedStyle(element).position === 'absolute')
+    .filter(({ parentElement }) => getComputedStyle(parentElement).position === 'static')
+    .map(({ outerHTML }) => `unanchored: ${outerHTML.slice(0, 200)}`);
+
 /** Checks what the page shows once it has loaded. A fault fails the test, which goes on to find the rest. */
 export async function audit(page, name, { withAxe }) {
   await painted(page);
   await expect(page.getByRole('heading').first(), name).toBeVisible();
   await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible'), name).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
-  const faults = await page.evaluate(findCutOffText);
+  const faults = [...(await page.evaluate(findCutOffText)), ...(await page.evaluate(findUnanchored))];
   if (withAxe)
     faults.push(...(await violations(page, 'dark', COLORS)), ...(await violations(page, 'light', WCAG)));
   expect.soft(faults, name).toEqual([]);

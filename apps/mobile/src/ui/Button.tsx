@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Press } from './Press';
@@ -46,6 +46,20 @@ function useOneAtATime(label: string, action: () => unknown) {
   return { run, busy: busyWith === label };
 }
 
+/** Work that ends sooner would only make a spinner flicker. */
+const SPINNER_DELAY_MS = 200;
+
+function useLasting(working: boolean) {
+  const [lasting, setLasting] = useState(false);
+  if (lasting && !working) setLasting(false);
+  useEffect(() => {
+    if (!working) return;
+    const timer = setTimeout(() => setLasting(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [working]);
+  return lasting;
+}
+
 interface ButtonProps extends ActionProps {
   variant?: keyof typeof VARIANTS;
   size?: 'small' | 'regular' | 'large';
@@ -69,6 +83,7 @@ export function Button({
   const { colors } = useTheme();
   const action = useOneAtATime(label, () => !busy && onPress());
   const working = busy || action.busy;
+  const lasting = useLasting(working);
   const { ink, fill } = VARIANTS[variant];
   return (
     <Press
@@ -77,7 +92,7 @@ export function Button({
       style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: colors[fill] }, style]}
       {...rest}
     >
-      {working ? (
+      {lasting ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
         icon && <Icon shape={icon} color={ink} />

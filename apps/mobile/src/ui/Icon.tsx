@@ -1,5 +1,6 @@
 import type { LucideIconData } from '@lucide/icons';
 import { createElement, memo } from 'react';
+import { Box } from './Box';
 import type { SvgTag } from './host';
 import { Svg } from './svg';
 import { useTheme } from './theme';
@@ -16,7 +17,7 @@ interface Props {
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export const Icon = memo(function Icon({ shape, color = 'text', size = 20, filled }: Props) {
-  const { colors, Box, svg } = useTheme();
+  const { colors, svg } = useTheme();
   return (
     <Box aria-hidden>
       <Svg

@@ -10,7 +10,7 @@ import { Row, Stack } from './layout';
 import { Press } from './Press';
 import { SCROLLING } from './scrolling';
 import { Text } from './Text';
-import { themed } from './theme';
+import { themed, useTheme } from './theme';
 import { COLUMN, TARGET } from './tokens';
 import { useSystemBack } from './useSystemBack';
 
@@ -47,39 +47,42 @@ const useIsTab = () => useNavigation().getState()?.type === 'tab';
 export function ScreenFrame({ action, onBack, footer, wide, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { Form } = useTheme();
   const goBack = useGoBack();
   const isTab = useIsTab();
   useSystemBack(onBack);
   const column = [styles.column, wide && styles.wide];
   return (
-    <Box role="main" style={styles.screen}>
-      {!isTab && (
-        <Row spread wrap gap={0} style={[column, { paddingTop: insets.top + 8 }]}>
-          {onBack === null ? (
-            <Box />
-          ) : (
-            <Press onPress={onBack ?? goBack} style={styles.back}>
-              <Icon shape={ChevronLeft} />
-              <Text variant="strong">Back</Text>
-            </Press>
-          )}
-          {action}
-        </Row>
-      )}
-      {children}
-      <Box
-        style={[
-          column,
-          styles.underToasts,
-          footer
-            ? [styles.footer, { marginBottom: Math.max(insets.bottom, 16) }]
-            : { marginBottom: insets.bottom, bottom: 16 },
-        ]}
-      >
-        <Toasts />
-        {footer}
+    <Form>
+      <Box role="main" style={styles.screen}>
+        {!isTab && (
+          <Row spread wrap gap={0} style={[column, { paddingTop: insets.top + 8 }]}>
+            {onBack === null ? (
+              <Box />
+            ) : (
+              <Press onPress={onBack ?? goBack} style={styles.back}>
+                <Icon shape={ChevronLeft} />
+                <Text variant="strong">Back</Text>
+              </Press>
+            )}
+            {action}
+          </Row>
+        )}
+        {children}
+        <Box
+          style={[
+            column,
+            styles.underToasts,
+            footer
+              ? [styles.footer, { marginBottom: Math.max(insets.bottom, 16) }]
+              : { marginBottom: insets.bottom, bottom: 16 },
+          ]}
+        >
+          <Toasts />
+          {footer}
+        </Box>
       </Box>
-    </Box>
+    </Form>
   );
 }
 
@@ -108,7 +111,7 @@ const FIRST_ROWS = 3;
 
 /**
  * A tap is answered with the top of the screen, and the rest is drawn just after.
- * A tab is drawn whole, at the start or while her finger is still down.
+ * A tab is drawn whole, ahead of her tap.
  */
 const TopFirst = ({ children }: { children: ReactNode }) =>
   Children.toArray(children).slice(0, useDeferredValue(Infinity, useIsTab() ? undefined : FIRST_PARTS));

@@ -7,7 +7,7 @@ import { Outlet } from './layers';
 import { Row } from './layout';
 import { SCROLLING } from './scrolling';
 import { Text } from './Text';
-import { themed } from './theme';
+import { themed, useTheme } from './theme';
 import { COLUMN, radius } from './tokens';
 
 interface Props {
@@ -22,6 +22,7 @@ interface Props {
 /** A modal panel at the bottom of the screen. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children, alert }: Props) {
   const styles = useStyles();
+  const { Form } = useTheme();
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > COLUMN.normal;
   return (
@@ -32,31 +33,33 @@ export function Sheet({ title, onClose, footer, children, alert }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, floating && styles.middle, { paddingTop: insets.top + 24 }]}
-      >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View onAccessibilityEscape={onClose} style={[styles.panel, floating && styles.floating]}>
-          <Row spread style={styles.head}>
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            {!alert && <IconButton label="Close" icon={X} color="quiet" onPress={onClose} />}
-          </Row>
-          <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          <View style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}>
-            <Outlet layer="toast" />
-            {footer}
+      <Form>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, floating && styles.middle, { paddingTop: insets.top + 24 }]}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View onAccessibilityEscape={onClose} style={[styles.panel, floating && styles.floating]}>
+            <Row spread style={styles.head}>
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+              {!alert && <IconButton label="Close" icon={X} color="quiet" onPress={onClose} />}
+            </Row>
+            <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            <View style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}>
+              <Outlet layer="toast" />
+              {footer}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Form>
       {!alert && <Outlet layer="dialog" />}
     </Modal>
   );

@@ -16,7 +16,6 @@ export interface WordsProps
 export interface TargetProps extends Meaning, Pick<BoxProps, 'children' | 'style' | 'testID'> {
   disabled?: boolean;
   onPress: () => void;
-  onTouchStart?: () => void;
 }
 
 export type SvgTag = 'svg' | 'g' | 'path' | 'circle' | 'ellipse' | 'line' | 'polygon' | 'polyline' | 'rect';
@@ -34,18 +33,20 @@ export interface PickerProps {
   children: ReactNode;
 }
 
-/** What the controls need from the platform. */
+/** What the controls need from the platform. A screen has hundreds of elements, so they are functions, not components. */
 export interface UiHost {
   fonts: { serif: string; sans: string };
   /** Her text size setting, where the platform does not apply it by itself. */
   textScale: number;
   /** Lays its children out. To anchor one that is placed absolutely, it needs `position: 'relative'`. */
-  Box: ComponentType<BoxProps>;
-  Words: ComponentType<WordsProps>;
+  box: (props: BoxProps) => ReactNode;
+  words: (props: WordsProps) => ReactNode;
   /** A box that takes a tap, and dims while it is held. */
-  Target: ComponentType<TargetProps>;
+  target: (props: TargetProps) => ReactNode;
   /** What draws an SVG element. */
   svg: (tag: SvgTag) => ElementType;
+  /** Around one screen or sheet, to say that its fields belong together. It takes no room. */
+  Form: ComponentType<{ children: ReactNode }>;
   /** Wraps a field so that pressing it opens the platform's own date or time picker. */
   Picker: ComponentType<PickerProps>;
 }

@@ -13,7 +13,7 @@ interface StackProps extends BoxProps {
 }
 
 export function Stack({ gap = 12, grow, style, ...rest }: StackProps) {
-  return <Box style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
+  return useTheme().box({ ...rest, style: [gaps[gap], grow && styles.grow, style] });
 }
 
 interface RowProps extends StackProps {
@@ -24,13 +24,19 @@ interface RowProps extends StackProps {
   top?: boolean;
 }
 
-export function Row({ wrap, spread, top, style, ...rest }: RowProps) {
-  return (
-    <Stack
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
-      {...rest}
-    />
-  );
+export function Row({ gap = 12, grow, wrap, spread, top, style, ...rest }: RowProps) {
+  return useTheme().box({
+    ...rest,
+    style: [
+      gaps[gap],
+      grow && styles.grow,
+      styles.row,
+      wrap && styles.wrap,
+      spread && styles.spread,
+      top && styles.top,
+      style,
+    ],
+  });
 }
 
 export function Section({

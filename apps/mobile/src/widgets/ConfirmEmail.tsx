@@ -42,7 +42,7 @@ export function ConfirmEmail({ change, onConfirmed }: Props) {
     );
   }
   return (
-    <Stack role="form">
+    <Stack>
       <Text>Enter the code that we sent to {email}.</Text>
       <FormText autoFocus control={form.control} name="code" {...CODE_FIELD} onDone={submit} />
       <FormButton control={form.control} label="Confirm email" onPress={submit} />

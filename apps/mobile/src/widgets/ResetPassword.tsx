@@ -25,7 +25,7 @@ export function ResetPassword({ email, onBack }: { email: string; onBack: () => 
       onBack={onBack}
       footer={<FormButton control={form.control} label="Save and sign in" onPress={submit} />}
     >
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={form.control}
           name="code"

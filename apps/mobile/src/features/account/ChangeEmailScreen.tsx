@@ -53,7 +53,7 @@ export default function ChangeEmailScreen() {
       subtitle={`We’ll send a code to the new one. Until you enter it, you still sign in with ${email}.`}
       footer={<FormButton control={form.control} label="Send code" onPress={submit} />}
     >
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={form.control}
           name="email"

@@ -30,7 +30,7 @@ export default function ChangePasswordScreen() {
       subtitle="Your other devices will ask for the new one before they sync again. Nothing on them is lost."
       footer={<FormButton control={form.control} label="Save password" onPress={submit} />}
     >
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={form.control}
           name="currentPassword"

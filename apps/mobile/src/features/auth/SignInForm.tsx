@@ -18,7 +18,7 @@ export function SignInForm({ email = '', onForgot, children, ...screen }: Props)
   const submit = submitter(form, (values) => client.signIn(values));
   return (
     <Screen {...screen} footer={<FormButton control={form.control} label="Sign in" onPress={submit} />}>
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={form.control}
           name="email"

@@ -25,7 +25,7 @@ export function SignUpForm({ displayName = '', email = '', children, ...screen }
       {...screen}
       footer={<FormButton control={form.control} label="Create account" onPress={submit} />}
     >
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={form.control}
           name="displayName"

@@ -73,7 +73,7 @@ function IngredientForm({ title, ingredient, suggestedName }: Props) {
 
   return (
     <Screen title={title} footer={<FormButton control={control} label="Save" onPress={submit} />}>
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={control}
           name="inciName"

@@ -48,7 +48,7 @@ export function ProductForm({ title, opened, submitLabel, onSave, children }: Pr
   return (
     <Screen title={title} footer={<FormButton control={control} label={submitLabel} onPress={submit} />}>
       {children}
-      <Stack role="form" gap={16}>
+      <Stack gap={16}>
         <FormText
           control={control}
           name="name"

@@ -124,7 +124,7 @@ export const PointPicker = memo(function PointPicker({ value, onChange }: Props)
 });
 
 const useStyles = themed(({ colors }) => ({
-  card: { padding: 0, overflow: 'hidden' },
+  card: { position: 'relative', padding: 0, overflow: 'hidden' },
   figure: { position: 'absolute', top: 0, left: 8 },
   alone: { alignItems: 'center' },
   rows: { paddingRight: 12 },

@@ -83,7 +83,7 @@ export default function DeleteAccountScreen() {
           onPress={() => nav.navigate('Export')}
         />
       </RowGroup>
-      <Stack role="form">
+      <Stack>
         <RowGroup>
           <CheckRow
             title="Erase my posts and replies too"

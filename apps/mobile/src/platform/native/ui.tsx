@@ -1,6 +1,6 @@
 import { dayOf, instantOf } from '@hair/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
 import { Circle, Ellipse, G, Line, Path, Polygon, Polyline, Rect, Svg } from 'react-native-svg';
 import { Button, Press, Sheet, useTheme, type PickerProps, type TargetProps, type UiHost } from '../../ui';
@@ -70,7 +70,7 @@ function Picker({ mode, label, value, shown, min, max, onChange, children }: Pic
   );
 }
 
-const Target = ({ style, ...rest }: TargetProps) => (
+const target = ({ style, ...rest }: TargetProps) => (
   <Pressable style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} {...rest} />
 );
 
@@ -90,9 +90,10 @@ export const nativeUi: UiHost = {
   fonts:
     Platform.OS === 'ios' ? { serif: 'ui-serif', sans: 'System' } : { serif: 'serif', sans: 'sans-serif' },
   textScale: 1,
-  Box: View,
-  Words: Text,
-  Target,
+  box: (props) => <View {...props} />,
+  words: (props) => <Text {...props} />,
+  target,
   svg: (tag) => SVG[tag],
+  Form: Fragment,
   Picker,
 };

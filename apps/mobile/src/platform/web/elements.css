@@ -22,10 +22,15 @@
     white-space: pre-wrap;
     overflow-wrap: break-word;
   }
+  /* Inside a View, each child covers those before it, absolute or not. */
+  :not(.box, .words, form) > :is(.box, .words) {
+    position: relative;
+  }
   .clamped {
     display: -webkit-box;
     -webkit-box-orient: vertical;
     overflow: clip;
+    text-overflow: ellipsis;
   }
   .target {
     background: none;

@@ -8,10 +8,10 @@ const cssClass = (name: string) => ({ $$css: true, [name]: name });
 const [BOX, WORDS, TARGET] = ['box', 'words', 'target'].map(cssClass);
 const CLAMPED = cssClass('clamped');
 
-export const Box = ({ accessible, style, ...rest }: BoxProps) =>
+export const box = ({ accessible, style, ...rest }: BoxProps) =>
   createElement('div', { ...rest, style: [BOX, style] });
 
-export const Words = ({
+export const words = ({
   allowFontScaling,
   maxFontSizeMultiplier,
   selectable,
@@ -24,5 +24,5 @@ export const Words = ({
     style: [WORDS, style, numberOfLines && [CLAMPED, { WebkitLineClamp: numberOfLines }]],
   });
 
-export const Target = ({ onPress, style, ...rest }: TargetProps) =>
+export const target = ({ onPress, style, ...rest }: TargetProps) =>
   createElement('button', { ...rest, onClick: onPress, style: [BOX, TARGET, style] });

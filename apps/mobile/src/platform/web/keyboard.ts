@@ -1,20 +1,16 @@
 const CHOICES = '[role=checkbox], [role=switch], [role=radio], [role=tab]';
 const ARROWS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-/** React Native for Web presses a choice only with Enter, where a browser's own take Space and the arrows. */
-function workChoices(event: KeyboardEvent) {
+/** The arrows move among a group's choices, as they do among a browser's own. */
+function moveAmongChoices(event: KeyboardEvent) {
   const { target, key } = event;
   if (event.altKey || event.metaKey || !(target instanceof HTMLElement) || !target.matches(CHOICES)) return;
   const group = target.closest('[role=radiogroup], [role=tablist]');
   const step = ARROWS[key];
-  if (key === ' ') {
-    event.preventDefault();
-    if (!event.repeat) target.click();
-  } else if (step && group) {
-    event.preventDefault();
-    const choices = [...group.querySelectorAll<HTMLElement>(CHOICES)];
-    choices.at((choices.indexOf(target) + step) % choices.length)?.focus();
-  }
+  if (!step || !group) return;
+  event.preventDefault();
+  const choices = [...group.querySelectorAll<HTMLElement>(CHOICES)];
+  choices.at((choices.indexOf(target) + step) % choices.length)?.focus();
 }
 
 const HEADINGS = 'h1, h2';
@@ -44,7 +40,7 @@ function recoverFocus() {
 /** Gives a keyboard and a screen reader what a phone's own navigation and controls give them. */
 export function supportKeyboard() {
   let frame = 0;
-  document.addEventListener('keydown', workChoices);
+  document.addEventListener('keydown', moveAmongChoices);
   document.addEventListener('focusin', remember);
   new MutationObserver(() => {
     cancelAnimationFrame(frame);

@@ -59,6 +59,10 @@ main > :focus-visible:not(input, textarea) {
   }
 }
 
+form {
+  display: contents;
+}
+
 .picker {
   position: relative;
   border-radius: 12px;

@@ -1,7 +1,7 @@
 import '@fontsource-variable/figtree/wght.css';
 import '@fontsource/fraunces/600.css';
 import { Later, type PickerProps, type UiHost } from '../../ui';
-import { Box, Target, Words } from './elements';
+import { box, target, words } from './elements';
 import './page.css';
 
 /** The browser's own input lies unseen over the field, so its picker and keyboard support come with it. */
@@ -28,12 +28,20 @@ function Picker({ mode, label, value, min, max, onChange, children }: PickerProp
   );
 }
 
+/** Without it, a browser's autofill looks through every hidden screen each time that a field takes the focus. */
+const Form: UiHost['Form'] = ({ children }) => (
+  <form noValidate onSubmit={(event) => event.preventDefault()}>
+    {children}
+  </form>
+);
+
 export const webUi: UiHost = {
   fonts: { serif: 'Fraunces, Georgia, serif', sans: '"Figtree Variable", system-ui, sans-serif' },
   textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
-  Box,
-  Words,
-  Target,
+  box,
+  words,
+  target,
   svg: (tag) => tag,
+  Form,
   Picker,
 };

@@ -37,7 +37,7 @@ export function ReportForm({ form, target, onSent }: Props) {
     );
   }
   return (
-    <Stack role="form" gap={16}>
+    <Stack gap={16}>
       <Text color="quiet">Only moderators see a report, and it doesn’t show your name.</Text>
       <ChipChoice
         label="What’s wrong with it?"

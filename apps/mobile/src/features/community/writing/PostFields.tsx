@@ -33,7 +33,7 @@ export function PostFields({ form, posted = 0, children }: Props) {
   const topic = useController({ control, name: 'topic' });
   const photos = useController({ control, name: 'photos' }).field;
   return (
-    <Stack role="form" gap={16}>
+    <Stack gap={16}>
       {standing?.suspended && <Suspended contactEmail={standing.contactEmail} />}
       <ChipChoice
         label="Topic"

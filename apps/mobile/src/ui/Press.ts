@@ -10,13 +10,13 @@ export interface PressProps extends TargetProps {
 
 /** The base of everything that can be tapped. */
 export function Press({ onPress, style, role = 'button', ...rest }: PressProps) {
-  const { Target } = useTheme();
+  const { target } = useTheme();
   const { fail, movedOn } = useFeedback();
   function press() {
     movedOn();
     Promise.resolve(onPress()).catch(fail);
   }
-  return <Target role={role} onPress={press} style={[style, rest.disabled && styles.disabled]} {...rest} />;
+  return target({ ...rest, role, onPress: press, style: [style, rest.disabled && styles.disabled] });
 }
 
 const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

@@ -44,15 +44,13 @@ interface Props extends WordsProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, level, style, ...rest }: Props) {
-  const { Words } = useTheme();
+  const { words } = useTheme();
   const inks = useInks();
   const type = useTypeStyles();
-  return (
-    <Words
-      {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[type[variant], inks[color], center && styles.center, style]}
-      {...rest}
-    />
-  );
+  return words({
+    ...(level && { role: 'heading', 'aria-level': level }),
+    maxFontSizeMultiplier: MAX_SCALE[variant],
+    style: [type[variant], inks[color], center && styles.center, style],
+    ...rest,
+  });
 }
