@@ -5,6 +5,7 @@ import { createJobQueue, type JobQueue } from './jobs';
 import type { Module } from './module';
 import { modules } from './modules';
 import { createAccessTokens, type AccessTokens } from './modules/auth/accessTokens';
+import { createCurrentMember, type CurrentMember } from './modules/auth/currentMember';
 import type { PurchaseVerifier } from './modules/billing/verifier';
 import type { FileStore, Mailer } from './ports';
 import { createRateLimiter, type RateLimiter } from './rateLimiter';
@@ -28,6 +29,7 @@ export interface Context extends Omit<Dependencies, 'database'>, Omit<Database, 
   modules: Module[];
   signer: Signer;
   accessTokens: AccessTokens;
+  currentMember: CurrentMember;
   limits: RateLimiter;
   jobs: JobQueue;
 }
@@ -45,6 +47,7 @@ export function createContext({ database, ...dependencies }: Dependencies, log: 
     modules,
     signer,
     accessTokens: createAccessTokens(signer, clock),
+    currentMember: createCurrentMember(pool),
     limits: createRateLimiter(db, signer, clock),
     jobs: createJobQueue(() => context),
   };

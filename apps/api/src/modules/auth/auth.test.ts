@@ -241,3 +241,19 @@ describe('a forgotten password', () => {
     await expect(api.mailedCode('stranger@example.com')).rejects.toThrow('No code');
   });
 });
+
+test('sign-ins that are read together each give their own member, as she is now', async () => {
+  const [nia, gone, editor] = await Promise.all([api.signUp(), api.signUp(), api.signUp({ role: 'editor' })]);
+  const read = (...members) =>
+    Promise.all(members.map(({ accessToken }) => api.context.currentMember(decodeJwt(accessToken).sid)));
+  expect(await read(nia, gone, editor)).toEqual([nia.member, gone.member, editor.member]);
+
+  await api.call(authRoutes.signOut, { body: { refreshToken: gone.refreshToken } });
+  await api.db.updateTable('users').set({ role: 'member' }).where('id', '=', editor.id).execute();
+  expect(await read(editor, gone, nia, nia)).toEqual([
+    { ...editor.member, role: 'member' },
+    undefined,
+    nia.member,
+    nia.member,
+  ]);
+});

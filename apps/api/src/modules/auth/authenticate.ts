@@ -3,23 +3,12 @@ import type { Context } from '../../context';
 import type { Db } from '../../database';
 import { Refusal } from '../../http';
 import { markerOf } from '../account/marker';
-import { toMember, type User } from '../account/members';
 
 export interface Caller {
   /** As she is now, whatever role her token names. */
   member: Member;
   signInId: string;
 }
-
-// Every signed-in request runs this, so each connection plans it once.
-const CURRENT_MEMBER = {
-  name: 'current-member',
-  text: `
-    select u.id, u.email, u.email_confirmed as "emailConfirmed", u.display_name as "displayName", u.role,
-      u.created_at as "createdAt", u.premium_until as "premiumUntil", u.lifetime
-    from sign_ins s join users u on u.id = s.user_id
-    where s.id = $1`,
-};
 
 export const signInEnded = () =>
   new Refusal(401, UNAUTHORIZED.signInEnded, 'Sign in again to pick up where you left off.');
@@ -35,14 +24,14 @@ export async function explainMissingSignIn(db: Db, userId: string): Promise<Refu
 }
 
 /** Who holds this access token. Throws the 401 that tells the app what to do next. */
-export async function authenticate({ accessTokens, pool, db }: Context, token: string): Promise<Caller> {
+export async function authenticate(
+  { accessTokens, currentMember, db }: Context,
+  token: string,
+): Promise<Caller> {
   const claims = accessTokens.read(token);
   if (!claims) throw new Refusal(401, UNAUTHORIZED.tokenExpired, 'Sign in to continue.');
 
-  const { rows } = await pool.query<Omit<User, 'passwordHash'>>({
-    ...CURRENT_MEMBER,
-    values: [claims.signInId],
-  });
-  if (!rows[0]) throw await explainMissingSignIn(db, claims.userId);
-  return { member: toMember(rows[0]), signInId: claims.signInId };
+  const member = await currentMember(claims.signInId);
+  if (!member) throw await explainMissingSignIn(db, claims.userId);
+  return { member, signInId: claims.signInId };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
 import type { Caller } from '../auth/authenticate';
-import { LISTED_POST, PAGE_SIZE, toPost, type PostRow } from './rows';
+import { LISTED_POST, PAGE_SIZE, toListedPost, type PostRow } from './rows';
 import { maySee, type Viewer } from './visibility';
 import { searchQuery } from './words';
 
@@ -90,7 +90,7 @@ export async function readFeed(
   const rows = await (typed ? search(context, terms, typed) : browse(context, terms));
   const page = rows.slice(0, PAGE_SIZE);
   return {
-    items: page.map((row) => toPost(context, caller, row)),
+    items: page.map((row) => toListedPost(context, caller, row)),
     next: rows.length > PAGE_SIZE ? (page.at(-1)?.seq ?? null) : null,
   };
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
 import type { Caller } from '../auth/authenticate';
-import { LISTED_POST, readPage, toPost, type PostRow } from './rows';
+import { LISTED_POST, readPage, toListedPost, type PostRow } from './rows';
 import { isPublished, maySee } from './visibility';
 import { lockOwn } from './writings';
 
@@ -19,7 +19,7 @@ export async function readMyPosts(context: Context, caller: Caller, cursor?: num
     order by new_replies > 0 desc, seq desc`;
   const { items, next } = await readPage(context.db, query, cursor);
   return {
-    items: items.map((row) => ({ ...toPost(context, caller, row), newReplies: row.newReplies })),
+    items: items.map((row) => ({ ...toListedPost(context, caller, row), newReplies: row.newReplies })),
     next,
   };
 }

@@ -1,10 +1,10 @@
-import type { Page, Post, PostImage, ReviewStatus, Target, Writing } from '@hair/core/community';
+import type { ListedPost, Page, Post, PostImage, ReviewStatus, Target, Writing } from '@hair/core/community';
 import type { CurlPattern } from '@hair/core/profile';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
 import type { Caller } from '../auth/authenticate';
-import { postAlbum, signPhoto } from '../media';
+import { postAlbum, signLink, signPhoto } from '../media';
 import type { StoredImage } from './tables';
 import { findBlockedWord } from './words';
 
@@ -75,9 +75,15 @@ export function signImages(
   });
 }
 
-export function toPost(context: Context, caller: Caller, row: PostRow): Post {
+export function toListedPost(context: Context, caller: Caller, row: PostRow): ListedPost {
   const { topic, title, replyCount, answered } = row;
-  const images = signImages(context, caller, row);
+  const { album, albumId } = postAlbum(row.id);
+  const images = row.images.map(({ id, width, height }) => ({
+    id,
+    width,
+    height,
+    thumb: signLink(context, { album, albumId, id }, 'thumb', caller.signInId),
+  }));
   return Object.assign(toWriting(context, caller, row), { topic, title, replyCount, answered, images });
 }
 

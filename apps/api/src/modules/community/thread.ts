@@ -2,7 +2,15 @@ import type { Reply, ThreadUpdate } from '@hair/core/community';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Caller } from '../auth/authenticate';
-import { toPost, toWriting, WHOLE_POST, writingColumns, type PostRow, type WritingRow } from './rows';
+import {
+  signImages,
+  toListedPost,
+  toWriting,
+  WHOLE_POST,
+  writingColumns,
+  type PostRow,
+  type WritingRow,
+} from './rows';
 import { maySee, notShown } from './visibility';
 
 const CHANGES_AT_ONCE = 200;
@@ -30,7 +38,7 @@ export async function readThread(
     order by revision limit ${CHANGES_AT_ONCE}`.execute(db);
 
   return {
-    post: toPost(context, caller, post),
+    post: { ...toListedPost(context, caller, post), images: signImages(context, caller, post) },
     replies: rows
       .filter(({ shown }) => shown)
       .map((row) => ({ ...toWriting(context, caller, row), position: row.position, helpful: row.helpful })),

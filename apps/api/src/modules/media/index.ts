@@ -6,7 +6,7 @@ import { removeStrayFiles } from './strays';
 
 export { listPhotos, memberAlbum, openPhoto, postAlbum } from './albums';
 export { PHOTO_UPLOAD } from './encode';
-export { signPhoto, type PostPhotoGate } from './links';
+export { signLink, signPhoto, type PostPhotoGate } from './links';
 export { removePhotos } from './removal';
 export { storePhoto } from './store';
 

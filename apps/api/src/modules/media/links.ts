@@ -22,15 +22,22 @@ const isGate = (module: Module): module is PostPhotoGate => 'maySeePost' in modu
 const claim = (photo: PhotoAddress, size: PhotoSize, viewer: string, expires: number) =>
   `${keyOf(photo, size)} ${viewer} ${expires}`;
 
-/** Links for a member who may see the photo. */
-export function signPhoto({ signer, clock }: Context, photo: PhotoAddress, viewerId: string): PhotoLinks {
+/** A link for a member who may see the photo. */
+export function signLink(
+  { signer, clock }: Context,
+  photo: PhotoAddress,
+  size: PhotoSize,
+  viewerId: string,
+): string {
   const expires = Math.ceil((clock.now() + SHORTEST_LIFE) / STEP) * STEP;
-  const link = (size: PhotoSize) => {
-    const signature = signer.sign(PURPOSE, claim(photo, size, viewerId, expires));
-    return `/files/${photo.album}/${photo.albumId}/${photo.id}/${size}?viewer=${viewerId}&expires=${expires}&signature=${signature}`;
-  };
-  return { thumb: link('thumb'), full: link('full') };
+  const signature = signer.sign(PURPOSE, claim(photo, size, viewerId, expires));
+  return `/files/${photo.album}/${photo.albumId}/${photo.id}/${size}?viewer=${viewerId}&expires=${expires}&signature=${signature}`;
 }
+
+export const signPhoto = (context: Context, photo: PhotoAddress, viewerId: string): PhotoLinks => ({
+  thumb: signLink(context, photo, 'thumb', viewerId),
+  full: signLink(context, photo, 'full', viewerId),
+});
 
 async function isStillShown(context: Context, photo: PhotoAddress, viewerId: string): Promise<boolean> {
   if (!(await rowOf(context.db, photo).executeTakeFirst())) return false;
