@@ -4,7 +4,7 @@ import { editorRoutes, type EditorsProduct } from '@hair/core/catalogue/editing'
 import { useState } from 'react';
 import { changedFields } from '../../services/forms';
 import { EmptyState, Notice, Screen, TextButton } from '../../ui';
-import { NoItems } from './listStates';
+import { NoItems } from './NoItems';
 import { ProductForm } from './ProductForm';
 import { useProduct, useSave } from './queries';
 import { useReview } from './useReview';

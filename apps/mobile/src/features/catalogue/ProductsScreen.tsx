@@ -16,7 +16,8 @@ import {
 } from '../../ui';
 import { Credit } from '../../widgets/products/Credit';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
-import { NoItems, OutOfDate } from './listStates';
+import { OutOfDate } from '../../widgets/RemoteFailure';
+import { NoItems } from './NoItems';
 import { useProducts } from './queries';
 
 const FILTERS = optionsOf<ProductFilter>({
@@ -70,7 +71,9 @@ export default function ProductsScreen() {
       <ChipChoice scroll hideLabel label="Show" options={FILTERS} value={show} onChange={setShow} />
       {items.length > 0 && (
         <>
-          <OutOfDate query={query} />
+          {query.error && (
+            <OutOfDate what="Editing the catalogue" error={query.error} onRetry={query.refetch} />
+          )}
           <Text variant="small" color="quiet" aria-live="polite">
             {count(total, 'product')}, last changed first
           </Text>

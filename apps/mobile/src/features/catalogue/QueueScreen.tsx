@@ -4,7 +4,8 @@ import Search from '@lucide/icons/icons/search';
 import SpellCheck from '@lucide/icons/icons/spell-check';
 import { useNav } from '../../services/navigation';
 import { Button, EmptyState, ListScreen, Row, Section } from '../../ui';
-import { NoItems, OutOfDate } from './listStates';
+import { OutOfDate } from '../../widgets/RemoteFailure';
+import { NoItems } from './NoItems';
 import { useQueue } from './queries';
 import { QueueCard } from './QueueCard';
 
@@ -43,7 +44,9 @@ export default function QueueScreen() {
       </Row>
       {items.length > 0 && (
         <Section title={`${count(total, 'product')} to review`}>
-          <OutOfDate query={query} />
+          {query.error && (
+            <OutOfDate what="Editing the catalogue" error={query.error} onRetry={query.refetch} />
+          )}
         </Section>
       )}
     </ListScreen>

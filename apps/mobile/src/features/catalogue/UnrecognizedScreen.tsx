@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useReader } from '../../services/reader';
 import { Badge, EmptyState, ListRow, ListScreen, Loading, RowGroup } from '../../ui';
 import { AliasSheet } from './AliasSheet';
-import { NoItems } from './listStates';
+import { NoItems } from './NoItems';
 import { useUnrecognizedNames } from './queries';
 
 export default function UnrecognizedScreen() {

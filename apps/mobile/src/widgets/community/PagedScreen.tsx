@@ -1,8 +1,7 @@
 import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useState, type ComponentProps } from 'react';
 import { IconButton, ListScreen, Loading, Row } from '../../ui';
-import { RemoteFailure } from '../RemoteFailure';
-import { OutOfTouch } from './OutOfTouch';
+import { OutOfDate, RemoteFailure } from '../RemoteFailure';
 import type { Pages } from './queries';
 
 type Props<Item extends { id: string }> = Omit<ComponentProps<typeof ListScreen<Item>>, 'items'> & {
@@ -32,7 +31,7 @@ export function PagedScreen<Item extends { id: string }>({
   }
 
   function afterItems() {
-    if (pages.stoppedShort) return <OutOfTouch error={error} onRetry={loadMore} />;
+    if (pages.stoppedShort) return <OutOfDate what="The community" error={error} onRetry={loadMore} />;
     return pages.hasMore ? <Loading /> : end;
   }
 
@@ -54,7 +53,9 @@ export function PagedScreen<Item extends { id: string }>({
       onEndReached={() => void loadMore()}
     >
       {children}
-      {error && items.length > 0 && !pages.stoppedShort && <OutOfTouch error={error} onRetry={refresh} />}
+      {error && items.length > 0 && !pages.stoppedShort && (
+        <OutOfDate what="The community" error={error} onRetry={refresh} />
+      )}
     </ListScreen>
   );
 }

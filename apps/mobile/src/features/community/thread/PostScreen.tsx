@@ -4,10 +4,10 @@ import { useCallback, useState } from 'react';
 import { Badge, IconButton, Loading, Screen, Text, useGoBack } from '../../../ui';
 import { ScreenFrame } from '../../../ui/Screen';
 import { Byline } from '../../../widgets/community/Byline';
-import { OutOfTouch } from '../../../widgets/community/OutOfTouch';
 import { PostImages } from '../../../widgets/community/PostImages';
 import { useListedPost } from '../../../widgets/community/queries';
 import { Erased, StatusNotice } from '../marks';
+import { OutOfDate } from '../../../widgets/RemoteFailure';
 import { NoPost, PostPending } from '../NoPost';
 import { OptionsSheet, type Outcome, type Subject } from './OptionsSheet';
 import { ReplyBox } from './ReplyBox';
@@ -85,7 +85,7 @@ function OpenPost({ id }: { id: string }) {
             </Text>
           }
         >
-          {error !== undefined && <OutOfTouch error={error} onRetry={refresh} />}
+          {error !== undefined && <OutOfDate what="The community" error={error} onRetry={refresh} />}
           <StatusNotice status={post.status} />
           <PostHeading post={post} />
           {post.body === '' ? <Erased /> : <Text selectable>{post.body}</Text>}

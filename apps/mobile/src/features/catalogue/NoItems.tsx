@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { describeError } from '../../services/errors';
-import { Loading, Notice, TextButton } from '../../ui';
+import { Loading } from '../../ui';
 import { RemoteFailure } from '../../widgets/RemoteFailure';
 
 interface Props {
@@ -13,14 +12,4 @@ export function NoItems({ query, children }: Props & { children: ReactElement })
   if (query.error)
     return <RemoteFailure what="Editing the catalogue" error={query.error} onRetry={query.refetch} />;
   return query.isPending ? <Loading /> : children;
-}
-
-/** For a list that has items, but could not fetch newer or further ones. */
-export function OutOfDate({ query }: Props) {
-  if (!query.error) return null;
-  return (
-    <Notice tone="caution" title="This list may be out of date" message={describeError(query.error)}>
-      <TextButton label="Try again" color="caution" onPress={query.refetch} />
-    </Notice>
-  );
 }
