@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { startTransition, useEffect, useState } from 'react';
 
@@ -27,4 +31,14 @@ export function useInView(): boolean {
     return () => stops.forEach((stop) => stop());
   }, [nav]);
   return inView;
+}
+
+/** Closes every screen down to a tab. */
+export function useReturnToTab() {
+  const nav = useNav();
+  return (tab: Tab) => {
+    const [home] = nav.getState().routes;
+    // Naming the tab that is already open would only redraw them all.
+    nav.popTo('Home', home && getFocusedRouteNameFromRoute(home) === tab ? undefined : { screen: tab });
+  };
 }

@@ -39,12 +39,16 @@ function sameProductAs({ barcode, catalogId, ...bottle }: Bottle): (other: Bottl
     (name !== '' && searchable(other.name) === name && searchable(other.brand) === brand);
 }
 
+const mostTelling = <P extends Product>(found: P[]) =>
+  found.sort((a, b) => TELLING.indexOf(a.status) - TELLING.indexOf(b.status))[0];
+
+/** The product on her shelf with this bottle's barcode, catalogue entry or name, if any. */
+export const findSameProduct = <P extends Product>(bottle: Bottle, products: readonly P[]): P | undefined =>
+  mostTelling(products.filter(sameProductAs(bottle)));
+
 /** The product on her shelf that a scanned bottle is, if any. */
 export function findOwned<P extends Product>(bottle: Bottle, products: readonly P[]): Owned<P> | undefined {
-  const mostTelling = (found: P[]) =>
-    found.sort((a, b) => TELLING.indexOf(a.status) - TELLING.indexOf(b.status))[0];
-
-  const same = mostTelling(products.filter(sameProductAs(bottle)));
+  const same = findSameProduct(bottle, products);
   if (same) return { product: same, by: 'identity' };
 
   const isSameList = sameListAs(bottle.ingredientText);

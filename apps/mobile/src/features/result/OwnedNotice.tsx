@@ -1,8 +1,9 @@
-import type { Saved } from '@hair/core/records';
-import type { Owned, Product, ProductStatus } from '@hair/core/shelf';
+import { findOwned, type Owned, type Product, type ProductStatus, type Scan } from '@hair/core/shelf';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
+import { useMemo } from 'react';
 import { Icon } from '../../ui';
 import { useNav } from '../../services/navigation';
+import { useRecords } from '../../services/records';
 import { ProductRow } from '../../widgets/products/ProductRow';
 
 const HEADLINES: Record<Owned<Product>['by'], Record<ProductStatus, string>> = {
@@ -19,8 +20,10 @@ const HEADLINES: Record<Owned<Product>['by'], Record<ProductStatus, string>> = {
 };
 
 /** Saves her from buying again what she has, or gave up on. */
-export function OwnedNotice({ owned }: { owned: Owned<Saved<Product>> | undefined }) {
+export function OwnedNotice({ scan }: { scan: Scan }) {
   const nav = useNav();
+  const products = useRecords('product');
+  const owned = useMemo(() => findOwned(scan, products), [scan, products]);
   if (!owned) return null;
   const { product, by } = owned;
   return (

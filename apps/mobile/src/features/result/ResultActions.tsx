@@ -1,10 +1,10 @@
 import type { Saved } from '@hair/core/records';
 import {
   awaitsList,
+  findSameProduct,
   isFromCatalogue,
   isNewsTo,
   mergeCorrections,
-  type Owned,
   type Product,
   type ProductForm,
   type Scan,
@@ -12,31 +12,29 @@ import {
 import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { describeError } from '../../services/errors';
-import { useNav } from '../../services/navigation';
-import { Button, Row, useFeedback, useGoBack } from '../../ui';
+import { useNav, useReturnToTab } from '../../services/navigation';
+import { useRecords } from '../../services/records';
+import { Button, Later, Row, useFeedback, useGoBack } from '../../ui';
 import { SharedWithEditors } from '../../widgets/products/ProductFields';
 import { useProductUpdate } from '../../widgets/products/useProductUpdate';
 import { useShelving } from '../../widgets/products/useShelving';
 import { AddSheet } from './AddSheet';
 
-interface Props {
-  scan: Saved<Scan>;
-  owned: Owned<Saved<Product>> | undefined;
-}
-
-export function ResultActions({ scan, owned }: Props) {
+export function ResultActions({ scan }: { scan: Saved<Scan> }) {
+  const hers = findSameProduct(scan, useRecords('product'));
   const nav = useNav();
   const goBack = useGoBack();
+  const returnToTab = useReturnToTab();
   const { records } = useAccount();
   const { toast, fail, confirm } = useFeedback();
   const { full, shelve } = useShelving();
   const update = useProductUpdate();
   const [asking, setAsking] = useState(false);
-  const share = scan.barcode !== null && scan.catalogId === null && owned?.by !== 'identity';
-  const inUse = owned?.by === 'identity' && owned.product.status === 'in_use' ? owned.product : undefined;
+  const share = scan.barcode !== null && scan.catalogId === null && !hers;
+  const inUse = hers?.status === 'in_use' ? hers : undefined;
   const sharesList = inUse !== undefined && awaitsList(inUse) && !isFromCatalogue(scan);
 
-  const toShelf = () => nav.popTo('Home', { screen: 'Shelf' });
+  const toShelf = () => returnToTab('Shelf');
 
   /** She has left this screen by the time that storing fails, so what she typed is offered again from here. */
   async function store(details: Partial<ProductForm>) {
@@ -100,14 +98,16 @@ export function ResultActions({ scan, owned }: Props) {
         <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
         <Button grow {...mainAction()} />
       </Row>
-      <AddSheet
-        open={asking}
-        scan={scan}
-        full={full}
-        share={share}
-        onAdd={add}
-        onClose={() => setAsking(false)}
-      />
+      <Later>
+        <AddSheet
+          open={asking}
+          scan={scan}
+          full={full}
+          share={share}
+          onAdd={add}
+          onClose={() => setAsking(false)}
+        />
+      </Later>
     </>
   );
 }

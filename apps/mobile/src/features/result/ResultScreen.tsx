@@ -1,11 +1,11 @@
 import type { Saved } from '@hair/core/records';
-import { findOwned, isFromCatalogue, scanName, type Scan } from '@hair/core/shelf';
+import { isFromCatalogue, scanName, type Scan } from '@hair/core/shelf';
 import Columns2 from '@lucide/icons/icons/columns-2';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useAccount } from '../../services/account';
 import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
-import { useRecord, useRecords } from '../../services/records';
+import { useRecord } from '../../services/records';
 import { ChipChoice, Later, Loading, Screen, TextButton } from '../../ui';
 import { FromYourHistory } from '../../widgets/insights/FromYourHistory';
 import { Missing } from '../../widgets/Missing';
@@ -38,8 +38,6 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
   const { records } = useAccount();
   // Decided once, so that the chips do not vanish under her thumb.
   const [asksCategory] = useState(scan.name === '' || scan.category === 'other');
-  const products = useRecords('product');
-  const owned = useMemo(() => findOwned(scan, products), [scan, products]);
   const label = labels.label(scan);
   const fit = labels.fit(scan);
   const change = (changes: Partial<Scan>) => records.update('scan', scan.id, changes);
@@ -56,13 +54,13 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
           onPress={() => nav.navigate('CompareProducts', { first: scan.id })}
         />
       }
-      footer={<ResultActions scan={scan} owned={owned} />}
+      footer={<ResultActions scan={scan} />}
     >
       <VerdictBanner fit={fit} />
-      <OwnedNotice owned={owned} />
-      <FlagCards label={label} fit={fit} />
-      {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
       <Later>
+        <OwnedNotice scan={scan} />
+        <FlagCards label={label} fit={fit} />
+        {isFromCatalogue(scan) && <FormulaNotice onReadBottle={editList} />}
         {fit.recognized > 0 && (
           <FitNotes label={label} category={scan.category}>
             {asksCategory && (

@@ -5,7 +5,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useAccount } from '../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
-import { useNav, type Routes } from '../../services/navigation';
+import { useNav, useReturnToTab, type Routes } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { Button, FieldError, FormText, Row, Screen, useFeedback } from '../../ui';
 import { Credit } from '../../widgets/products/Credit';
@@ -29,6 +29,7 @@ export default function NewProductScreen({
   catalogId,
 }: Routes['NewProduct']) {
   const nav = useNav();
+  const returnToTab = useReturnToTab();
   const { toast } = useFeedback();
   const saveScan = useSaveScan();
   const { full, shelve } = useShelving();
@@ -73,7 +74,7 @@ export default function NewProductScreen({
     await shelve(bottle, { share: true });
     toast(hasBarcode ? 'Added to your shelf, and shared with our editors' : 'Added to your shelf');
     release();
-    if (values.ingredientText === '') nav.popTo('Home', { screen: 'Shelf' });
+    if (values.ingredientText === '') returnToTab('Shelf');
     else nav.replace('Result', { id: await saveScan(bottle, 'label') });
   });
 

@@ -1,29 +1,16 @@
 import type { Saved } from '@hair/core/records';
 import { filterShelf, searchBottles, STATUS_NAMES, type Product, type ShelfFilter } from '@hair/core/shelf';
 import { count } from '@hair/core/text';
-import Columns2 from '@lucide/icons/icons/columns-2';
-import Clock from '@lucide/icons/icons/clock';
-import Plus from '@lucide/icons/icons/plus';
 import ScanLine from '@lucide/icons/icons/scan-line';
 import Search from '@lucide/icons/icons/search';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
-import {
-  Button,
-  ChipChoice,
-  EmptyState,
-  ListScreen,
-  optionsOf,
-  Row,
-  SearchField,
-  TextButton,
-} from '../../ui';
+import { Button, EmptyState, ListScreen, TextButton } from '../../ui';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
+import { ShelfFilters } from './ShelfFilters';
+import { ShelfLinks } from './ShelfLinks';
 import { ShelfTally } from './ShelfTally';
-
-const { in_use, ...pastStatuses } = STATUS_NAMES;
-const FILTERS = optionsOf<ShelfFilter>({ in_use, holy_grail: 'Holy grails', ...pastStatuses, all: 'All' });
 
 const FIRST_ROWS = 3;
 
@@ -59,17 +46,16 @@ const ShelfRow = memo(function ShelfRow({ product }: { product: Saved<Product> }
 export default function ShelfScreen() {
   const nav = useNav();
   const products = useRecords('product');
-  const [view, setView] = useState({ filter: 'in_use' as ShelfFilter, query: '', size: products.length });
+  const [filter, setFilter] = useState<ShelfFilter>('in_use');
+  const [typed, setTyped] = useState('');
+  const [size, setSize] = useState(products.length);
+  if (size !== products.length) setSize(products.length);
   // A product that she has just added must not be hidden by an old search or filter.
-  if (view.size !== products.length) {
-    setView({
-      ...view,
-      ...(products.length > view.size && { filter: 'in_use', query: '' }),
-      size: products.length,
-    });
+  if (size < products.length) {
+    setFilter('in_use');
+    setTyped('');
   }
-  const { filter } = view;
-  const query = useDeferredValue(view.query);
+  const query = useDeferredValue(typed);
   const found = useMemo(() => searchBottles(products, query), [products, query]);
   const shown = useMemo(() => filterShelf(found, filter), [found, filter]);
   const stocked = products.length > 0;
@@ -84,7 +70,7 @@ export default function ShelfScreen() {
           <Button
             label={`Show ${count(found.length, 'match', 'matches')} elsewhere`}
             variant="soft"
-            onPress={() => setView({ ...view, filter: 'all' })}
+            onPress={() => setFilter('all')}
           />
         )}
       </EmptyState>
@@ -102,35 +88,8 @@ export default function ShelfScreen() {
       empty={shown.length === 0 ? empty : undefined}
       end={rows.length > 0 ? <ShelfTally products={products} /> : undefined}
     >
-      {stocked && (
-        <>
-          <SearchField
-            label="Search your products"
-            value={view.query}
-            onChangeText={(typed) => setView({ ...view, query: typed })}
-          />
-          <ChipChoice
-            scroll
-            hideLabel
-            label="Show"
-            options={FILTERS}
-            value={view.filter}
-            onChange={(chosen) => setView({ ...view, filter: chosen })}
-          />
-        </>
-      )}
-      <Row wrap gap={0} style={{ columnGap: 16, marginVertical: -8 }}>
-        <TextButton label="Add by name" icon={Plus} onPress={() => nav.navigate('AddProduct')} />
-        <TextButton
-          label="Recent"
-          aria-label="Recent scans"
-          icon={Clock}
-          onPress={() => nav.navigate('RecentScans')}
-        />
-        {stocked && (
-          <TextButton label="Compare" icon={Columns2} onPress={() => nav.navigate('CompareProducts')} />
-        )}
-      </Row>
+      {stocked && <ShelfFilters query={typed} filter={filter} onQuery={setTyped} onFilter={setFilter} />}
+      <ShelfLinks stocked={stocked} />
     </ListScreen>
   );
 }

@@ -4,7 +4,7 @@ import { washSchema, type Wash } from '@hair/core/wash';
 import { useState } from 'react';
 import { useAccount } from '../../../services/account';
 import { changedFields, submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
-import { useNav } from '../../../services/navigation';
+import { useReturnToTab } from '../../../services/navigation';
 import { useRecord } from '../../../services/records';
 import { useReminderSwitch } from '../../../services/reminders';
 import { useToday } from '../../../services/time';
@@ -37,7 +37,7 @@ export default function FinishedScreen({ id }: { id: string }) {
 }
 
 function Finished({ wash }: { wash: Saved<Wash> }) {
-  const nav = useNav();
+  const returnToTab = useReturnToTab();
   const { records } = useAccount();
   const today = useToday();
   const reminder = useReminderSwitch('wash_day');
@@ -49,7 +49,7 @@ function Finished({ wash }: { wash: Saved<Wash> }) {
   const done = submitter(form, async (values) => {
     await records.update('wash', wash.id, changedFields(opened, values));
     release();
-    nav.popTo('Home', { screen: 'Today' });
+    returnToTab('Today');
   });
 
   return (
