@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { nativeUi } from '../../apps/mobile/src/platform/native/ui';
 import {
   Button,
   FeedbackProvider,
@@ -9,7 +10,7 @@ import {
   useFeedback,
 } from '../../apps/mobile/src/ui';
 
-const theme = { scheme: 'light', colors: palettes.light, fonts: {}, textScale: 1 };
+const theme = { ...nativeUi, scheme: 'light', colors: palettes.light };
 
 const wrapper = ({ children }) => (
   <ThemeContext value={theme}>
@@ -31,6 +32,17 @@ test('a working button ignores taps, until it becomes another button', async () 
   await screen.rerender(<Button label="Done" onPress={onPress} />);
   await tap('Done');
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a button spins only for work that lasts', async () => {
+  const spins = () => JSON.stringify(screen.toJSON()).includes('ActivityIndicator');
+  await render(<Button label="Save" busy onPress={jest.fn()} />, { wrapper });
+  await act(() => jest.advanceTimersByTime(150));
+  expect(spins()).toBe(false);
+  await act(() => jest.advanceTimersByTime(100));
+  expect(spins()).toBe(true);
+  await screen.rerender(<Button label="Save" onPress={jest.fn()} />);
+  expect(spins()).toBe(false);
 });
 
 test('a toast reaches the screen that its action leads to, and no further', async () => {

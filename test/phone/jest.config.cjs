@@ -5,6 +5,7 @@ const rootDir = path.resolve(__dirname, '../..');
 /** Packages that ship Flow, JSX or only ES modules. Metro compiles every package; Jest needs them named. */
 const UNCOMPILED = [
   '(@[^/]+/)?[^/]*react-native[^/]*',
+  '@lucide',
   '@react-navigation',
   'standard-navigation',
   'p-retry',

@@ -7,7 +7,7 @@ import type { Label, LabelItem } from './label';
 import { isNamed, type Member } from './members';
 import { createPartReader } from './parts';
 import { listIn } from './prose';
-import { buildReference, type Reference } from './reference';
+import { buildReference } from './reference';
 import { createSearch } from './search';
 import { withoutDisclaimers } from './words';
 
