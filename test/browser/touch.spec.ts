@@ -65,3 +65,15 @@ test('a drag, or a touch on a list that is moving, is left for the browser to ju
   await up();
   await expect.poll(clicks).toEqual(['browser']);
 });
+
+test('a sheet rings what has the focus for a keyboard, and not for a finger', async ({ page, newMember }) => {
+  await signIn(page, await newMember());
+  await page.goto('/routines/new');
+  await field(page, 'Routine name').fill('Reset');
+  await button(page, 'Back').tap();
+  const focused = page.getByRole('dialog').locator(':focus');
+  await expect(focused).toHaveCSS('outline-style', 'none');
+
+  await page.keyboard.press('Tab');
+  await expect(focused).toHaveCSS('outline-style', 'solid');
+});

@@ -32,7 +32,8 @@ body {
 main > :focus-visible:not(input, textarea) {
   outline-offset: -2px;
 }
-:is(h1, h2)[tabindex]:focus-visible {
+:is(h1, h2)[tabindex]:focus-visible,
+[data-by-touch]:focus-visible {
   outline: none;
 }
 

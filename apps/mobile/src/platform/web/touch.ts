@@ -27,3 +27,13 @@ export function pressOnLift() {
     button.click();
   });
 }
+
+/** A browser that has acted out no mouse takes her for a keyboard user, and would ring whatever a sheet focuses. */
+export function markFocusByTouch() {
+  let touched = false;
+  document.addEventListener('touchstart', () => (touched = true));
+  document.addEventListener('keydown', () => (touched = false), true);
+  document.addEventListener('focusin', ({ target }) => {
+    if (target instanceof Element) target.toggleAttribute('data-by-touch', touched);
+  });
+}
