@@ -6,12 +6,27 @@ test.use({ hasTouch: true, isMobile: true });
 
 async function finger(page) {
   const browser = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // A whole touch bears the time of its start, so that a busy machine cannot make a long press of it.
+  let timestamp;
+  const touch = (type, touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   return {
-    down: (point) => touch('touchStart', [point]),
+    down(point) {
+      timestamp = Date.now() / 1000;
+      return touch('touchStart', [point]);
+    },
     moveTo: (point) => touch('touchMove', [point]),
     up: () => touch('touchEnd', []),
   };
+}
+
+/** Resolves to a function that lists who has made each click since. */
+async function watchClicks(page) {
+  await page.evaluate(() => {
+    window.clicks = [];
+    addEventListener('click', ({ isTrusted }) => window.clicks.push(isTrusted ? 'browser' : 'app'), true);
+  });
+  return () => page.evaluate(() => window.clicks);
 }
 
 test('a tap acts once, and may open the photo picker', async ({ page, newMember }) => {
@@ -43,11 +58,7 @@ test('a drag, or a touch on a list that is moving, is left for the browser to ju
   const box = await first.boundingBox();
   const point = { x: box.x + 100, y: box.y + box.height / 2 };
   const { down, moveTo, up } = await finger(page);
-  await page.evaluate(() => {
-    window.clicks = [];
-    addEventListener('click', ({ isTrusted }) => window.clicks.push(isTrusted ? 'browser' : 'app'), true);
-  });
-  const clicks = () => page.evaluate(() => window.clicks);
+  const clicks = await watchClicks(page);
 
   await down(point);
   await moveTo({ ...point, x: point.x - 60 });
@@ -76,4 +87,23 @@ test('a sheet rings what has the focus for a keyboard, and not for a finger', as
 
   await page.keyboard.press('Tab');
   await expect(focused).toHaveCSS('outline-style', 'solid');
+});
+
+test('a tap does nothing if its screen goes out of view while her finger is down', async ({
+  page,
+  newMember,
+}) => {
+  await signIn(page, await newMember());
+  await openTab(page, 'Shelf');
+  const { x, y } = await button(page, 'Check a product').boundingBox();
+  const { down, up } = await finger(page);
+
+  await down({ x: x + 100, y: y + 20 });
+  await page.getByRole('tab', { name: 'Growth' }).dispatchEvent('click');
+  await expect(heading(page, 'Your growth')).toBeVisible();
+  const clicks = await watchClicks(page);
+  await up();
+  await page.getByRole('tab', { name: 'Shelf' }).tap();
+  await expect(heading(page, 'Your shelf')).toBeVisible();
+  expect(await clicks()).toEqual(['app']);
 });

@@ -24,7 +24,8 @@ export function pressOnLift() {
     const button = end.target.closest('button');
     if (!button) return;
     end.preventDefault();
-    button.click();
+    // Her screen may have been covered since she touched it, as by the first half of a double tap.
+    if (!button.closest('.page[aria-hidden=true]')) button.click();
   });
 }
 
