@@ -61,7 +61,9 @@ test('a drag, or a touch on a list that is moving, is left for the browser to ju
   const clicks = await watchClicks(page);
 
   await down(point);
+  await expect(first).toHaveCSS('opacity', '0.7');
   await moveTo({ ...point, x: point.x - 60 });
+  await expect(first).toHaveCSS('opacity', '1');
   await up();
   await expect(heading(page, 'Your shelf')).toBeVisible();
   expect(await clicks()).toEqual([]);

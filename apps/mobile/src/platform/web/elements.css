@@ -37,7 +37,7 @@
     cursor: pointer;
     touch-action: manipulation;
   }
-  .target:active {
+  .target:is(:active, [data-held]) {
     opacity: 0.7;
   }
   .target:disabled {

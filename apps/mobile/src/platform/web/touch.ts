@@ -7,7 +7,7 @@ const STILL_FOR_MS = 150;
  * Presses a button as her finger lifts, and leaves the keyboard up, as a phone does. A browser first
  * acts out a mouse's hover, press and focus. Anything but a plain tap is still left for it to judge.
  */
-export function pressOnLift() {
+function pressOnLift() {
   let scrolledAt = -Infinity;
   let start: TouchEvent | undefined;
 
@@ -30,11 +30,30 @@ export function pressOnLift() {
 }
 
 /** A browser that has acted out no mouse takes her for a keyboard user, and would ring whatever a sheet focuses. */
-export function markFocusByTouch() {
+function markFocusByTouch() {
   let touched = false;
   document.addEventListener('touchstart', () => (touched = true));
   document.addEventListener('keydown', () => (touched = false), true);
   document.addEventListener('focusin', ({ target }) => {
     if (target instanceof Element) target.toggleAttribute('data-by-touch', touched);
   });
+}
+
+/** A browser waits to see whether a touch is a scroll before it counts as `:active`, and a quick tap is over by then. */
+function markHeld() {
+  let held: Element | null = null;
+  const release = () => held?.removeAttribute('data-held');
+  document.addEventListener('touchstart', ({ target }) => {
+    release();
+    held = target instanceof Element ? target.closest('button') : null;
+    held?.setAttribute('data-held', '');
+  });
+  for (const type of ['touchmove', 'touchend', 'touchcancel']) document.addEventListener(type, release);
+}
+
+/** Gives a finger what a phone's own controls give it. */
+export function supportTouch() {
+  markHeld();
+  pressOnLift();
+  markFocusByTouch();
 }
