@@ -33,7 +33,10 @@ export interface PickerProps {
   children: ReactNode;
 }
 
-/** What the controls need from the platform. A screen has hundreds of elements, so they are functions, not components. */
+/**
+ * What the controls need from the platform. A screen has hundreds of boxes, words and targets,
+ * so those are plain functions, which add no component to the tree.
+ */
 export interface UiHost {
   fonts: { serif: string; sans: string };
   /** Her text size setting, where the platform does not apply it by itself. */

@@ -74,9 +74,7 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
             )}
           </FitNotes>
         )}
-
         <FromYourHistory bottle={scan} labels={labels} />
-
         <IngredientList
           label={label}
           fit={fit}
