@@ -4,11 +4,14 @@ import { choose } from './choose';
 import { darkroomInWorker } from './darkroom';
 import { indexedDbFiles } from './files';
 
+/** An image that was drawn just before its screen closed has yet to fetch its address. */
+const GRACE_MS = 3000;
+
 const files = indexedDbFiles('hair-photos');
 
 function lend(bytes: Uint8Array): Loan {
   const uri = URL.createObjectURL(new Blob([bytes.slice()], { type: PHOTO_TYPE }));
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+  return { uri, release: () => void setTimeout(() => URL.revokeObjectURL(uri), GRACE_MS) };
 }
 
 export const webPhotos: PhotoPorts = {
