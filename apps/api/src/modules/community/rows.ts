@@ -75,16 +75,23 @@ export function signImages(
   });
 }
 
-export function toListedPost(context: Context, caller: Caller, row: PostRow): ListedPost {
+function postWith<Image>(images: Image[], context: Context, caller: Caller, row: PostRow) {
   const { topic, title, replyCount, answered } = row;
+  return Object.assign(toWriting(context, caller, row), { topic, title, replyCount, answered, images });
+}
+
+export const toPost = (context: Context, caller: Caller, row: PostRow): Post =>
+  postWith(signImages(context, caller, row), context, caller, row);
+
+export function toListedPost(context: Context, caller: Caller, row: PostRow): ListedPost {
   const { album, albumId } = postAlbum(row.id);
-  const images = row.images.map(({ id, width, height }) => ({
+  const thumbnails = row.images.map(({ id, width, height }) => ({
     id,
     width,
     height,
     thumb: signLink(context, { album, albumId, id }, 'thumb', caller.signInId),
   }));
-  return Object.assign(toWriting(context, caller, row), { topic, title, replyCount, answered, images });
+  return postWith(thumbnails, context, caller, row);
 }
 
 /** Pages an ordered query by offset, for lists that stay short. */

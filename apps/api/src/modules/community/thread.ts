@@ -2,15 +2,7 @@ import type { Reply, ThreadUpdate } from '@hair/core/community';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Caller } from '../auth/authenticate';
-import {
-  signImages,
-  toListedPost,
-  toWriting,
-  WHOLE_POST,
-  writingColumns,
-  type PostRow,
-  type WritingRow,
-} from './rows';
+import { toPost, toWriting, WHOLE_POST, writingColumns, type PostRow, type WritingRow } from './rows';
 import { maySee, notShown } from './visibility';
 
 const CHANGES_AT_ONCE = 200;
@@ -38,7 +30,7 @@ export async function readThread(
     order by revision limit ${CHANGES_AT_ONCE}`.execute(db);
 
   return {
-    post: { ...toListedPost(context, caller, post), images: signImages(context, caller, post) },
+    post: toPost(context, caller, post),
     replies: rows
       .filter(({ shown }) => shown)
       .map((row) => ({ ...toWriting(context, caller, row), position: row.position, helpful: row.helpful })),
