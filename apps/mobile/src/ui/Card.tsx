@@ -8,7 +8,7 @@ import { Press } from './Press';
 import { Text } from './Text';
 import { themed } from './theme';
 import { radius, type Color } from './tokens';
-import { useTextScale } from './useTextScale';
+import { useCramped } from './useTextScale';
 
 interface SurfaceProps extends Pick<BoxProps, 'style' | 'children' | 'role' | 'aria-label' | 'testID'> {
   onPress?: () => unknown;
@@ -71,7 +71,7 @@ interface ListRowProps extends RowWords {
 export function ListRow({ icon, trailing, danger, onPress, ...words }: ListRowProps) {
   const styles = useCardStyles();
   // Very large words need the whole width: the icon goes, and what trails them moves below.
-  const cramped = useTextScale() > 1.5;
+  const cramped = useCramped();
   const stacked = cramped && Boolean(trailing);
   return (
     <Surface onPress={onPress} style={[styles.row, stacked && styles.wrap]}>

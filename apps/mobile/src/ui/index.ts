@@ -28,4 +28,4 @@ export { SearchField, TextField } from './TextField';
 export { prepareStyles, ThemeContext, themed, useProvided, useTheme } from './theme';
 export { COLUMN, palettes, radius, TARGET, tones, type Color, type Scheme, type Tone } from './tokens';
 export { TrendChart } from './TrendChart';
-export { useTextScale } from './useTextScale';
+export { useCramped, useTextScale } from './useTextScale';

@@ -3,3 +3,6 @@ import { useTheme } from './theme';
 
 /** How much larger than usual her text is, for a width that has to grow with it. */
 export const useTextScale = (): number => useTheme().textScale * PixelRatio.getFontScale();
+
+/** Whether her words are so large that they need a row's whole width. */
+export const useCramped = (): boolean => useTextScale() > 1.5;

@@ -18,7 +18,7 @@ import {
   Text,
   TextButton,
   themed,
-  useTextScale,
+  useCramped,
 } from '../../ui';
 import { Photo } from '../../widgets/photos';
 import { styleDates } from './styleDates';
@@ -28,7 +28,7 @@ export default function LookbookScreen() {
   const nav = useNav();
   const today = useToday();
   const { thumb } = useStyles();
-  const Layout = useTextScale() > 1.5 ? Stack : Row;
+  const Layout = useCramped() ? Stack : Row;
   const styles = useRecords('style');
   const items = useMemo(() => latestFirst(styles), [styles]);
   return (

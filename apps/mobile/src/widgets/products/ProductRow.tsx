@@ -1,7 +1,7 @@
 import { CATEGORY_NAMES, overallRating, type Bottle, type Product } from '@hair/core/shelf';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Stars, Text, useTextScale } from '../../ui';
+import { Card, Row, Stack, Stars, Text, useCramped, useTextScale } from '../../ui';
 import { CategoryTile } from './CategoryDrawing';
 import { VerdictBadge } from './VerdictBadge';
 
@@ -36,10 +36,10 @@ interface Props {
 
 export function ProductRow({ product, detail = brandAndCategory(product), trailing, onPress }: Props) {
   const textScale = useTextScale();
+  const cramped = useCramped();
   return (
     <Card onPress={onPress} style={styles.card}>
-      {/* Very large words need the whole width. */}
-      {textScale <= 1.5 && <CategoryTile category={product.category} />}
+      {!cramped && <CategoryTile category={product.category} />}
       <Row grow wrap gap={8}>
         <Stack grow gap={0} style={{ minWidth: 96 * textScale }}>
           <Text variant="strong" numberOfLines={3}>
