@@ -1,3 +1,4 @@
+import { TURN_MS, type Steps } from '@hair/core/slices';
 import { startTransition, useEffect, useState } from 'react';
 
 /** Work that pauses at each `yield`, and is done once however many screens ask for it. */
@@ -7,13 +8,10 @@ export interface Sliced<T> {
   advance(): void;
 }
 
-/** Half a frame, which leaves the other half for her taps and scrolling. */
-const SLICE_MS = 8;
-
-export function sliced<T>(steps: Iterator<unknown, T>): Sliced<T> {
+export function sliced<T>(steps: Steps<T>): Sliced<T> {
   const work: Sliced<T> = {
     advance() {
-      const until = performance.now() + SLICE_MS;
+      const until = performance.now() + TURN_MS;
       try {
         while (!work.outcome && performance.now() < until) {
           const step = steps.next();

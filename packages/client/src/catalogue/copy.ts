@@ -1,5 +1,6 @@
 import { catalogChangesRoute, indexProducts, type CatalogProduct } from '@hair/core/catalogue';
 import type { Ingredient } from '@hair/core/ingredients';
+import { betweenTaps } from '../betweenTaps';
 import type { ClientPorts } from '../ports';
 import { createQueue } from '../queue';
 import type { Account } from '../types';
@@ -8,13 +9,13 @@ import { createTable } from './table';
 const FRESH_FOR_MS = 15 * 60_000;
 
 /** What the app ships with, overlaid by the changes that it pulls. */
-export function createCopy(account: Account, { clock, timer }: Pick<ClientPorts, 'clock' | 'timer'>) {
+export function createCopy(account: Account, ports: Pick<ClientPorts, 'clock' | 'timer'>) {
+  const { clock } = ports;
   // Null marks a removed product, which the starter file may still hold.
   const products = createTable<CatalogProduct | null>(account, 'catalogue.products');
   const ingredients = createTable<Ingredient>(account, 'catalogue.ingredients');
   const cursor = account.value<string>('catalogue.cursor');
   const inTurn = createQueue();
-  const pause = () => new Promise<void>((resolve) => timer(resolve, 0));
   let pulledAt = -Infinity;
 
   /** Resolves to whether there is more. The cursor is stored last, since storing a page twice does no harm. */
@@ -54,15 +55,12 @@ export function createCopy(account: Account, { clock, timer }: Pick<ClientPorts,
     index: products.derive(async (pulled) => {
       const { starterProducts } = await import('@hair/core/catalogue/starter');
       const all = new Map([...starterProducts().map((product) => [product.id, product] as const), ...pulled]);
-      return indexProducts(
-        [...all.values()].filter((product) => product !== null),
-        pause,
-      );
+      return betweenTaps(indexProducts([...all.values()].filter((product) => product !== null)), ports);
     }),
 
     reader: ingredients.derive(async (edits) => {
-      const { loadReader } = await import('@hair/core/labels');
-      return loadReader([...edits.values()], pause);
+      const { buildReader } = await import('@hair/core/labels');
+      return betweenTaps(buildReader([...edits.values()]), ports);
     }),
 
     refresh: ({ force = false } = {}) =>

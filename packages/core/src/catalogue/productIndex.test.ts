@@ -1,15 +1,17 @@
 import { expect, test } from 'vitest';
+import { atOnce } from '../slices';
 import { indexProducts } from './productIndex';
 
-const index = await indexProducts(
-  [
-    { brand: 'Maui Moisture', name: 'Shea Co-Wash' },
-    { brand: 'Aunt Jackie’s', name: 'Coil Custard', barcode: '0042100005264' },
-    { brand: 'Dark & Lovely', name: 'Amla Oil', ingredientText: '' },
-    { brand: 'Shea Moisture', name: 'Crème with Argan Oil' },
-    { brand: 'SheaMoisture', name: 'Curl & Shine' },
-  ].map((product) => ({ id: product.name, barcode: null, ingredientText: 'Water', ...product })),
-  async () => {},
+const index = atOnce(
+  indexProducts(
+    [
+      { brand: 'Maui Moisture', name: 'Shea Co-Wash' },
+      { brand: 'Aunt Jackie’s', name: 'Coil Custard', barcode: '0042100005264' },
+      { brand: 'Dark & Lovely', name: 'Amla Oil', ingredientText: '' },
+      { brand: 'Shea Moisture', name: 'Crème with Argan Oil' },
+      { brand: 'SheaMoisture', name: 'Curl & Shine' },
+    ].map((product) => ({ id: product.name, barcode: null, ingredientText: 'Water', ...product })),
+  ),
 );
 
 test.each([

@@ -1,4 +1,5 @@
 import { parseBarcode } from '../barcodes';
+import { inSlices, type Steps } from '../slices';
 import { searchable } from '../text';
 import type { CatalogProduct, ProductFacts } from './product';
 
@@ -17,25 +18,17 @@ export function searchTextOf({ brand, name }: Pick<ProductFacts, 'brand' | 'name
   return ` ${maker} ${searchable(name.replace(/&/g, ' and '))} ${maker.replace(/ /g, '')}`;
 }
 
-/** As many as a slow phone indexes between two frames. */
-const SLICE = 500;
-
-/** It awaits `pause` between slices, so that a large catalogue holds up no tap. */
-export async function indexProducts(
-  all: readonly CatalogProduct[],
-  pause: () => Promise<void>,
-): Promise<ProductIndex> {
+export function* indexProducts(all: readonly CatalogProduct[]): Steps<ProductIndex> {
   const products = [
     ...all.filter((each) => each.ingredientText),
     ...all.filter((each) => !each.ingredientText),
   ];
   const byBarcode = new Map(all.map((product) => [product.barcode, product]));
   const entries: { product: CatalogProduct; text: string; maker: string }[] = [];
-  for (const product of products) {
+  yield* inSlices(products, (product) => {
     const text = searchTextOf(product);
     entries.push({ product, text, maker: text.slice(text.lastIndexOf(' ') + 1) });
-    if (entries.length % SLICE === 0) await pause();
-  }
+  });
 
   function withBarcode(barcode: string) {
     const parsed = parseBarcode(barcode);

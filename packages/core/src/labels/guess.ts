@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Ingredient } from '../ingredients';
-import { inSlices } from './inSlices';
+import { inSlices, type Steps } from '../slices';
 import { withoutPlantParts } from './plantNames';
 import type { Reference } from './reference';
 import { mostCost, SLIP, spell } from './spelling';
@@ -74,7 +74,7 @@ const MOST_KEYS_A_SCRAP = 20;
 const numberIn = (text: string) => text.replace(/\D/g, '');
 
 /** Common keys by the scraps that they can be cut into. A damaged name still holds some of them whole. */
-function* indexScraps({ byKey, share }: Reference): Generator<void, Map<string, string[]>> {
+function* indexScraps({ byKey, share }: Reference): Steps<Map<string, string[]>> {
   const common: string[] = [];
   byKey.forEach(({ id }, key) => share(id) >= COMMON && common.push(key));
   const index = new Map<string, string[]>();
@@ -89,7 +89,7 @@ function* indexScraps({ byKey, share }: Reference): Generator<void, Map<string, 
   return index;
 }
 
-export function* buildGuesser(reference: Reference): Generator<void, Guesser> {
+export function* buildGuesser(reference: Reference): Steps<Guesser> {
   const { byKey, share, tree, words } = reference;
   const scraps = yield* indexScraps(reference);
   const isKnown = (word: string) => word.length > 2 && words.has(word);

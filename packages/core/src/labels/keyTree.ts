@@ -1,3 +1,5 @@
+import { inSlices, type Steps } from '../slices';
+
 /**
  * The keys, out of a sorted list, that share their first `depth` letters. It is a trie whose branches grow on
  * first use, because building all of one would take a phone seconds.
@@ -21,8 +23,13 @@ function branch(keys: readonly string[], from: number, to: number, depth: number
   return { keys, from, to, depth, code, key, twigs: undefined, codes: 0 };
 }
 
-export function keyTree(unsorted: Iterable<string>): Branch {
-  const keys = [...unsorted].sort();
+export function* keyTree(unsorted: readonly string[]): Steps<Branch> {
+  // Sorted a first letter at a time, since one sort of them all would hold up a tap.
+  const byFirstCode: Record<number, string[]> = {};
+  yield* inSlices(unsorted, (key) => (byFirstCode[key.charCodeAt(0)] ??= []).push(key));
+  const groups = Object.values(byFirstCode);
+  for (const group of groups) yield group.sort();
+  const keys = groups.flat();
   return branch(keys, 0, keys.length, 0, 0);
 }
 

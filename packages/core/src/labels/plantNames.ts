@@ -1,5 +1,5 @@
 import type { Ingredient } from '../ingredients';
-import { inSlices } from './inSlices';
+import { inSlices, type Steps } from '../slices';
 import { keyOf } from './key';
 import PLANTS from './list/plants';
 import type { Named } from './names';
@@ -34,7 +34,7 @@ export function* addPlantNames({
   byId,
   byKey,
   looseKeys,
-}: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): Generator<void, Map<string, Plant>> {
+}: Pick<Reference, 'byId' | 'byKey' | 'looseKeys'>): Steps<Map<string, Plant>> {
   const byLatin = new Map<string, Plant>();
   yield* inSlices(PLANTS.trim().split('\n'), (line) => {
     const names = line.split(/[|;]/);

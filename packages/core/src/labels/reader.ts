@@ -1,4 +1,5 @@
 import type { Ingredient } from '../ingredients';
+import { atOnce, type Steps } from '../slices';
 import { type Correction, MAX_LABEL_LENGTH } from '../shelf/schema';
 import { classify } from './classes';
 import { buildGuesser } from './guess';
@@ -31,22 +32,9 @@ const LONGEST_ITEM = 500;
 const onOneLine = (text: string) => (text.includes('\n') ? text.replace(/\n+/g, ' ') : text).trim();
 
 /** `edits` are editors' corrections and additions, which override the list by id. */
-export function createReader(edits: readonly Ingredient[] = []): Reader {
-  const steps = buildReader(edits);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
+export const createReader = (edits: readonly Ingredient[] = []): Reader => atOnce(buildReader(edits));
 
-/** The same reader. It awaits `pause` between slices, so that building it holds up no tap. */
-export async function loadReader(edits: readonly Ingredient[], pause: () => Promise<void>): Promise<Reader> {
-  const steps = buildReader(edits);
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) await pause();
-  return step.value;
-}
-
-function* buildReader(edits: readonly Ingredient[]): Generator<void, Reader> {
+export function* buildReader(edits: readonly Ingredient[]): Steps<Reader> {
   const reference = yield* buildReference(edits);
   const { byId, byKey, looseKeys, share } = reference;
   const partsOf = createPartReader(reference, yield* buildGuesser(reference));

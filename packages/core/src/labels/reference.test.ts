@@ -2,11 +2,12 @@ import { expect, it } from 'vitest';
 import { FAMILIES, ROLES, TAGS } from '../ingredients';
 import { idSchema } from '../text';
 import { classify } from './classes';
+import { atOnce } from '../slices';
 import { keyOf } from './key';
 import { createReader } from './reader';
 import { namesOf, parseList } from './reference';
 
-const rows = parseList();
+const rows = atOnce(parseList());
 const list = rows.map(({ ingredient }) => ingredient);
 const reader = createReader();
 

@@ -1,5 +1,5 @@
 import type { Family, Ingredient, Role, Tag } from '../ingredients';
-import { inSlices } from './inSlices';
+import { inSlices, type Steps } from '../slices';
 import { keyOf, wordsOf } from './key';
 import { type Branch, keyTree } from './keyTree';
 import { LIST } from './list';
@@ -27,40 +27,47 @@ const RAREST = 1 / 10_000;
 export const namesOf = ({ inciName, everydayName, aliases }: Ingredient): string[] =>
   everydayName ? [inciName, everydayName, ...aliases] : [inciName, ...aliases];
 
-export function parseList(): { ingredient: Ingredient; share: number }[] {
-  const rows = LIST.split('\n')
-    .filter(Boolean)
-    .map((line) => line.split('|'));
-  // A few dozen sets of tags and families serve every line.
-  const setOf = remembering((cell): readonly string[] => (cell ? cell.split(' ') : []));
-  // Indexed rather than destructured: iterators are slow on a phone, and this runs 5,000 times at start.
-  return rows.map((row) => ({
-    ingredient: {
-      id: row[0] ?? '',
-      inciName: row[1] ?? '',
-      everydayName: row[2] || null,
-      aliases: row[3] ? row[3].split(';') : NONE,
-      role: row[4] as Role,
-      tags: setOf(row[5] ?? '') as readonly Tag[],
-      families: setOf(row[6] ?? '') as readonly Family[],
-    },
-    share: Number(row[7]) * RAREST,
-  }));
+interface Listed {
+  ingredient: Ingredient;
+  share: number;
 }
 
-/** It yields wherever its caller may pause. */
-export function* buildReference(edits: readonly Ingredient[]): Generator<void, Reference> {
+export function* parseList(): Steps<Listed[]> {
+  const rows: Listed[] = [];
+  // A few dozen sets of tags and families serve every line.
+  const setOf = remembering((cell): readonly string[] => (cell ? cell.split(' ') : []));
+  yield* inSlices(LIST.split('\n').filter(Boolean), (line) => {
+    // Indexed rather than destructured: iterators are slow on a phone, and this runs 5,000 times at start.
+    const row = line.split('|');
+    rows.push({
+      ingredient: {
+        id: row[0] ?? '',
+        inciName: row[1] ?? '',
+        everydayName: row[2] || null,
+        aliases: row[3] ? row[3].split(';') : NONE,
+        role: row[4] as Role,
+        tags: setOf(row[5] ?? '') as readonly Tag[],
+        families: setOf(row[6] ?? '') as readonly Family[],
+      },
+      share: Number(row[7]) * RAREST,
+    });
+  });
+  return rows;
+}
+
+export function* buildReference(edits: readonly Ingredient[]): Steps<Reference> {
   const byId = new Map<string, Ingredient>();
   const shares = new Map<string, number>();
-  const rows = parseList();
+  const rows = yield* parseList();
   yield;
   rows.sort((a, b) => b.share - a.share);
+  yield;
+  const words = new Set(wordsOf(PLANTS));
   yield* inSlices(rows, ({ ingredient, share }) => {
     byId.set(ingredient.id, ingredient);
     shares.set(ingredient.id, share);
+    ingredient.id.split('-').forEach((word) => words.add(word));
   });
-  yield;
-  const words = new Set([...byId.keys()].join('-').split('-').concat(wordsOf(PLANTS)));
 
   for (const edit of edits) {
     // The role's sentence may no longer be true once an editor has changed the tags.
@@ -81,11 +88,10 @@ export function* buildReference(edits: readonly Ingredient[]): Generator<void, R
 
   const looseKeys = new Set<string>();
   const plants = yield* addPlantNames({ byId, byKey, looseKeys });
-  yield;
   return {
     byId,
     byKey,
-    tree: keyTree(byKey.keys()),
+    tree: yield* keyTree(Array.from(byKey.keys())),
     looseKeys,
     plants,
     words,
