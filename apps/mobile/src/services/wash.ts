@@ -1,12 +1,16 @@
 import { runOf } from '@hair/client/reminders';
 import type { Day } from '@hair/core/calendar';
 import { nextWashDay } from '@hair/core/wash';
+import { useSyncExternalStore } from 'react';
 import { useAccount } from './account';
-import { useObserved } from './app';
+import { useChanges } from './changes';
 import { useRecords } from './records';
 
 /** The wash in progress on this device. */
-export const useRun = () => useObserved(runOf(useAccount()));
+export function useRun() {
+  const run = runOf(useAccount());
+  return useSyncExternalStore(useChanges(run), run.get);
+}
 
 export const useNextWash = (today: Day) =>
   nextWashDay(

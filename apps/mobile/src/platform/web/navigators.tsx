@@ -6,7 +6,7 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import type { Navigators, StackProps, TabsProps } from '../../ports/navigators';
 
 interface PagesProps {
@@ -14,15 +14,20 @@ interface PagesProps {
   descriptors: Record<string, { render: () => ReactNode }>;
 }
 
-const Pages = ({ state, descriptors }: PagesProps) => (
-  <div className="pages">
-    {state.routes.map(({ key }, index) => (
-      <div key={key} className="page" aria-hidden={index !== state.index}>
-        {descriptors[key]?.render()}
-      </div>
-    ))}
-  </div>
-);
+function Pages({ state, descriptors }: PagesProps) {
+  const shown = state.routes[state.index]?.key;
+  // A page that she closes is hidden at once, and taken down once the one beneath it is showing.
+  const pages = { ...useDeferredValue(descriptors), ...descriptors };
+  return (
+    <div className="pages">
+      {Object.entries(pages).map(([key, page]) => (
+        <div key={key} className="page" aria-hidden={key !== shown}>
+          {page.render()}
+        </div>
+      ))}
+    </div>
+  );
+}
 
 function Stack({ children }: StackProps) {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, { children });

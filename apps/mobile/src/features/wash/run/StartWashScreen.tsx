@@ -24,26 +24,19 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
   const abandon = useAbandon();
   const points = useStartingPoints(washId);
   const [picked, pick] = useState<string>();
-  const [starting, setStarting] = useState(false);
   const chosen = points.find(({ value }) => value === picked) ?? points[0];
   const timed = chosen?.plan.stepsDone.some(({ targetMinutes }) => targetMinutes !== null);
 
   async function start({ plan, template }: StartingPoint) {
     // Asked now, while her hands are dry, and not awaited: the wash starts whatever she answers.
     if (timed) alerts.ask().catch(console.error);
-    setStarting(true);
-    try {
-      const routineId = template ? await account.records.create('routine', template) : plan.routineId;
-      const stored = runOf(account).set(startRun({ ...plan, routineId }, newId(), clock.now()));
-      nav.replace('WashRun');
-      await stored;
-    } catch (error) {
-      setStarting(false);
-      throw error;
-    }
+    const routineId = template ? await account.records.create('routine', template) : plan.routineId;
+    // Left first, so that this screen is not drawn again for the wash that it has begun.
+    nav.replace('WashRun');
+    await runOf(account).set(startRun({ ...plan, routineId }, newId(), clock.now()));
   }
 
-  if (run && !starting) {
+  if (run) {
     return (
       <Screen
         title="Start wash day"
