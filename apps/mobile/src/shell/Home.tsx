@@ -1,13 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { createObservable } from '@hair/client';
+import { memo, useState } from 'react';
 import type { TabBarProps } from '../ports/navigators';
-import { useService } from '../services/account';
-import { useObserved, usePlatform } from '../services/app';
+import { usePlatform } from '../services/app';
 import { Attention } from './Attention';
-import { ScreenHost } from './ScreenHost';
-import { tabScreens, type ShellScreen } from './screens';
+import { tabScreens } from './screens';
+import { Tab } from './Tab';
 import { TabBar } from './TabBar';
-import { warmUpService } from './warmUp';
 
 const tabBar = ({ state, navigation }: TabBarProps) => (
   <>
@@ -16,21 +14,14 @@ const tabBar = ({ state, navigation }: TabBarProps) => (
   </>
 );
 
-/** Drawn ahead of her tap, in the gaps between other work, unless she opens it first. */
-function Tab({ screen }: { screen: ShellScreen }) {
-  const warm = useDeferredValue(useObserved(useService(warmUpService)), false);
-  const [opened, setOpened] = useState(false);
-  if (useIsFocused() && !opened) setOpened(true);
-  return (opened || warm) && <ScreenHost screen={screen} />;
-}
-
 export const Home = memo(function Home() {
   const { Tabs } = usePlatform().navigators;
+  const [turn] = useState(() => createObservable(0));
   return (
     <Tabs.Navigator tabBar={tabBar}>
-      {tabScreens.map((screen) => (
+      {tabScreens.map((screen, place) => (
         <Tabs.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-          {() => <Tab screen={screen} />}
+          {() => <Tab screen={screen} place={place} turn={turn} passTurn={turn.set} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
