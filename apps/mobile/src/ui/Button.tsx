@@ -3,15 +3,17 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, type IconShape } from './Icon';
 import { Press } from './Press';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { themed, useTheme } from './theme';
 import { radius, TARGET, type Color } from './tokens';
 
-const VARIANTS = {
-  primary: { ink: 'onPrimary', fill: 'primary' },
-  soft: { ink: 'text', fill: 'soft' },
-  danger: { ink: 'avoid', fill: 'avoidFill' },
-  onHero: { ink: 'hero', fill: 'onHero' },
-} as const;
+const INKS = { primary: 'onPrimary', soft: 'text', danger: 'avoid', onHero: 'hero' } as const;
+
+const useFills = themed(({ colors }) => ({
+  primary: { backgroundColor: colors.primary },
+  soft: { backgroundColor: colors.soft },
+  danger: { backgroundColor: colors.avoidFill },
+  onHero: { backgroundColor: colors.onHero },
+}));
 
 interface ActionProps {
   label: string;
@@ -61,7 +63,7 @@ function useLasting(working: boolean) {
 }
 
 interface ButtonProps extends ActionProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof INKS;
   size?: 'small' | 'regular' | 'large';
   /** Fills its share of a row. */
   grow?: boolean;
@@ -84,12 +86,13 @@ export function Button({
   const action = useOneAtATime(label, () => !busy && onPress());
   const working = busy || action.busy;
   const lasting = useLasting(working);
-  const { ink, fill } = VARIANTS[variant];
+  const fills = useFills();
+  const ink = INKS[variant];
   return (
     <Press
       aria-busy={working}
       onPress={action.run}
-      style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, styles[size], grow && styles.grow, fills[variant], style]}
       {...rest}
     >
       {lasting ? (

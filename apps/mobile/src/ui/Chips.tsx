@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Box } from './Box';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconShape } from './Icon';
+import { Row } from './layout';
 import { Press, type PressProps } from './Press';
 import { Text } from './Text';
 import { themed } from './theme';
@@ -30,14 +31,22 @@ interface ChipProps extends PressProps {
 export function Chip({ label, selected, icon, ...rest }: ChipProps) {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
+  const pill = [styles.pill, selected && styles.selected];
+  const words = (
+    <Text variant="label" color={ink} center style={!icon && pill}>
+      {label}
+    </Text>
+  );
   return (
     <Press aria-checked={rest.role && selected} style={styles.target} {...rest}>
-      <Box style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon shape={icon} color={ink} size={16} />}
-        <Text variant="label" color={ink}>
-          {label}
-        </Text>
-      </Box>
+      {icon ? (
+        <Row gap={4} style={pill}>
+          <Icon shape={icon} color={ink} size={16} />
+          {words}
+        </Row>
+      ) : (
+        words
+      )}
     </Press>
   );
 }
@@ -120,11 +129,7 @@ export function ChipMultiChoice<T>({ options, value, onChange, ...field }: Multi
 
 const useStyles = themed(({ colors }) => ({
   target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', paddingVertical: 4 },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
+  pill: {
     paddingVertical: 8,
     paddingHorizontal: 12,
     borderRadius: radius.pill,

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { Box } from './Box';
 import { Path, Svg } from './svg';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
@@ -33,18 +32,16 @@ interface Props {
 export function Strands({ path, height, color = 'primary' }: Props & { path: string }) {
   const { colors } = useTheme();
   return (
-    <Box aria-hidden>
-      <Svg width={height * 0.72} height={height} viewBox="-36 0 72 100">
-        <Path
-          d={path}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={Math.max(2.4, 220 / height)}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </Box>
+    <Svg aria-hidden width={height * 0.72} height={height} viewBox="-36 0 72 100">
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={Math.max(2.4, 220 / height)}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
 

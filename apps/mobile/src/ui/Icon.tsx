@@ -1,8 +1,7 @@
 import type { LucideIconData } from '@lucide/icons';
 import { createElement, memo } from 'react';
-import { Box } from './Box';
 import type { SvgTag } from './host';
-import { Svg } from './svg';
+import { Path, Svg } from './svg';
 import { useTheme } from './theme';
 import type { Color } from './tokens';
 
@@ -18,20 +17,22 @@ interface Props {
 /** Decoration only: the control or text beside it carries the meaning. */
 export const Icon = memo(function Icon({ shape, color = 'text', size = 20, filled }: Props) {
   const { colors, svg } = useTheme();
+  // One element draws all its paths. Each starts from the origin, as it would alone.
+  const paths = shape.node.map(([, { d }]) => (d === undefined ? '' : `M0 0${d}`)).join('');
   return (
-    <Box aria-hidden>
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 24 24"
-        fill={filled ? colors[color] : 'none'}
-        stroke={colors[color]}
-        strokeWidth={size > 28 ? 1.5 : 2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        {shape.node.map(([tag, attributes]) => createElement(svg(tag as SvgTag), attributes))}
-      </Svg>
-    </Box>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill={filled ? colors[color] : 'none'}
+      stroke={colors[color]}
+      strokeWidth={size > 28 ? 1.5 : 2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {paths !== '' && <Path d={paths} />}
+      {shape.node.map(([tag, attributes]) => tag !== 'path' && createElement(svg(tag as SvgTag), attributes))}
+    </Svg>
   );
 });

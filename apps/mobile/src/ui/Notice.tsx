@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from './Box';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -11,11 +10,9 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
   const { colors } = useTheme();
   const { ink, fill } = tones[tone];
   return (
-    <Box style={[styles.badge, { backgroundColor: colors[fill] }]}>
-      <Text variant="label" color={ink}>
-        {label}
-      </Text>
-    </Box>
+    <Text variant="label" color={ink} style={[styles.badge, { backgroundColor: colors[fill] }]}>
+      {label}
+    </Text>
   );
 }
 
@@ -51,6 +48,6 @@ export function Notice({ tone = 'neutral', icon, title, message, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingVertical: 4, paddingHorizontal: 12, borderRadius: radius.pill },
+  badge: { flexShrink: 0, paddingVertical: 4, paddingHorizontal: 12, borderRadius: radius.pill },
   notice: { padding: 16, borderRadius: radius.card },
 });

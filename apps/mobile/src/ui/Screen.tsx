@@ -92,14 +92,21 @@ const Toasts = () => useIsFocused() && <Outlet layer="toast" />;
 function Heading({ title, subtitle, action }: ScreenProps) {
   const isTab = useIsTab();
   if (title === undefined) return null;
+  const words = (
+    <Text variant="title" level={1}>
+      {title}
+    </Text>
+  );
   return (
     <Stack gap={4}>
-      <Row spread wrap gap={0}>
-        <Text variant="title" level={1}>
-          {title}
-        </Text>
-        {isTab && action}
-      </Row>
+      {isTab ? (
+        <Row spread wrap gap={0}>
+          {words}
+          {action}
+        </Row>
+      ) : (
+        words
+      )}
       {Boolean(subtitle) && <Text color="quiet">{subtitle}</Text>}
     </Stack>
   );
@@ -109,12 +116,11 @@ function Heading({ title, subtitle, action }: ScreenProps) {
 const FIRST_PARTS = 2;
 const FIRST_ROWS = 3;
 
-/**
- * A tap is answered with the top of the screen, and the rest is drawn just after.
- * A tab is drawn whole, ahead of her tap.
- */
-const TopFirst = ({ children }: { children: ReactNode }) =>
-  Children.toArray(children).slice(0, useDeferredValue(Infinity, useIsTab() ? undefined : FIRST_PARTS));
+/** A tap is answered with the top of the screen, and the rest is drawn just after. The app's first screen is drawn whole. */
+function TopFirst({ children }: { children: ReactNode }) {
+  const first = useNavigation().getState()?.index === 0;
+  return Children.toArray(children).slice(0, useDeferredValue(Infinity, first ? undefined : FIRST_PARTS));
+}
 
 /** The scrolling part of a screen, with its heading. */
 export function ScreenBody({ children, ...props }: ScreenProps) {

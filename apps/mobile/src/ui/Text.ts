@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { WordsProps } from './host';
-import { themed, useTheme } from './theme';
+import { stylesBy, useTheme } from './theme';
 import type { Color } from './tokens';
 
-export const useTypeStyles = themed(({ fonts, textScale }) => {
+export const typeStyles = stylesBy(({ fonts, textScale }) => {
   const face = (fontFamily: string, size: number, line: number, fontWeight: '400' | '600' | '700') => ({
     fontFamily,
     fontWeight,
@@ -30,13 +30,13 @@ export const useTypeStyles = themed(({ fonts, textScale }) => {
 const MAX_SCALE: Partial<Record<string, number>> = { display: 1.5, title: 1.5, heading: 1.7 };
 
 // In a sheet, because a browser has to work an inline style out again for every piece of text.
-const useInks = themed(({ colors }) =>
+const inks = stylesBy(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color, flexShrink: 1 }])),
 );
 const styles = StyleSheet.create({ center: { textAlign: 'center' } });
 
 interface Props extends WordsProps {
-  variant?: keyof ReturnType<typeof useTypeStyles>;
+  variant?: keyof ReturnType<typeof typeStyles>;
   color?: Color;
   center?: boolean;
   /** Makes it a heading for screen readers. */
@@ -44,13 +44,11 @@ interface Props extends WordsProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, level, style, ...rest }: Props) {
-  const { words } = useTheme();
-  const inks = useInks();
-  const type = useTypeStyles();
-  return words({
+  const theme = useTheme();
+  return theme.words({
     ...(level && { role: 'heading', 'aria-level': level }),
     maxFontSizeMultiplier: MAX_SCALE[variant],
-    style: [type[variant], inks[color], center && styles.center, style],
+    style: [typeStyles(theme)[variant], inks(theme)[color], center && styles.center, style],
     ...rest,
   });
 }

@@ -8,7 +8,7 @@ import { Box } from './Box';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { useTypeStyles } from './Text';
+import { typeStyles } from './Text';
 import { themed, useTheme } from './theme';
 import { radius } from './tokens';
 
@@ -36,8 +36,8 @@ function Input({
   onBlur,
   ...rest
 }: InputProps) {
-  const { colors, scheme } = useTheme();
-  const { body } = useTypeStyles();
+  const theme = useTheme();
+  const { body } = typeStyles(theme);
   const box = useBoxStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
@@ -46,8 +46,8 @@ function Input({
       {leading}
       <TextInput
         multiline={lines > 1}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.quiet}
+        keyboardAppearance={theme.scheme}
+        placeholderTextColor={theme.colors.quiet}
         style={[body, styles.input, lines > 1 && { height: 24 + lines * 22, textAlignVertical: 'top' }]}
         onFocus={(event) => {
           setFocused(true);

@@ -23,10 +23,10 @@ const declared: ((theme: Theme) => unknown)[] = [];
 /** Makes the sheets of all loaded code ahead of their use. A browser restyles slowly just after a new rule. */
 export const prepareStyles = (theme: Theme): void => declared.forEach((sheetFor) => sheetFor(theme));
 
-/** Declares styles that depend on the theme, and returns the hook that reads them. */
-export function themed<const T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
-  define: (theme: Theme) => T,
-): () => T {
+type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
+
+/** Declares styles that depend on the theme. */
+export function stylesBy<const T extends Styles>(define: (theme: Theme) => T): (theme: Theme) => T {
   const sheets = new WeakMap<Theme, T>();
   function sheetFor(theme: Theme) {
     const sheet = sheets.get(theme) ?? StyleSheet.create(define(theme));
@@ -34,6 +34,12 @@ export function themed<const T extends Record<string, ViewStyle | TextStyle | Im
     return sheet;
   }
   declared.push(sheetFor);
+  return sheetFor;
+}
+
+/** The same, as the hook that reads them. */
+export function themed<const T extends Styles>(define: (theme: Theme) => T): () => T {
+  const sheetFor = stylesBy(define);
   return function useStyles() {
     return sheetFor(useTheme());
   };

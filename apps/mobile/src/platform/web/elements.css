@@ -22,8 +22,11 @@
     white-space: pre-wrap;
     overflow-wrap: break-word;
   }
+  svg {
+    flex-shrink: 0;
+  }
   /* Inside a View, each child covers those before it, absolute or not. */
-  :not(.box, .words, form) > :is(.box, .words) {
+  :not(.box, .words, form) > :is(.box, .words, svg) {
     position: relative;
   }
   .clamped {
