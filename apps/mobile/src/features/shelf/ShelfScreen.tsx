@@ -4,13 +4,17 @@ import { count } from '@hair/core/text';
 import ScanLine from '@lucide/icons/icons/scan-line';
 import Search from '@lucide/icons/icons/search';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useLabels, type Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
-import { Button, EmptyState, ListScreen, TextButton } from '../../ui';
+import { sliced, useSliced } from '../../services/slices';
+import { Button, EmptyState, Later, ListScreen, TextButton } from '../../ui';
 import { brandAndCategory, ProductRow } from '../../widgets/products/ProductRow';
 import { ShelfFilters } from './ShelfFilters';
 import { ShelfLinks } from './ShelfLinks';
 import { ShelfTally } from './ShelfTally';
+
+type Products = readonly Saved<Product>[];
 
 const FIRST_ROWS = 3;
 
@@ -43,9 +47,21 @@ const ShelfRow = memo(function ShelfRow({ product }: { product: Saved<Product> }
   );
 });
 
+function* judgeAll(products: Products, labels: Labels) {
+  for (const product of products) yield labels.fit(product);
+}
+
 export default function ShelfScreen() {
+  // She returns to the shelf as she left it, and what she has saved arrives just after.
+  const products = useDeferredValue(useRecords('product'));
+  // Ahead of a filter or a scroll, which would otherwise wait for each row's label to be read.
+  const labels = useLabels();
+  useSliced(useMemo(() => labels && sliced(judgeAll(products, labels)), [products, labels]));
+  return <Shelf products={products} />;
+}
+
+const Shelf = memo(function Shelf({ products }: { products: Products }) {
   const nav = useNav();
-  const products = useRecords('product');
   const [filter, setFilter] = useState<ShelfFilter>('in_use');
   const [typed, setTyped] = useState('');
   const [size, setSize] = useState(products.length);
@@ -59,7 +75,7 @@ export default function ShelfScreen() {
   const found = useMemo(() => searchBottles(products, query), [products, query]);
   const shown = useMemo(() => filterShelf(found, filter), [found, filter]);
   const stocked = products.length > 0;
-  // Each row's label has to be read. The tab answers with its heading, a filter with its first rows, and the rest follow.
+  // The tab answers with its heading, a filter with its first rows, and the rest follow.
   const drawn = useDeferredValue<ShelfFilter | null>(filter, null);
   const rows = drawn === filter ? shown : shown.slice(0, drawn ? FIRST_ROWS : 0);
 
@@ -88,8 +104,10 @@ export default function ShelfScreen() {
       empty={shown.length === 0 ? empty : undefined}
       end={rows.length > 0 ? <ShelfTally products={products} /> : undefined}
     >
-      {stocked && <ShelfFilters query={typed} filter={filter} onQuery={setTyped} onFilter={setFilter} />}
-      <ShelfLinks stocked={stocked} />
+      <Later>
+        {stocked && <ShelfFilters query={typed} filter={filter} onQuery={setTyped} onFilter={setFilter} />}
+        <ShelfLinks stocked={stocked} />
+      </Later>
     </ListScreen>
   );
-}
+});
