@@ -11,6 +11,7 @@ import { useToday } from '../../services/time';
 import {
   Card,
   CheckRow,
+  Later,
   ListRow,
   Row,
   RowGroup,
@@ -72,27 +73,29 @@ export default function HabitScreen({ id }: { id: string }) {
         <Streak label="Current streak" days={currentStreak(habit, done, today)} />
         <Streak label="Best streak" days={bestStreak(habit, done, today)} />
       </Row>
-      <RowGroup>
-        {checkableDays(today).map((day, ago) => (
-          <CheckRow
-            key={day}
-            title={['Today', 'Yesterday'][ago] ?? formatWeekday(day)}
-            detail={formatDay(day, today)}
-            value={isDone(done, day)}
-            onChange={() => habits.toggle(id, day)}
+      <Later>
+        <RowGroup>
+          {checkableDays(today).map((day, ago) => (
+            <CheckRow
+              key={day}
+              title={['Today', 'Yesterday'][ago] ?? formatWeekday(day)}
+              detail={formatDay(day, today)}
+              value={isDone(done, day)}
+              onChange={() => habits.toggle(id, day)}
+            />
+          ))}
+        </RowGroup>
+        <HabitCalendar done={done} today={today} />
+        <RowGroup>
+          <SwitchRow
+            title="Pause"
+            detail="Off your daily list and reminders. Your streak waits for you."
+            value={!habit.active}
+            onChange={(paused) => habits.edit(id, { active: !paused })}
           />
-        ))}
-      </RowGroup>
-      <HabitCalendar done={done} today={today} />
-      <RowGroup>
-        <SwitchRow
-          title="Pause"
-          detail="Off your daily list and reminders. Your streak waits for you."
-          value={!habit.active}
-          onChange={(paused) => habits.edit(id, { active: !paused })}
-        />
-        <ListRow danger icon={Trash} title="Delete habit" trailing={false} onPress={remove} />
-      </RowGroup>
+          <ListRow danger icon={Trash} title="Delete habit" trailing={false} onPress={remove} />
+        </RowGroup>
+      </Later>
     </Screen>
   );
 }
