@@ -14,7 +14,10 @@ import { useFeedback } from '../ui';
 import { usePlatform } from './app';
 import { describeError } from './errors';
 
-/** A schema that depends on the screen's state is given as a function, so that it is built only to check the form. */
+/**
+ * A schema that depends on the screen's state is given as a function, so that it is built only to check the form.
+ * The component that calls this is drawn twice as it opens, so an everyday form keeps its fields in a `memo`.
+ */
 export const useZodForm = <Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values> | (() => z.ZodType<Parsed, Values>),
   defaultValues: DefaultValues<Values>,

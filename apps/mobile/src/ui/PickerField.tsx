@@ -15,13 +15,13 @@ const MODES = {
   time: { icon: Clock, format: formatTimeOfDay, empty: 'Pick a time' },
 };
 
-interface Props extends FieldProps, Omit<PickerProps, 'children' | 'shown'> {
+export interface PickerFieldProps extends FieldProps, Omit<PickerProps, 'children' | 'shown'> {
   /** Makes the value optional. */
   onClear?: () => void;
 }
 
 /** A date or a time. `min` and `max` guide the picker, but a keyboard can pass them: the form still checks. */
-export function PickerField({ hideLabel, hint, error, onClear, ...picker }: Props) {
+export function PickerField({ hideLabel, hint, error, onClear, ...picker }: PickerFieldProps) {
   const { Picker } = useTheme();
   const box = useBoxStyles();
   const { icon, format, empty } = MODES[picker.mode];

@@ -2,11 +2,11 @@ import { productFactsSchema, type ProductFacts } from '@hair/core/catalogue';
 import { formatBarcode } from '@hair/core/barcodes';
 import { CATEGORY_NAMES, MAX_LABEL_LENGTH } from '@hair/core/shelf';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
 import { useReader } from '../../services/reader';
-import { ChipChoice, FormButton, FormText, optionsOf, Screen, Stack, useFeedback, useGoBack } from '../../ui';
+import { FormButton, FormChoice, FormText, optionsOf, Screen, Stack, useFeedback, useGoBack } from '../../ui';
 import { blankAsNull } from './fields';
 import { Recognition } from './Recognition';
 
@@ -70,18 +70,7 @@ export function ProductForm({ title, opened, submitLabel, onSave, children }: Pr
           inputMode="numeric"
           hint="Without one, members find it by name or brand."
         />
-        <Controller
-          control={control}
-          name="category"
-          render={({ field }) => (
-            <ChipChoice
-              label="Category"
-              options={optionsOf(CATEGORY_NAMES)}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormChoice control={control} name="category" label="Category" options={optionsOf(CATEGORY_NAMES)} />
         <FormText
           control={control}
           name="ingredientText"

@@ -13,6 +13,7 @@ import {
   TARGET,
   Text,
   themed,
+  useCramped,
   useTextScale,
   useTheme,
 } from '../../ui';
@@ -70,11 +71,12 @@ const ROOM_AROUND_NAMES = 212;
 export const PointPicker = memo(function PointPicker({ value, onChange }: Props) {
   const styles = useStyles();
   const scale = useTextScale();
+  const cramped = useCramped();
   const { width } = useWindowDimensions();
   const choose = (point: MeasuringPoint) => onChange(point === value ? null : point);
 
   // A name that outgrew its row would point at the wrong part of her, so large ones go above the drawing.
-  if (scale > 1.5 || ROOM_AROUND_NAMES + LONGEST_NAME * scale > width) {
+  if (cramped || ROOM_AROUND_NAMES + LONGEST_NAME * scale > width) {
     return (
       <>
         <ChipChoice

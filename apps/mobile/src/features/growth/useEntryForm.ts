@@ -8,7 +8,7 @@ import {
 } from '@hair/core/growth';
 import { PROFILE_ID } from '@hair/core/profile';
 import type { Saved } from '@hair/core/records';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import * as z from 'zod';
 import { useAccount, useService } from '../../services/account';
 import { submitter, useZodForm } from '../../services/forms';
@@ -68,13 +68,19 @@ export function useEntryForm(entry: Saved<GrowthEntry> | undefined) {
   });
 
   // The stored length is kept unless she types another, so converting it for display never changes it.
-  const lengthUntouched = () => form.getValues('lengthCm') === lengthText(opened.lengthCm, unit);
+  const lengthUntouched = useCallback(
+    () => form.getValues('lengthCm') === lengthText(opened.lengthCm, unit),
+    [form, opened, unit],
+  );
 
-  function changeUnit(next: Unit) {
-    if (lengthUntouched()) form.setValue('lengthCm', lengthText(opened.lengthCm, next));
-    form.clearErrors('lengthCm');
-    setUnit(next);
-  }
+  const changeUnit = useCallback(
+    (next: Unit) => {
+      if (lengthUntouched()) form.setValue('lengthCm', lengthText(opened.lengthCm, next));
+      form.clearErrors('lengthCm');
+      setUnit(next);
+    },
+    [form, opened, lengthUntouched],
+  );
 
   const submitThen = (done: () => void) =>
     submitter(form, async ({ photos, ...values }) => {

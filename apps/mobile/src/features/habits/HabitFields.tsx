@@ -3,7 +3,7 @@ import { habitSchema } from '@hair/core/habits';
 import { GOAL_NAMES, type Goal } from '@hair/core/profile';
 import { Controller, type Control } from 'react-hook-form';
 import type * as z from 'zod';
-import { ChipChoice, ChipMultiChoice, FormText, optionsOf, type Option } from '../../ui';
+import { ChipMultiChoice, FormChoice, FormText, optionsOf, type Option } from '../../ui';
 
 export const habitFormSchema = habitSchema.pick({ title: true, goal: true, weekdays: true });
 
@@ -18,18 +18,7 @@ export function HabitFields({ control }: Props) {
   return (
     <>
       <FormText control={control} name="title" label="Habit name" placeholder="Oil my ends" />
-      <Controller
-        control={control}
-        name="goal"
-        render={({ field }) => (
-          <ChipChoice
-            label="Goal it helps"
-            options={GOAL_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormChoice control={control} name="goal" label="Goal it helps" options={GOAL_OPTIONS} />
       <Controller
         control={control}
         name="weekdays"

@@ -9,7 +9,7 @@ import { photoService, photoSlotsSchema } from '../../services/photos';
 import { saveEdit } from '../../services/photos/saveEdit';
 import { useRecord } from '../../services/records';
 import { useToday } from '../../services/time';
-import { FormButton, FormText, PickerField, RatingInput, Screen, Stack, useGoBack } from '../../ui';
+import { FormButton, FormDate, FormText, PickerField, RatingInput, Screen, Stack, useGoBack } from '../../ui';
 import { Missing } from '../../widgets/Missing';
 import { PhotosField } from '../../widgets/photos';
 import { StyleSuggestions } from './StyleSuggestions';
@@ -84,20 +84,12 @@ function StyleForm({ style }: { style?: Saved<Style> }) {
         render={({ field }) => <StyleSuggestions typed={field.value} onPick={field.onChange} />}
       />
       <Stack gap={20}>
-        <Controller
+        <FormDate
           control={control}
           name="installDate"
-          rules={{ deps: ['takedownDate', 'plannedTakedownDate'] }}
-          render={({ field, fieldState }) => (
-            <PickerField
-              mode="date"
-              label="Install date"
-              max={today}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          deps={['takedownDate', 'plannedTakedownDate']}
+          label="Install date"
+          max={today}
         />
         <PickerField
           mode="date"

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useMember } from '../../services/account';
 import { useNav } from '../../services/navigation';
 import { useProfile } from '../../services/records';
-import { Button, Card, Row, Stack, Text, TextButton, useTextScale } from '../../ui';
+import { Button, Card, Row, Stack, Text, TextButton, useLargeText } from '../../ui';
 import { CurlDrawing } from '../../widgets/CurlDrawing';
 import { NameSheet } from './NameSheet';
 
@@ -20,7 +20,7 @@ export function ProfileCard() {
   const { displayName, createdAt } = useMember();
   const { curlPattern, porosity, journey } = useProfile();
   const [renaming, setRenaming] = useState(false);
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   return (
     <Card hero>
       <Row top>

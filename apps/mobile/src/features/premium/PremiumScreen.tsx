@@ -14,7 +14,7 @@ import {
   Text,
   TextButton,
   useGoBack,
-  useTextScale,
+  useLargeText,
 } from '../../ui';
 import { RemoteFailure } from '../../widgets/RemoteFailure';
 import { PlanChoice } from './PlanChoice';
@@ -28,7 +28,7 @@ export default function PremiumScreen() {
   const premium = usePremium();
   const { payments } = usePlatform();
   const goBack = useGoBack();
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   const status = useObserved(useService(billingService).status);
   const standing = premiumStanding(useMember(), status?.subscription ?? null, useClock().now());
   const { offers, working, failure, waiting, buy, restore } = useCheckout();

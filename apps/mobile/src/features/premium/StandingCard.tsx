@@ -3,7 +3,7 @@ import { FREE_GROWTH_ENTRIES, FREE_SHELF_SIZE, type PremiumStanding } from '@hai
 import ChartLine from '@lucide/icons/icons/chart-line';
 import Layers from '@lucide/icons/icons/layers';
 import ScanSearch from '@lucide/icons/icons/scan-search';
-import { Card, Coil, Icon, Row, Stack, Text, useTextScale } from '../../ui';
+import { Card, Coil, Icon, Row, Stack, Text, useLargeText } from '../../ui';
 import { describeStanding } from './words';
 
 const BENEFITS = [
@@ -17,7 +17,7 @@ const BENEFITS = [
 
 export function StandingCard({ standing, today }: { standing: PremiumStanding; today: Day }) {
   const { plan, headline, detail } = describeStanding(standing, today);
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   return (
     <Card hero>
       <Row top style={{ marginBottom: 4 }}>

@@ -2,7 +2,7 @@ import Camera from '@lucide/icons/icons/camera';
 import ClipboardPaste from '@lucide/icons/icons/clipboard-paste';
 import Keyboard from '@lucide/icons/icons/keyboard';
 import ScanBarcode from '@lucide/icons/icons/scan-barcode';
-import { Icon, Press, radius, Row, Text, themed, useTextScale, type IconShape } from '../../ui';
+import { Icon, Press, radius, Row, Text, themed, useLargeText, type IconShape } from '../../ui';
 import type { ScanMode } from '.';
 
 const MODES: { mode: ScanMode; label: string; icon: IconShape }[] = [
@@ -16,7 +16,7 @@ export const isMode = (value: unknown): value is ScanMode => MODES.some(({ mode 
 
 export function ModeSwitch({ value, onChange }: { value: ScanMode; onChange: (mode: ScanMode) => unknown }) {
   const styles = useStyles();
-  const inPairs = useTextScale() > 1.3;
+  const inPairs = useLargeText();
   return (
     <Row wrap gap={0} role="radiogroup" aria-label="How to read it" style={styles.track}>
       {MODES.map(({ mode, label, icon }) => {

@@ -1,7 +1,7 @@
 import { labelFormSchema } from '@hair/core/shelf';
 import Clock from '@lucide/icons/icons/clock';
 import Search from '@lucide/icons/icons/search';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLocalValue } from '../../services/account';
 import { submitter, useLeaveGuard, useZodForm } from '../../services/forms';
@@ -19,15 +19,24 @@ import { PasteMode, Suggestions, TypeMode } from './textModes';
 import { TypedBarcode } from './TypedBarcode';
 import { useBarcodeLookup } from './useBarcodeLookup';
 
-export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
+/** One list serves the photo, paste and type modes, so switching between them loses nothing. */
+const useListForm = () => useZodForm(labelFormSchema, { ingredientText: '' });
+
+export default function ScanScreen({ mode }: { mode?: ScanMode }) {
+  return <Scanner linked={mode} form={useListForm()} />;
+}
+
+interface Props {
+  linked?: ScanMode;
+  form: ReturnType<typeof useListForm>;
+}
+
+const Scanner = memo(function Scanner({ linked, form }: Props) {
   const nav = useNav();
   const saveScan = useSaveScan();
   const lookup = useBarcodeLookup();
   const [remembered, remember] = useLocalValue<ScanMode>('scan.mode');
   const [mode, setMode] = useState([linked, remembered].find(isMode) ?? 'label');
-
-  // One list serves the photo, paste and type modes, so switching between them loses nothing.
-  const form = useZodForm(labelFormSchema, { ingredientText: '' });
   const entry = useListEntry(form.control);
   const input = useRef<Input>(null);
 
@@ -118,4 +127,4 @@ export default function ScanScreen({ mode: linked }: { mode?: ScanMode }) {
       {entry.editor}
     </Screen>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '@hair/core/calendar';
 import { useNav } from '../../services/navigation';
 import { useNextWash, useRun } from '../../services/wash';
-import { Button, Card, Coil, Row, Stack, Text, TextButton, useTextScale } from '../../ui';
+import { Button, Card, Coil, Row, Stack, Text, TextButton, useLargeText } from '../../ui';
 import { describeCountdown, describeRun } from './countdown';
 
 /** By then she may be in braids rather than behind. */
@@ -12,7 +12,7 @@ export function WashCard({ today, wornStyleId }: { today: Day; wornStyleId?: str
   const run = useRun();
   const next = useNextWash(today);
   const { label, headline, detail } = run ? describeRun(run) : describeCountdown(next, today);
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   return (
     <Card hero>
       <Row top>

@@ -20,8 +20,7 @@ import type { Labels } from '../../services/labels';
 import { useNav } from '../../services/navigation';
 import { useRecords } from '../../services/records';
 import { sliced, useSliced } from '../../services/slices';
-import { Card, Icon, Row, Section, Stack, Text } from '../../ui';
-import { useTextScale } from '../../ui/useTextScale';
+import { Card, Icon, Row, Section, Stack, Text, useCramped } from '../../ui';
 import { CategoryTile } from '../products/CategoryDrawing';
 import { Alternatives } from './Alternatives';
 import { PatternCard } from './PatternCard';
@@ -99,12 +98,12 @@ function ClosestCard({
   labels,
 }: Props & { closest: Closest; experience: string }) {
   const nav = useNav();
-  const hasRoom = useTextScale() < 1.5;
+  const cramped = useCramped();
   const shared = sharedIngredients(labels.label(bottle), labels.label(product), labels.reader.share);
   return (
     <Card onPress={() => nav.navigate('Product', { id: product.id })}>
       <Row>
-        {hasRoom && <CategoryTile category={product.category} />}
+        {!cramped && <CategoryTile category={product.category} />}
         <Stack grow gap={0}>
           <Text variant="label" color="accent">
             {degree === 'close' ? 'A lot like your' : 'Closest on your shelf'}

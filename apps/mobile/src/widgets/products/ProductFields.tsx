@@ -1,9 +1,12 @@
 import { CATEGORY_NAMES, type ProductForm } from '@hair/core/shelf';
 import { memo, type ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
-import { ChipChoice, FormText, optionsOf, Text } from '../../ui';
+import { useFormContext } from 'react-hook-form';
+import { FormChoice, FormText, Later, optionsOf, TARGET, Text } from '../../ui';
 
 export const CATEGORY_OPTIONS = optionsOf(CATEGORY_NAMES);
+
+/** A label over three rows of chips, as on most phones. */
+const CATEGORIES_HEIGHT = 20 + 3 * TARGET;
 
 const AS_PRINTED = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -16,7 +19,6 @@ interface Props {
 /** Name, brand and category, for the `FormProvider` around it. */
 export const ProductFields = memo(function ProductFields({ autoFocus, children }: Props) {
   const { control, setFocus } = useFormContext<ProductForm>();
-  const { value, onChange } = useController({ control, name: 'category' }).field;
   return (
     <>
       <FormText
@@ -29,7 +31,9 @@ export const ProductFields = memo(function ProductFields({ autoFocus, children }
       />
       {children}
       <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
-      <ChipChoice label="Category" options={CATEGORY_OPTIONS} value={value} onChange={onChange} />
+      <Later height={CATEGORIES_HEIGHT}>
+        <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      </Later>
     </>
   );
 });

@@ -12,7 +12,16 @@ import type * as z from 'zod';
 import { submitter, useLeaveGuard, useZodForm } from '../../../services/forms';
 import { useRecords } from '../../../services/records';
 import { useToday } from '../../../services/time';
-import { ChipChoice, FormButton, FormText, PickerField, RatingInput, Screen, useGoBack } from '../../../ui';
+import {
+  ChipChoice,
+  FormButton,
+  FormChoice,
+  FormDate,
+  FormText,
+  RatingInput,
+  Screen,
+  useGoBack,
+} from '../../../ui';
 import { IntervalField } from '../IntervalField';
 import { useRoutines } from '../useRoutines';
 import { StepsDoneField } from './StepsDoneField';
@@ -34,7 +43,7 @@ export function WashForm({ title, opened, onSave }: Props) {
   const shelf = useRecords('product');
   const { routines } = useRoutines();
   const form = useZodForm(
-    washFieldsSchema.extend({ date: washDateSchema(today, opened.date), durationMin: typedMinutes(0) }),
+    () => washFieldsSchema.extend({ date: washDateSchema(today, opened.date), durationMin: typedMinutes(0) }),
     { ...opened, durationMin: String(opened.durationMin ?? '') },
   );
   const { control } = form;
@@ -67,23 +76,8 @@ export function WashForm({ title, opened, onSave }: Props) {
 
   return (
     <Screen title={title} footer={<FormButton control={control} label="Save wash day" onPress={save} />}>
-      <Controller
-        control={control}
-        name="date"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <>
-            <PickerField
-              mode="date"
-              label="Date"
-              max={today}
-              value={value}
-              onChange={onChange}
-              error={fieldState.error?.message}
-            />
-            <ChipChoice hideLabel label="Recent days" options={nearDays} value={value} onChange={onChange} />
-          </>
-        )}
-      />
+      <FormDate control={control} name="date" label="Date" max={today} />
+      <FormChoice hideLabel control={control} name="date" label="Recent days" options={nearDays} />
       {routineOptions.length > 1 && (
         <ChipChoice label="Routine" options={routineOptions} value={routineId} onChange={follow} />
       )}

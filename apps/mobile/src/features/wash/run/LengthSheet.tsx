@@ -6,11 +6,10 @@ import {
   type Run,
   type Wash,
 } from '@hair/core/wash';
-import { Controller } from 'react-hook-form';
 import * as z from 'zod';
 import { submitter, useZodForm } from '../../../services/forms';
 import { useTime, useToday } from '../../../services/time';
-import { FormButton, FormText, PickerField, Sheet, Text } from '../../../ui';
+import { FormButton, FormDate, FormText, Sheet, Text } from '../../../ui';
 import { TapCover } from './TapCover';
 
 interface Props {
@@ -49,21 +48,7 @@ export function LengthSheet({ run, onConfirm, onClose }: Props) {
         onDone={save}
       />
       {run.date < today && (
-        <Controller
-          control={form.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <PickerField
-              mode="date"
-              label="Date"
-              min={run.date}
-              max={today}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDate control={form.control} name="date" label="Date" min={run.date} max={today} />
       )}
     </Sheet>
   );

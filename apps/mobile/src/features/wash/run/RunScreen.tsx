@@ -33,7 +33,7 @@ import {
   TextButton,
   useFeedback,
   useGoBack,
-  useTextScale,
+  useLargeText,
 } from '../../../ui';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { ProductsSheet } from '../steps/ProductsSheet';
@@ -75,7 +75,7 @@ function Running({ run }: { run: Run }) {
   const [revealedAt, setRevealedAt] = useState(() => clock.now());
   const reveal = () => setRevealedAt(clock.now());
   // The whole footer would hide the timer.
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   useFocusEffect(useCallback(() => device.keepAwake(), [device]));
 
   const { stepsDone: steps, position } = run;

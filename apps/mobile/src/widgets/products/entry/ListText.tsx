@@ -1,5 +1,6 @@
 import X from '@lucide/icons/icons/x';
 import type { ComponentRef, RefObject } from 'react';
+import { useFormState } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { Row, Stack, TARGET, Text, TextButton, TextField, useFeedback } from '../../../ui';
 import type { TextFieldProps } from '../../../ui/TextField';
@@ -13,7 +14,8 @@ interface Props extends Pick<TextFieldProps, 'hint' | 'placeholder' | 'autoFocus
 }
 
 export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
-  const { text, setText, error, attach, reading } = entry;
+  const { text, setText, control, attach, reading } = entry;
+  const { errors } = useFormState({ control, name: 'ingredientText' });
   const { toast } = useFeedback();
 
   function clear() {
@@ -36,7 +38,7 @@ export function ListText({ entry, inputRef, lines = 9, ...field }: Props) {
         }}
         value={text}
         onChangeText={setText}
-        error={error}
+        error={errors.ingredientText?.message}
         readOnly={reading}
         lines={lines}
         autoCapitalize="none"

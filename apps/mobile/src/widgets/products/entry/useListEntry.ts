@@ -1,6 +1,6 @@
 import { joinLabelTexts } from '@hair/core/recognition';
 import { useEffect, useRef, useState } from 'react';
-import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { CameraDeniedError, type PhotoSource } from '../../../ports/photos';
 import { useService } from '../../../services/account';
 import { usePlatform } from '../../../services/app';
@@ -14,20 +14,19 @@ interface ListValues {
 type PhotoProblem = 'denied' | 'blank' | 'failed';
 
 /** A form's ingredient list, which she can type or fill from photos. Render `editor` anywhere in the screen. */
-export function useListEntry<Values extends ListValues>(control: Control<Values, unknown, Values>) {
+export function useListEntry<Values extends ListValues>(form: Control<Values, unknown, Values>) {
+  // Only its list is touched, whatever else it holds.
+  const control = form as unknown as Control<ListValues>;
   const { readers } = usePlatform();
   const reader = useService(readerService);
   const { pick, editor } = useLabelPhoto();
-  const { field, fieldState } = useController({
-    control,
-    name: 'ingredientText' as FieldPathByValue<Values, string>,
-  });
+  const { field } = useController({ control, name: 'ingredientText' });
   const [progress, setProgress] = useState<number | null>(null);
   const [problem, setProblem] = useState<PhotoProblem>();
   const job = useRef<AbortController>(null);
   const outcome = useRef<Promise<boolean>>(null);
   const photographed = useRef('');
-  const text: string = field.value;
+  const text = field.value;
   const setText: (text: string) => void = field.onChange;
 
   const stop = () => job.current?.abort();
@@ -76,11 +75,10 @@ export function useListEntry<Values extends ListValues>(control: Control<Values,
     if (!outcome.current || (await outcome.current)) await action();
   };
 
-  const error = fieldState.error?.message;
   return {
     text,
     setText,
-    error,
+    control,
     attach: field.ref,
     photograph,
     progress,
