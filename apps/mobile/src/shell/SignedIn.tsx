@@ -1,6 +1,6 @@
 import { PROFILE_ID } from '@hair/core/profile';
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore, type ComponentProps } from 'react';
+import { useEffect, useSyncExternalStore, type ComponentProps } from 'react';
 import { accountService, useAccount, useService } from '../services/account';
 import { usePlatform } from '../services/app';
 import { ProfileContext, useRecord } from '../services/records';
@@ -42,7 +42,7 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
   );
 
   const theme = useTheme();
-  const warmUpStyles = useEffectEvent(() => prepareStyles(theme));
+  useEffect(() => onScreenLoaded(() => prepareStyles(theme)), [theme]);
 
   // The delay counts from her first screen's arrival, so that on a slow phone it is drawn first.
   const arrived = useSyncExternalStore(onScreenLoaded, anyScreenLoaded);
@@ -51,7 +51,6 @@ export function SignedIn({ enter }: Pick<ComponentProps<typeof Navigator>, 'ente
     const timer = setTimeout(() => {
       void warmUpService(account, platform)
         .load()
-        .then(() => warmUpStyles())
         .catch(() => undefined)
         .then(() => platform.offlineCopy?.fill());
     }, WARM_UP_DELAY_MS);

@@ -112,9 +112,8 @@ function Heading({ title, subtitle, action }: ScreenProps) {
   );
 }
 
-/** About as many of a screen's parts, or a list's rows, as fill its upper half. */
+/** About as many of a screen's parts, or a list's rows, as fill its top. */
 const FIRST_PARTS = 2;
-const FIRST_ROWS = 3;
 
 /** A tap is answered with the top of the screen, and the rest is drawn just after. The app's first screen is drawn whole. */
 function TopFirst({ children }: { children: ReactNode }) {
@@ -169,7 +168,7 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <ScreenFrame {...props}>
       <FlatList
-        data={whole ? items : items.slice(0, FIRST_ROWS)}
+        data={whole ? items : items.slice(0, FIRST_PARTS)}
         renderItem={({ item, index }) => renderItem(item, index)}
         ListHeaderComponent={
           <Stack>

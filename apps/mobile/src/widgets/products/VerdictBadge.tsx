@@ -1,5 +1,6 @@
 import type { Verdict } from '@hair/core/fit';
 import type { Bottle } from '@hair/core/shelf';
+import { useDeferredValue } from 'react';
 import { useLabels } from '../../services/labels';
 import { Badge, type Tone } from '../../ui';
 
@@ -12,7 +13,8 @@ export const VERDICTS: Record<Verdict, { label: string; tone: Tone }> = {
 
 /** Today's verdict on a product or a scan. */
 export function VerdictBadge({ bottle }: { bottle: Pick<Bottle, 'ingredientText' | 'corrections'> }) {
-  const labels = useLabels();
+  // When the reader arrives, a whole list's labels are read between her taps.
+  const labels = useDeferredValue(useLabels());
   if (bottle.ingredientText === '') return <Badge label="No label" />;
   return labels && <Badge {...VERDICTS[labels.fit(bottle).verdict]} />;
 }

@@ -7,6 +7,7 @@ import { useToday } from '../../../services/time';
 import {
   Button,
   Card,
+  Later,
   RatingInput,
   Screen,
   Section,
@@ -62,10 +63,12 @@ export default function WashScreen({ id }: { id: string }) {
       </Card>
       {summary !== '' && (
         <Section title={summary}>
-          <StepList
-            steps={wash.stepsDone}
-            describe={({ status, products }) => (status === 'done' ? productNames(products) : 'Skipped')}
-          />
+          <Later>
+            <StepList
+              steps={wash.stepsDone}
+              describe={({ status, products }) => (status === 'done' ? productNames(products) : 'Skipped')}
+            />
+          </Later>
         </Section>
       )}
       <TextButton label="Delete wash day" color="avoid" onPress={remove} />
