@@ -29,7 +29,10 @@ async function watchClicks(page) {
   return () => page.evaluate(() => window.clicks);
 }
 
-test('a tap acts once, and may open the photo picker', async ({ page, newMember }) => {
+test('a tap acts once, leaves no caret behind, and may open the photo picker', async ({
+  page,
+  newMember,
+}) => {
   await signIn(page, await newMember());
   await page.getByRole('tab', { name: 'Shelf' }).tap();
   await button(page, 'Check a product').tap();
@@ -39,6 +42,7 @@ test('a tap acts once, and may open the photo picker', async ({ page, newMember 
   await button(page, 'Check ingredients').tap();
   await expect(heading(page, 'Good for your hair')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(() => page.evaluate(() => getSelection().rangeCount)).toBe(0);
 
   await page.goto('/growth/new');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose photo').tap()]);

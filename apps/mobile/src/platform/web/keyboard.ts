@@ -13,6 +13,7 @@ function moveAmongChoices(event: KeyboardEvent) {
   choices.at((choices.indexOf(target) + step) % choices.length)?.focus();
 }
 
+const FIELDS = 'input, textarea';
 const HEADINGS = 'h1, h2';
 const isShown = (element: Element) =>
   !element.closest('[aria-hidden=true]') && element.getClientRects().length > 0;
@@ -22,7 +23,7 @@ let trail: HTMLElement[] = [];
 
 function remember({ target }: FocusEvent) {
   // Returning to a text field would raise a phone's keyboard unasked.
-  if (target instanceof HTMLElement && !target.matches('input, textarea'))
+  if (target instanceof HTMLElement && !target.matches(FIELDS))
     trail = [target, ...trail.filter((other) => other !== target && other.isConnected)];
 }
 
@@ -37,14 +38,25 @@ function recoverFocus() {
   next?.focus({ preventScroll: true });
 }
 
+/** A caret outlives its field, and Chromium then searches every screen for its place, twice in each tap. */
+function dropCaret() {
+  const selection = getSelection();
+  if (!document.activeElement?.matches(FIELDS) && selection?.isCollapsed) selection.removeAllRanges();
+}
+
+/** Moving the focus or the caret any sooner would hold the frame up. */
+const afterFrame = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
+
 /** Gives a keyboard and a screen reader what a phone's own navigation and controls give them. */
 export function supportKeyboard() {
   let frame = 0;
   document.addEventListener('keydown', moveAmongChoices);
   document.addEventListener('focusin', remember);
+  document.addEventListener('focusout', ({ target }) => {
+    if (target instanceof Element && target.matches(FIELDS)) afterFrame(dropCaret);
+  });
   new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    // Just after the frame, which moving the focus would hold up.
-    frame = requestAnimationFrame(() => setTimeout(recoverFocus));
+    frame = afterFrame(recoverFocus);
   }).observe(document.body, { subtree: true, childList: true });
 }
