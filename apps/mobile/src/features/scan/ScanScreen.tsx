@@ -52,8 +52,9 @@ const Scanner = memo(function Scanner({ linked, form }: Props) {
   }, [discarded, getValues, reset]);
 
   function showResult(id: string) {
-    Keyboard.dismiss();
     nav.navigate('Result', { id });
+    // The verdict comes first.
+    setTimeout(() => Keyboard.dismiss());
   }
 
   const check = submitter(form, async ({ ingredientText }) => {

@@ -1,12 +1,12 @@
 import { CATEGORY_NAMES, type ProductForm } from '@hair/core/shelf';
 import { memo, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { FormChoice, FormText, Later, optionsOf, TARGET, Text } from '../../ui';
+import { FormChoice, FormText, Later, optionsOf, Text } from '../../ui';
 
 export const CATEGORY_OPTIONS = optionsOf(CATEGORY_NAMES);
 
-/** A label over three rows of chips, as on most phones. */
-const CATEGORIES_HEIGHT = 20 + 3 * TARGET;
+/** Of the brand and three rows of categories, as on most phones. */
+const REST_HEIGHT = 244;
 
 const AS_PRINTED = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -30,8 +30,8 @@ export const ProductFields = memo(function ProductFields({ autoFocus, children }
         {...AS_PRINTED}
       />
       {children}
-      <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
-      <Later height={CATEGORIES_HEIGHT}>
+      <Later height={REST_HEIGHT}>
+        <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
         <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       </Later>
     </>
