@@ -1,4 +1,5 @@
 import { sample } from '../support/samples';
+import { painted } from './support/audit';
 import { button, expect, field, openTab, signIn, test } from './support/fixtures';
 import { choice, heading, row } from './support/products';
 
@@ -112,4 +113,21 @@ test('a tap does nothing if its screen goes out of view while her finger is down
   await page.getByRole('tab', { name: 'Shelf' }).tap();
   await expect(heading(page, 'Your shelf')).toBeVisible();
   expect(await clicks()).toEqual(['app']);
+});
+
+test.describe('with a mouse', () => {
+  test.use({ hasTouch: false, isMobile: false });
+
+  test('a drag selects text, though it began by leaving a field', async ({ page, newMember }) => {
+    await signIn(page, await newMember());
+    await page.goto('/shelf/add');
+    await field(page, 'Brand').click();
+    const { x, y, width } = await page.getByText(/^A name is enough/).boundingBox();
+    await page.mouse.move(x + 1, y + 10);
+    await page.mouse.down();
+    await painted(page);
+    await page.mouse.move(x + width - 1, y + 10, { steps: 4 });
+    await page.mouse.up();
+    expect(await page.evaluate(() => String(getSelection()))).toContain('A name is enough');
+  });
 });

@@ -1,4 +1,4 @@
-import { TURN_MS, type Steps } from '@hair/core/slices';
+import { takeTurn, type Steps } from '@hair/core/slices';
 import type { ClientPorts } from './ports';
 
 /** Does long work a turn at a time, and lets her taps in between. */
@@ -8,10 +8,7 @@ export async function betweenTaps<T>(
 ): Promise<T> {
   for (;;) {
     await new Promise<void>((resolve) => timer(resolve, 0));
-    const until = clock.now() + TURN_MS;
-    do {
-      const step = steps.next();
-      if (step.done) return step.value;
-    } while (clock.now() < until);
+    const step = takeTurn(steps, () => clock.now());
+    if (step.done) return step.value;
   }
 }

@@ -5,7 +5,7 @@ const WCAG = { type: 'tag', values: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa',
 // The dark scheme changes nothing but colors.
 const COLORS = { type: 'rule', values: ['color-contrast', 'link-in-text-block'] };
 
-const painted = (page) =>
+export const painted = (page) =>
   page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 
 async function violations(page, colorScheme, runOnly): Promise<string[]> {

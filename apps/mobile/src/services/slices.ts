@@ -1,4 +1,4 @@
-import { TURN_MS, type Steps } from '@hair/core/slices';
+import { takeTurn, type Steps } from '@hair/core/slices';
 import { startTransition, useEffect, useState } from 'react';
 
 /** Work that pauses at each `yield`, and is done once however many screens ask for it. */
@@ -11,12 +11,10 @@ export interface Sliced<T> {
 export function sliced<T>(steps: Steps<T>): Sliced<T> {
   const work: Sliced<T> = {
     advance() {
-      const until = performance.now() + TURN_MS;
+      if (work.outcome) return;
       try {
-        while (!work.outcome && performance.now() < until) {
-          const step = steps.next();
-          if (step.done) work.outcome = { value: step.value };
-        }
+        const step = takeTurn(steps, () => performance.now());
+        if (step.done) work.outcome = { value: step.value };
       } catch (error) {
         work.outcome = { error };
       }

@@ -21,7 +21,7 @@ export const Home = memo(function Home() {
     <Tabs.Navigator tabBar={tabBar}>
       {tabScreens.map((screen, place) => (
         <Tabs.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-          {() => <Tab screen={screen} place={place} turn={turn} passTurn={turn.set} />}
+          {() => <Tab screen={screen} place={place} turn={turn} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -11,11 +11,10 @@ interface Props {
   shape: LucideIconData;
   color?: Color;
   size?: number;
-  filled?: boolean;
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export const Icon = memo(function Icon({ shape, color = 'text', size = 20, filled }: Props) {
+export const Icon = memo(function Icon({ shape, color = 'text', size = 20 }: Props) {
   const { colors, svg } = useTheme();
   // One element draws all its paths. Each starts from the origin, as it would alone.
   const paths = shape.node.map(([, { d }]) => (d === undefined ? '' : `M0 0${d}`)).join('');
@@ -25,7 +24,7 @@ export const Icon = memo(function Icon({ shape, color = 'text', size = 20, fille
       width={size}
       height={size}
       viewBox="0 0 24 24"
-      fill={filled ? colors[color] : 'none'}
+      fill="none"
       stroke={colors[color]}
       strokeWidth={size > 28 ? 1.5 : 2}
       strokeLinecap="round"

@@ -115,8 +115,9 @@ function Heading({ title, subtitle, action }: ScreenProps) {
 /** About as many of a screen's parts, or a list's rows, as fill its top. */
 const FIRST_PARTS = 2;
 
-/** A tap is answered with the top of the screen, and the rest is drawn just after. The app's first screen is drawn whole. */
+/** A tap is answered with the top of the screen, and the rest is drawn just after. */
 function TopFirst({ children }: { children: ReactNode }) {
+  // While she is still on the first screen, no tap is waiting for what is drawn.
   const first = useNavigation().getState()?.index === 0;
   return Children.toArray(children).slice(0, useDeferredValue(Infinity, first ? undefined : FIRST_PARTS));
 }

@@ -1,5 +1,6 @@
 import X from '@lucide/icons/icons/x';
-import type { ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -19,8 +20,13 @@ interface Props {
   alert?: boolean;
 }
 
-/** A modal panel at the bottom of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children, alert }: Props) {
+/** A modal panel at the bottom of the screen. It is open while it is rendered and its screen, if any, is in view. */
+export const Sheet = (props: Props) =>
+  use(NavigationContext) ? <OnScreen {...props} /> : <Panel {...props} />;
+
+const OnScreen = (props: Props) => useIsFocused() && <Panel {...props} />;
+
+function Panel({ title, onClose, footer, children, alert }: Props) {
   const styles = useStyles();
   const { Form } = useTheme();
   const insets = useSafeAreaInsets();

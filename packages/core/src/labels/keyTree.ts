@@ -27,6 +27,7 @@ export function* keyTree(unsorted: readonly string[]): Steps<Branch> {
   // Sorted a first letter at a time, since one sort of them all would hold up a tap.
   const byFirstCode: Record<number, string[]> = {};
   yield* inSlices(unsorted, (key) => (byFirstCode[key.charCodeAt(0)] ??= []).push(key));
+  // An object lists its whole-number keys in ascending order.
   const groups = Object.values(byFirstCode);
   for (const group of groups) yield group.sort();
   const keys = groups.flat();

@@ -1,5 +1,4 @@
 import { productFormSchema, type ProductForm, type Scan } from '@hair/core/shelf';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { submitter, useZodForm } from '../../services/forms';
@@ -20,12 +19,10 @@ interface Props {
 /** What stands between a result and her shelf: a name, or room. */
 export function AddSheet({ open, scan, full, share, onAdd, onClose }: Props) {
   const form = useZodForm(productFormSchema, scan);
-  // A sheet would cover the Premium screen, so it steps aside until she is back.
-  const focused = useIsFocused();
   const { setValue } = form;
   useEffect(() => setValue('category', scan.category), [setValue, scan.category]);
 
-  if (!open || !focused) return null;
+  if (!open) return null;
   if (full) {
     return (
       <Sheet title="Add to your shelf" onClose={onClose}>

@@ -53,7 +53,7 @@ const Scanner = memo(function Scanner({ linked, form }: Props) {
 
   function showResult(id: string) {
     nav.navigate('Result', { id });
-    // The verdict comes first.
+    // Any sooner, and a browser restyles this screen before it draws the verdict.
     setTimeout(() => Keyboard.dismiss());
   }
 

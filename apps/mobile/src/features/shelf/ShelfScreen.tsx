@@ -52,8 +52,10 @@ function* judgeAll(products: Products, labels: Labels) {
 }
 
 export default function ShelfScreen() {
-  // She returns to the shelf as she left it, and what she has saved arrives just after.
-  const products = useDeferredValue(useRecords('product'));
+  const latest = useRecords('product');
+  const earlier = useDeferredValue(latest);
+  // She returns to a stocked shelf as she left it, and what she has added arrives just after.
+  const products = earlier.length > 0 && earlier.length < latest.length ? earlier : latest;
   // Ahead of a filter or a scroll, which would otherwise wait for each row's label to be read.
   const labels = useLabels();
   useSliced(useMemo(() => labels && sliced(judgeAll(products, labels)), [products, labels]));

@@ -2,7 +2,18 @@ import { dayOf, instantOf } from '@hair/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Fragment, useState } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
-import { Circle, Ellipse, G, Line, Path, Polygon, Polyline, Rect, Svg } from 'react-native-svg';
+import {
+  Circle,
+  Ellipse,
+  G,
+  Line,
+  Path,
+  Polygon,
+  Polyline,
+  Rect,
+  Svg,
+  type SvgProps,
+} from 'react-native-svg';
 import { Button, Press, Sheet, useTheme, type PickerProps, type TargetProps, type UiHost } from '../../ui';
 
 // Noon, and a day on which no clocks change, so that neither half of a Date can shift the other.
@@ -74,8 +85,17 @@ const target = ({ style, ...rest }: TargetProps) => (
   <Pressable style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} {...rest} />
 );
 
+// Only a `View` turns `aria-hidden` into what each phone reads.
+const Drawing = ({ 'aria-hidden': hidden, ...rest }: SvgProps) => (
+  <Svg
+    accessibilityElementsHidden={hidden}
+    importantForAccessibility={hidden ? 'no-hide-descendants' : 'auto'}
+    {...rest}
+  />
+);
+
 const SVG = {
-  svg: Svg,
+  svg: Drawing,
   g: G,
   path: Path,
   circle: Circle,

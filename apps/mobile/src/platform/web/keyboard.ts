@@ -40,6 +40,8 @@ function recoverFocus() {
 
 /** A caret outlives its field, and Chromium then searches every screen for its place, twice in each tap. */
 function dropCaret() {
+  // A mouse that is down may be about to select from it.
+  if (document.body.matches(':active')) return;
   const selection = getSelection();
   if (!document.activeElement?.matches(FIELDS) && selection?.isCollapsed) selection.removeAllRanges();
 }

@@ -1,12 +1,13 @@
 import { CATEGORY_NAMES, type ProductForm } from '@hair/core/shelf';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { FormChoice, FormText, Later, optionsOf, Text } from '../../ui';
+import { useWindowDimensions } from 'react-native';
+import { FormChoice, FormText, Later, optionsOf, Text, useTextScale } from '../../ui';
 
 export const CATEGORY_OPTIONS = optionsOf(CATEGORY_NAMES);
 
-/** Of the brand and three rows of categories, as on most phones. */
-const REST_HEIGHT = 244;
+/** The brand and three rows of categories, on a phone with text of the usual size. */
+const REST = { height: 244, upToWidth: 440 };
 
 const AS_PRINTED = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -19,6 +20,15 @@ interface Props {
 /** Name, brand and category, for the `FormProvider` around it. */
 export const ProductFields = memo(function ProductFields({ autoFocus, children }: Props) {
   const { control, setFocus } = useFormContext<ProductForm>();
+  const { width } = useWindowDimensions();
+  const [heightKnown] = useState(useTextScale() === 1 && width <= REST.upToWidth);
+  const rest = (
+    <>
+      {' '}
+      <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
+      <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+    </>
+  );
   return (
     <>
       <FormText
@@ -30,10 +40,7 @@ export const ProductFields = memo(function ProductFields({ autoFocus, children }
         {...AS_PRINTED}
       />
       {children}
-      <Later height={REST_HEIGHT}>
-        <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
-        <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-      </Later>
+      {heightKnown ? <Later height={REST.height}>{rest}</Later> : rest}
     </>
   );
 });

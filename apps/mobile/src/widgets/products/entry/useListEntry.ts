@@ -14,9 +14,9 @@ interface ListValues {
 type PhotoProblem = 'denied' | 'blank' | 'failed';
 
 /** A form's ingredient list, which she can type or fill from photos. Render `editor` anywhere in the screen. */
-export function useListEntry<Values extends ListValues>(form: Control<Values, unknown, Values>) {
+export function useListEntry<Values extends ListValues>(wholeForm: Control<Values, unknown, Values>) {
   // Only its list is touched, whatever else it holds.
-  const control = form as unknown as Control<ListValues>;
+  const control = wholeForm as unknown as Control<ListValues>;
   const { readers } = usePlatform();
   const reader = useService(readerService);
   const { pick, editor } = useLabelPhoto();
