@@ -39,26 +39,21 @@ function recoverFocus() {
 }
 
 /** A caret outlives its field, and Chromium then searches every screen for its place, twice in each tap. */
-function dropCaret() {
-  // A mouse that is down may be about to select from it.
-  if (document.body.matches(':active')) return;
-  const selection = getSelection();
-  if (!document.activeElement?.matches(FIELDS) && selection?.isCollapsed) selection.removeAllRanges();
+function dropCaret({ target, relatedTarget }: FocusEvent) {
+  // A field stays the active element while she is in another window.
+  if (relatedTarget || target === document.activeElement) return;
+  if (target instanceof Element && target.matches(FIELDS)) getSelection()?.removeAllRanges();
 }
-
-/** Moving the focus or the caret any sooner would hold the frame up. */
-const afterFrame = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
 
 /** Gives a keyboard and a screen reader what a phone's own navigation and controls give them. */
 export function supportKeyboard() {
   let frame = 0;
   document.addEventListener('keydown', moveAmongChoices);
   document.addEventListener('focusin', remember);
-  document.addEventListener('focusout', ({ target }) => {
-    if (target instanceof Element && target.matches(FIELDS)) afterFrame(dropCaret);
-  });
+  document.addEventListener('focusout', dropCaret);
   new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    frame = afterFrame(recoverFocus);
+    // Just after the frame, which moving the focus would hold up.
+    frame = requestAnimationFrame(() => setTimeout(recoverFocus));
   }).observe(document.body, { subtree: true, childList: true });
 }
