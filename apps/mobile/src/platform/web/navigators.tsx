@@ -21,7 +21,7 @@ function Pages({ state, descriptors }: PagesProps) {
   return (
     <div className="pages">
       {Object.entries(pages).map(([key, page]) => (
-        <div key={key} className="page" aria-hidden={key !== shown}>
+        <div key={key} className="page" aria-hidden={key !== shown} hidden={!(key in descriptors)}>
           {page.render()}
         </div>
       ))}

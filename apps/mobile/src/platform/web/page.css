@@ -49,6 +49,9 @@ main > :focus-visible:not(input, textarea) {
   flex-direction: column;
   contain: strict;
 }
+.page[hidden] {
+  display: none;
+}
 /* Out of reach like `display: none`, but its layout is kept for her return. */
 .page[aria-hidden='true'] {
   z-index: -1;
