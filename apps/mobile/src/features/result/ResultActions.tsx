@@ -14,7 +14,7 @@ import { useAccount } from '../../services/account';
 import { describeError } from '../../services/errors';
 import { useNav, useReturnToTab } from '../../services/navigation';
 import { useRecords } from '../../services/records';
-import { Button, Later, Row, useFeedback, useGoBack } from '../../ui';
+import { Button, Row, useFeedback, useGoBack } from '../../ui';
 import { SharedWithEditors } from '../../widgets/products/ProductFields';
 import { useProductUpdate } from '../../widgets/products/useProductUpdate';
 import { useShelving } from '../../widgets/products/useShelving';
@@ -98,16 +98,15 @@ export function ResultActions({ scan }: { scan: Saved<Scan> }) {
         <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
         <Button grow {...mainAction()} />
       </Row>
-      <Later>
-        <AddSheet
-          open={asking}
-          scan={scan}
-          full={full}
-          share={share}
-          onAdd={add}
-          onClose={() => setAsking(false)}
-        />
-      </Later>
+
+      <AddSheet
+        open={asking}
+        scan={scan}
+        full={full}
+        share={share}
+        onAdd={add}
+        onClose={() => setAsking(false)}
+      />
     </>
   );
 }

@@ -54,7 +54,11 @@ function Result({ scan, labels }: { scan: Saved<Scan>; labels: Labels }) {
           onPress={() => nav.navigate('CompareProducts', { first: scan.id })}
         />
       }
-      footer={<ResultActions scan={scan} />}
+      footer={
+        <Later>
+          <ResultActions scan={scan} />
+        </Later>
+      }
     >
       <VerdictBanner fit={fit} />
       <Later>

@@ -18,6 +18,7 @@ import { isMode, ModeSwitch } from './ModeSwitch';
 import { PasteMode, Suggestions, TypeMode } from './textModes';
 import { TypedBarcode } from './TypedBarcode';
 import { useBarcodeLookup } from './useBarcodeLookup';
+import { useReadAhead } from './useReadAhead';
 
 /** One list serves the photo, paste and type modes, so switching between them loses nothing. */
 const useListForm = () => useZodForm(labelFormSchema, { ingredientText: '' });
@@ -38,6 +39,7 @@ const Scanner = memo(function Scanner({ linked, form }: Props) {
   const [remembered, remember] = useLocalValue<ScanMode>('scan.mode');
   const [mode, setMode] = useState([linked, remembered].find(isMode) ?? 'label');
   const entry = useListEntry(form.control);
+  useReadAhead(entry.text);
   const input = useRef<Input>(null);
 
   const [last, setLast] = useState<{ id: string; text: string }>();

@@ -44,6 +44,20 @@ interface TakeProps {
 
 function HerTake({ product, onChange }: TakeProps) {
   const textScale = useTextScale();
+  const [first, ...others] = RATINGS.map((rating) => (
+    <Row key={rating} spread wrap gap={0}>
+      {/* Names of one width, so that on a narrow screen all three rows wrap alike. */}
+      <Text variant="strong" style={{ minWidth: 80 * textScale }}>
+        {RATING_NAMES[rating]}
+      </Text>
+      <RatingInput
+        hideLabel
+        label={RATING_NAMES[rating]}
+        value={product[rating]}
+        onChange={(score) => onChange({ [rating]: score })}
+      />
+    </Row>
+  ));
   return (
     <>
       <ChipChoice
@@ -55,20 +69,8 @@ function HerTake({ product, onChange }: TakeProps) {
       />
       <RowGroup>
         <Stack gap={0} style={{ paddingVertical: 8 }}>
-          {RATINGS.map((rating) => (
-            <Row key={rating} spread wrap gap={0}>
-              {/* Names of one width, so that on a narrow screen all three rows wrap alike. */}
-              <Text variant="strong" style={{ minWidth: 80 * textScale }}>
-                {RATING_NAMES[rating]}
-              </Text>
-              <RatingInput
-                hideLabel
-                label={RATING_NAMES[rating]}
-                value={product[rating]}
-                onChange={(score) => onChange({ [rating]: score })}
-              />
-            </Row>
-          ))}
+          {first}
+          <Later>{others}</Later>
         </Stack>
         <SwitchRow
           title="Holy grail"

@@ -7,7 +7,7 @@ import { useNav } from '../../../services/navigation';
 import { alertService } from '../../../services/reminders';
 import { useRun } from '../../../services/wash';
 import { useClock } from '../../../services/time';
-import { Button, ChipChoice, EmptyState, Screen, Section, Text, TextButton } from '../../../ui';
+import { Button, ChipChoice, EmptyState, Later, Screen, Section, Text, TextButton } from '../../../ui';
 import { PermissionNotice } from '../../../widgets/wash/PermissionNotice';
 import { BeforeAWash } from '../../../widgets/insights/BeforeAWash';
 import { StepList } from '../steps/StepList';
@@ -61,14 +61,16 @@ export default function StartWashScreen({ washId }: { washId?: string }) {
       {points.length > 1 && (
         <ChipChoice hideLabel label="Routine" options={points} value={chosen?.value} onChange={pick} />
       )}
-      <BeforeAWash />
-      {chosen && (
-        <Section title={washName(chosen.plan)}>
-          <Text color="quiet">{chosen.about}</Text>
-          <StepList steps={chosen.plan.stepsDone} describe={describeStep} />
-        </Section>
-      )}
-      {timed && <PermissionNotice of="timers" inUse={false} />}
+      <Later>
+        <BeforeAWash />
+        {chosen && (
+          <Section title={washName(chosen.plan)}>
+            <Text color="quiet">{chosen.about}</Text>
+            <StepList steps={chosen.plan.stepsDone} describe={describeStep} />
+          </Section>
+        )}
+        {timed && <PermissionNotice of="timers" inUse={false} />}
+      </Later>
     </Screen>
   );
 }
