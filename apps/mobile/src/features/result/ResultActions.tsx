@@ -54,6 +54,13 @@ export function ResultActions({ scan }: { scan: Saved<Scan> }) {
     return store(details);
   }
 
+  /** The sheet closes at her tap, and the screens beneath it a frame later. */
+  async function addNamed(details: Partial<ProductForm>) {
+    setAsking(false);
+    await new Promise<void>((resolve) => setTimeout(resolve));
+    await add(details);
+  }
+
   async function relabel(product: Saved<Product>) {
     const { id, ingredientText, corrections } = product;
     await update(
@@ -104,7 +111,7 @@ export function ResultActions({ scan }: { scan: Saved<Scan> }) {
         scan={scan}
         full={full}
         share={share}
-        onAdd={add}
+        onAdd={addNamed}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,3 +1,4 @@
+import { MAX_LABEL_LENGTH } from '@hair/core/shelf';
 import { useEffect } from 'react';
 import { useLabels } from '../../services/labels';
 
@@ -7,6 +8,7 @@ const PAUSE_MS = 200;
 export function useReadAhead(text: string) {
   const labels = useLabels();
   useEffect(() => {
+    if (text.length > MAX_LABEL_LENGTH) return;
     const timer = setTimeout(() => labels?.fit({ ingredientText: text.trim(), corrections: [] }), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [labels, text]);
