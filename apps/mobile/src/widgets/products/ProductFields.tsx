@@ -24,7 +24,6 @@ export const ProductFields = memo(function ProductFields({ autoFocus, children }
   const [heightKnown] = useState(useTextScale() === 1 && width <= REST.upToWidth);
   const rest = (
     <>
-      {' '}
       <FormText control={control} name="brand" label="Brand" placeholder="Optional" {...AS_PRINTED} />
       <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
     </>
