@@ -105,7 +105,6 @@ export function ResultActions({ scan }: { scan: Saved<Scan> }) {
         <Button label={inUse ? 'Discard scan' : 'Discard'} variant="soft" onPress={discard} />
         <Button grow {...mainAction()} />
       </Row>
-
       <AddSheet
         open={asking}
         scan={scan}

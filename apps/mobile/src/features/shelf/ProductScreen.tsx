@@ -23,6 +23,7 @@ import {
   Screen,
   Stack,
   SwitchRow,
+  TARGET,
   Text,
   TextButton,
   useFeedback,
@@ -70,7 +71,7 @@ function HerTake({ product, onChange }: TakeProps) {
       <RowGroup>
         <Stack gap={0} style={{ paddingVertical: 8 }}>
           {first}
-          <Later>{others}</Later>
+          <Later height={others.length * TARGET}>{others}</Later>
         </Stack>
         <SwitchRow
           title="Holy grail"
