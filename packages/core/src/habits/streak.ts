@@ -15,7 +15,7 @@ export function currentStreak(habit: Schedule, done: DoneDays, today: Day): numb
 
 export function bestStreak(habit: Schedule, done: DoneDays, today: Day): number {
   const [last, wasDue] = [dayNumber(today), wasDueOn(habit)];
-  const first = Math.min(last, ...done);
+  const first = [...done].reduce((earliest, day) => Math.min(earliest, day), last);
   let [streak, best] = [0, 0];
   for (let day = first; day <= last; day++) {
     if (done.has(day)) best = Math.max(best, ++streak);
