@@ -1,4 +1,4 @@
-import { type GrowthEntry } from '@hair/core/growth';
+import type { GrowthEntry } from '@hair/core/growth';
 import type { Saved } from '@hair/core/records';
 import { useLeaveGuard } from '../../services/forms';
 import { FormButton, Screen, TextButton, useFeedback, useGoBack } from '../../ui';
